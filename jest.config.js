@@ -1,0 +1,39 @@
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@assets/(.*)$": "<rootDir>/assets/$1",
+};
+
+const untranspiledPackages = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+];
+
+/** Runs every `.test.tsx` file under the Expo preset of `platform`. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeMocks.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      moduleNameMapper,
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};
