@@ -1,7 +1,7 @@
 const { existsSync, readdirSync } = require("node:fs");
 
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 /** Directories of `src/` without React, Expo or three.js, highest first. */
 const PURE_LAYERS = ["formats", "planning", "catalog", "astronomy", "models", "utils"];

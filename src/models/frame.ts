@@ -1,3 +1,5 @@
+import type { FieldOfView } from "./rig";
+
 /** A camera frame or mosaic placed on the sky. */
 export interface Frame {
   id: string;
@@ -12,4 +14,11 @@ export interface Frame {
   mosaicCols: number;
   mosaicRows: number;
   overlapPct: number;
+}
+
+/** A stored frame. It keeps its rig's name and field size, so that it outlives the rig. */
+export interface SavedFrame extends Frame, FieldOfView {
+  rigName: string;
+  /** ISO 8601 instant in UTC. */
+  savedAt: string;
 }

@@ -1,0 +1,16 @@
+import type { Site } from "@/models/site";
+
+/** Returns Boulder, Colorado as the active site, with `overrides` applied. */
+export function createSite(overrides: Partial<Site> = {}): Site {
+  return {
+    id: "boulder",
+    name: "Boulder",
+    lat: 40.015,
+    lon: -105.2705,
+    elevationM: 1624,
+    bortle: 5,
+    tz: "America/Denver",
+    isActive: true,
+    ...overrides,
+  };
+}
