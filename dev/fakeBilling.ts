@@ -41,7 +41,10 @@ export function createFakeBilling(initialState: FakeBillingState = "free"): Fake
     storeName: "the sample store",
     async getProducts() {
       await simulateRequest();
-      return SUBSCRIPTION_PLANS.map((plan) => ({ ...plan, displayPrice: SAMPLE_PRICES[plan.period] }));
+      return SUBSCRIPTION_PLANS.map((plan) => ({
+        ...plan,
+        displayPrice: SAMPLE_PRICES[plan.period],
+      }));
     },
     async getEntitlement() {
       await simulateRequest();
