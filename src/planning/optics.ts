@@ -1,0 +1,47 @@
+import type { FieldOfView, Rig } from "@/models/rig";
+
+/** The fields of a rig that determine its field of view and image scale. */
+export type Optics = Pick<Rig, "focalMm" | "reducer" | "sensorWpx" | "sensorHpx" | "pixelUm">;
+
+/** Rounded as in the customary formula, so that results equal those of other calculators. */
+export const ARCMIN_PER_RADIAN = 3438;
+const ARCSEC_PER_MILLIRADIAN = 206.265;
+const UM_PER_MM = 1000;
+
+export function computeEffectiveFocalMm(rig: Pick<Rig, "focalMm" | "reducer">): number {
+  return rig.focalMm * rig.reducer;
+}
+
+/**
+ * Returns the nominal field, 3438 × sensor size ÷ effective focal length. It is the size of the
+ * sensor on the tangent plane, and is the field that Gear shows and that frames store.
+ */
+export function computeFieldOfView(optics: Optics): FieldOfView {
+  const arcminPerPixel =
+    (ARCMIN_PER_RADIAN * optics.pixelUm) / UM_PER_MM / computeEffectiveFocalMm(optics);
+  return {
+    widthArcmin: optics.sensorWpx * arcminPerPixel,
+    heightArcmin: optics.sensorHpx * arcminPerPixel,
+  };
+}
+
+function computeSubtendedArcmin(nominalArcmin: number): number {
+  return 2 * Math.atan(nominalArcmin / ARCMIN_PER_RADIAN / 2) * ARCMIN_PER_RADIAN;
+}
+
+/** Returns the angles that a nominal field subtends on the sky: 4% less for 36 mm at 50 mm. */
+export function computeExactFieldOfView(fieldOfView: FieldOfView): FieldOfView {
+  return {
+    widthArcmin: computeSubtendedArcmin(fieldOfView.widthArcmin),
+    heightArcmin: computeSubtendedArcmin(fieldOfView.heightArcmin),
+  };
+}
+
+/** Returns arcseconds per pixel. */
+export function computeImageScale(rig: Pick<Rig, "focalMm" | "reducer" | "pixelUm">): number {
+  return (ARCSEC_PER_MILLIRADIAN * rig.pixelUm) / computeEffectiveFocalMm(rig);
+}
+
+export function computeFocalRatio(rig: Pick<Rig, "focalMm" | "reducer" | "apertureMm">): number {
+  return computeEffectiveFocalMm(rig) / rig.apertureMm;
+}
