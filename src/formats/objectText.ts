@@ -13,8 +13,8 @@ const ARCSECOND: AngularUnit = { symbol: "″", sizeArcmin: 1 / 60 };
 
 const TYPE_SUFFIX_PATTERN = / (Nebula|Galaxy|Galaxies|Cluster|Cloud Complex)$/;
 
-/** Stems that do not identify an object without their suffix, such as "Bode’s" or "Double". */
-const INCOMPLETE_STEM_PATTERN = /(’s|^(Double|Hidden|Coma|Virgo|Fornax|Perseus|Hercules|Leo))$/;
+/** Stems that do not identify an object without their suffix, such as "Bode's" or "Double". */
+const INCOMPLETE_STEM_PATTERN = /('s|^(Double|Hidden|Coma|Virgo|Fornax|Perseus|Hercules|Leo))$/;
 
 /** Returns the common name, or the designation of an object without one. */
 export function getObjectTitle(dso: NamedObject): string {

@@ -1,0 +1,26 @@
+import { buildCatalog } from "./catalog/buildCatalog";
+
+type BuildStep = (sourceDirectory: string) => Promise<void>;
+
+/** In dependency order: `pictures` reads the output of `catalog`. */
+const BUILD_STEPS: Record<string, BuildStep> = {
+  catalog: buildCatalog,
+};
+
+async function buildData([sourceDirectory, selectedStep]: string[]): Promise<void> {
+  const steps = Object.entries(BUILD_STEPS).filter(
+    ([name]) => !selectedStep || name === selectedStep,
+  );
+  if (!sourceDirectory || steps.length === 0) {
+    const stepNames = Object.keys(BUILD_STEPS).join("|");
+    console.error(`Usage: npm run data -- <sourceDirectory> [${stepNames}]`);
+    process.exitCode = 1;
+    return;
+  }
+  for (const [name, runStep] of steps) {
+    console.log(`Building ${name}`);
+    await runStep(sourceDirectory);
+  }
+}
+
+void buildData(process.argv.slice(2));

@@ -1,0 +1,96 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { z } from "zod";
+
+import { getDesignationCatalog } from "@/catalog/designations";
+import type { DsoType } from "@/models/dso";
+import { normalizeDegrees } from "@/utils/math";
+
+import { addEntry, listEntries, type CatalogEntry, type EntryMap } from "./catalogEntry";
+
+const SOURCE_PATH = "d3-celestial/data";
+
+const SHARPLESS_TYPE_BY_CODE: Partial<Record<string, DsoType>> = {
+  pn: "planetary nebula",
+  rn: "reflection nebula",
+  snr: "supernova remnant",
+};
+
+/** The source writes 999 for an unknown magnitude. */
+const MAX_MAGNITUDE = 25;
+
+const TYPICAL_GALAXY_COLOR_INDEX = 0.8;
+const MIN_GALAXY_COLOR_INDEX = 0.2;
+
+const featureSchema = z.object({
+  // "Sh2 155" and "M31" become "Sh2-155" and "M 31".
+  id: z.string().transform((id) => id.replace(/^Sh2 /, "Sh2-").replace(/^M(?=\d)/, "M ")),
+  properties: z.object({ type: z.string(), mag: z.coerce.number(), dim: z.string() }),
+  geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
+});
+const collectionSchema = z.object({ features: z.array(featureSchema) });
+const namesSchema = z.record(z.string(), z.object({ name: z.string() }));
+
+type Feature = z.infer<typeof featureSchema>;
+
+function readSourceFile(sourceDirectory: string, fileName: string): unknown {
+  return JSON.parse(readFileSync(join(sourceDirectory, SOURCE_PATH, fileName), "utf8"));
+}
+
+/** Leaves out the magnitude, which for a Sharpless object is usually that of its central star. */
+function createSharplessEntry({ id, properties, geometry }: Feature): CatalogEntry {
+  const [majArcmin, minArcmin] = properties.dim.split("x").map(Number);
+  return {
+    designations: [id],
+    alternateNames: [],
+    type: SHARPLESS_TYPE_BY_CODE[properties.type] ?? "emission nebula",
+    raDeg: normalizeDegrees(geometry.coordinates[0]),
+    decDeg: geometry.coordinates[1],
+    majArcmin,
+    minArcmin,
+  };
+}
+
+/**
+ * Returns the V magnitude of `entry`, whose `mag` is still in the B band. A `visualMag` that makes
+ * a galaxy implausibly blue measures only its nucleus, so B and a typical colour replace it.
+ */
+function selectVisualMagnitude(entry: CatalogEntry, visualMag?: number): number | undefined {
+  const blueMag = entry.mag;
+  if (entry.type !== "galaxy" || blueMag === undefined) return visualMag ?? blueMag;
+  const isPlausible = visualMag !== undefined && blueMag - visualMag >= MIN_GALAXY_COLOR_INDEX;
+  return isPlausible ? visualMag : blueMag - TYPICAL_GALAXY_COLOR_INDEX;
+}
+
+function applyMagnitudes(entries: EntryMap, features: Feature[], messierFeatures: Feature[]): void {
+  const visualMagByEntry = new Map(
+    features
+      .filter(({ properties }) => properties.mag > 0 && properties.mag < MAX_MAGNITUDE)
+      .map(({ id, properties }) => [entries.get(id), properties.mag] as const)
+      // Companions share the id of their primary. The brightest comes last and wins.
+      .sort(([, firstMag], [, secondMag]) => secondMag - firstMag),
+  );
+  for (const entry of listEntries(entries)) {
+    entry.mag = selectVisualMagnitude(entry, visualMagByEntry.get(entry));
+  }
+  for (const { id, properties } of messierFeatures) {
+    const entry = entries.get(id);
+    if (entry) entry.mag = properties.mag;
+  }
+}
+
+/** Adds the Sharpless objects, V magnitudes and alternate names of d3-celestial. */
+export function applyCelestialData(entries: EntryMap, sourceDirectory: string): void {
+  const { features } = collectionSchema.parse(readSourceFile(sourceDirectory, "dsos.20.json"));
+  const messier = collectionSchema.parse(readSourceFile(sourceDirectory, "messier.json"));
+  const names = namesSchema.parse(readSourceFile(sourceDirectory, "dsonames.json"));
+
+  applyMagnitudes(entries, features, messier.features);
+  for (const feature of features.filter(({ id }) => getDesignationCatalog(id) === "Sh2")) {
+    addEntry(entries, createSharplessEntry(feature));
+  }
+  for (const [id, { name }] of Object.entries(names)) {
+    entries.get(featureSchema.shape.id.parse(id))?.alternateNames.push(name);
+  }
+}
