@@ -2,9 +2,21 @@ import type { HorizontalPosition } from "@/models/coordinates";
 import { RADIANS_PER_DEGREE } from "@/utils/math";
 import { MS_PER_MINUTE } from "@/utils/time";
 
-import { type Ephemeris, getGeocentricVector, getTopocentricVector } from "./ephemeris";
+import {
+  type Ephemeris,
+  getDateToHorizontalRotation,
+  getGeocentricVector,
+  getTopocentricVector,
+} from "./ephemeris";
 import { convertVectorToHorizontal } from "./frames";
-import { computeAngleDeg, subtractVectors } from "./vector";
+import {
+  computeAngleDeg,
+  invertRotation,
+  normalizeVector,
+  rotateVector,
+  subtractVectors,
+  type Vector,
+} from "./vector";
 
 /** Over half a day's motion, so that each quarter names at least one night of every month. */
 const QUARTER_TOLERANCE_DEG = 7.5;
@@ -35,6 +47,15 @@ export interface MoonState {
 /** Returns the Moon's topocentric, unrefracted position at any `timeMs` that `ephemeris` covers. */
 export function getMoonPosition(ephemeris: Ephemeris, timeMs: number): HorizontalPosition {
   return convertVectorToHorizontal(getTopocentricVector(ephemeris, "moon", timeMs));
+}
+
+/** Returns the unit vector from the site to the Moon, in the equatorial frame of date. */
+export function getMoonDirection(ephemeris: Ephemeris, timeMs: number): Vector {
+  const horizontalToDate = invertRotation(getDateToHorizontalRotation(ephemeris, timeMs));
+  return rotateVector(
+    horizontalToDate,
+    normalizeVector(getTopocentricVector(ephemeris, "moon", timeMs)),
+  );
 }
 
 function computePhaseAngleDeg(ephemeris: Ephemeris, timeMs: number): number {

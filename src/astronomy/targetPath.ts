@@ -1,0 +1,67 @@
+import type { EquatorialPosition, HorizontalPosition } from "@/models/coordinates";
+import type { Interval } from "@/models/interval";
+import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
+
+import { getDateToHorizontalRotation, MS_PER_SIDEREAL_DEGREE } from "./ephemeris";
+import { convertEquatorialToVector, convertVectorToHorizontal } from "./frames";
+import type { Night } from "./night";
+import { addVectors, normalizeVector, rotateVector, type Vector } from "./vector";
+
+export const MS_PER_SIDEREAL_DAY = 360 * MS_PER_SIDEREAL_DEGREE;
+const SIDEREAL_RADIANS_PER_MS = RADIANS_PER_DEGREE / MS_PER_SIDEREAL_DEGREE;
+
+/**
+ * The circle of constant declination that a fixed target follows on one night. Along it,
+ * sin(altitude) = `sinAltMean` + `sinAltAmplitude` * cos(hour angle).
+ */
+export interface TargetPath {
+  /** Unit vector of the apparent place of date: with precession, nutation and aberration. */
+  direction: Vector;
+  /** Apparent declination of date. */
+  decDeg: number;
+  /** The upper transit nearest to solar midnight. */
+  transitMs: number;
+  sinAltMean: number;
+  sinAltAmplitude: number;
+}
+
+function findNearestTransitMs(transitMs: number, timeMs: number): number {
+  return transitMs + Math.round((timeMs - transitMs) / MS_PER_SIDEREAL_DAY) * MS_PER_SIDEREAL_DAY;
+}
+
+export function computeTargetPath(target: EquatorialPosition, night: Night): TargetPath {
+  const { j2000ToDate, aberration, latDeg, startMs, startSiderealTimeDeg } = night.ephemeris;
+  const geometric = rotateVector(j2000ToDate, convertEquatorialToVector(target));
+  const direction = normalizeVector(addVectors(geometric, aberration));
+  const { x, y, z: sinDec } = direction;
+  const cosDec = Math.sqrt(x * x + y * y);
+  const raDeg = Math.atan2(y, x) * DEGREES_PER_RADIAN;
+  const transitMs = startMs + (raDeg - startSiderealTimeDeg) * MS_PER_SIDEREAL_DEGREE;
+  return {
+    direction,
+    decDeg: Math.atan2(sinDec, cosDec) * DEGREES_PER_RADIAN,
+    transitMs: Math.round(findNearestTransitMs(transitMs, night.solarMidnightMs)),
+    sinAltMean: Math.sin(latDeg * RADIANS_PER_DEGREE) * sinDec,
+    sinAltAmplitude: Math.cos(latDeg * RADIANS_PER_DEGREE) * cosDec,
+  };
+}
+
+export function getPathAltitudeDeg(path: TargetPath, timeMs: number): number {
+  const cosHourAngle = Math.cos((timeMs - path.transitMs) * SIDEREAL_RADIANS_PER_MS);
+  const sinAlt = path.sinAltMean + path.sinAltAmplitude * cosHourAngle;
+  return Math.asin(clamp(sinAlt, -1, 1)) * DEGREES_PER_RADIAN;
+}
+
+export function getPathPosition(
+  path: TargetPath,
+  night: Night,
+  timeMs: number,
+): HorizontalPosition {
+  const rotation = getDateToHorizontalRotation(night.ephemeris, timeMs);
+  return convertVectorToHorizontal(rotateVector(rotation, path.direction));
+}
+
+/** Returns the instant within `interval` at which the target is highest. */
+export function findPeakMs(path: TargetPath, { startMs, endMs }: Interval): number {
+  return clamp(findNearestTransitMs(path.transitMs, (startMs + endMs) / 2), startMs, endMs);
+}

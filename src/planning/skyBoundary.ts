@@ -1,0 +1,162 @@
+import { computeElevationDeg, convertHorizontalToVector } from "@/astronomy/frames";
+import { MS_PER_SIDEREAL_DEGREE } from "@/astronomy/ephemeris";
+import { MS_PER_SIDEREAL_DAY, type TargetPath } from "@/astronomy/targetPath";
+import type { Interval } from "@/models/interval";
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
+
+/** Divides the 10-degree step of a profile, so that each of its corners is a vertex. */
+const MAX_AZIMUTH_STEP_DEG = 2.5;
+/** Ends the subdivision at a celestial pole, where the hour angle is discontinuous. */
+const MIN_AZIMUTH_STEP_DEG = 0.0005;
+/** The greatest arc between the middle of a segment and the true line. */
+const MAX_ERROR_DEG = 0.001;
+const BANDS_PER_DEGREE = 2;
+
+/** The east half of the sky has hour angles from -180 to 0, the west half from 0 to 180. */
+interface Vertex {
+  azDeg: number;
+  hourAngleDeg: number;
+  decDeg: number;
+}
+
+interface Segment {
+  minDecDeg: number;
+  maxDecDeg: number;
+  /** Hour angle at `minDecDeg`. */
+  hourAngleDeg: number;
+  /** Change of hour angle per degree of declination. */
+  slope: number;
+}
+
+/**
+ * A closed line round the zenith, in hour angle and declination. In those coordinates the line is
+ * fixed and a target moves along one declination, so its crossings need no time sampling.
+ */
+export interface SkyBoundary {
+  latDeg: number;
+  northAltDeg: number;
+  southAltDeg: number;
+  /** The segments that touch each declination band, indexed by `getBandIndex`. */
+  segmentsByBand: Segment[][];
+}
+
+function getBandIndex(decDeg: number): number {
+  return Math.floor((decDeg + 90) * BANDS_PER_DEGREE);
+}
+
+function addSegment(segmentsByBand: Segment[][], start: Vertex, end: Vertex): void {
+  if (start.decDeg === end.decDeg) return;
+  const south = start.decDeg < end.decDeg ? start : end;
+  const segment = {
+    minDecDeg: south.decDeg,
+    maxDecDeg: Math.max(start.decDeg, end.decDeg),
+    hourAngleDeg: south.hourAngleDeg,
+    slope: (end.hourAngleDeg - start.hourAngleDeg) / (end.decDeg - start.decDeg),
+  };
+  const lastIndex = getBandIndex(segment.maxDecDeg);
+  for (let index = getBandIndex(segment.minDecDeg); index <= lastIndex; index++) {
+    segmentsByBand[index].push(segment);
+  }
+}
+
+function computeMidpointErrorDeg(start: Vertex, middle: Vertex, end: Vertex): number {
+  const hourAngleErrorDeg = (start.hourAngleDeg + end.hourAngleDeg) / 2 - middle.hourAngleDeg;
+  const decErrorDeg = (start.decDeg + end.decDeg) / 2 - middle.decDeg;
+  return Math.hypot(hourAngleErrorDeg * Math.cos(middle.decDeg * RADIANS_PER_DEGREE), decErrorDeg);
+}
+
+/** Converts the line with altitude `getAltitudeDeg(azDeg)`, as seen from latitude `latDeg`. */
+export function createSkyBoundary(
+  latDeg: number,
+  getAltitudeDeg: (azDeg: number) => number,
+): SkyBoundary {
+  const sinLat = Math.sin(latDeg * RADIANS_PER_DEGREE);
+  const cosLat = Math.cos(latDeg * RADIANS_PER_DEGREE);
+  const segmentsByBand = Array.from({ length: getBandIndex(90) + 1 }, (): Segment[] => []);
+
+  function createVertex(azDeg: number, hourAngleSign: number): Vertex {
+    const {
+      x: east,
+      y: north,
+      z: up,
+    } = convertHorizontalToVector({ altDeg: getAltitudeDeg(azDeg), azDeg });
+    const vector = {
+      x: up * cosLat - north * sinLat,
+      y: Math.abs(east),
+      z: up * sinLat + north * cosLat,
+    };
+    const hourAngleDeg = hourAngleSign * Math.atan2(vector.y, vector.x) * DEGREES_PER_RADIAN;
+    return { azDeg, hourAngleDeg, decDeg: computeElevationDeg(vector) };
+  }
+
+  function subdivideArc(start: Vertex, end: Vertex, hourAngleSign: number): void {
+    const middle = createVertex((start.azDeg + end.azDeg) / 2, hourAngleSign);
+    const isAccurate = computeMidpointErrorDeg(start, middle, end) <= MAX_ERROR_DEG;
+    if (isAccurate || end.azDeg - start.azDeg <= MIN_AZIMUTH_STEP_DEG) {
+      addSegment(segmentsByBand, start, end);
+    } else {
+      subdivideArc(start, middle, hourAngleSign);
+      subdivideArc(middle, end, hourAngleSign);
+    }
+  }
+
+  for (let azDeg = 0; azDeg < 360; azDeg += MAX_AZIMUTH_STEP_DEG) {
+    const sign = azDeg < 180 ? -1 : 1;
+    subdivideArc(createVertex(azDeg, sign), createVertex(azDeg + MAX_AZIMUTH_STEP_DEG, sign), sign);
+  }
+  return {
+    latDeg,
+    northAltDeg: getAltitudeDeg(0),
+    southAltDeg: getAltitudeDeg(180),
+    segmentsByBand,
+  };
+}
+
+/** Returns the ascending times after transit at which a target at `decDeg` crosses `boundary`. */
+function findCrossingOffsetsMs(boundary: SkyBoundary, decDeg: number): number[] {
+  const offsetsMs: number[] = [];
+  const segments = boundary.segmentsByBand[getBandIndex(decDeg)];
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index];
+    // The half-open range counts a vertex that two segments share exactly once.
+    if (decDeg < segment.minDecDeg || decDeg >= segment.maxDecDeg) continue;
+    const hourAngleDeg = segment.hourAngleDeg + (decDeg - segment.minDecDeg) * segment.slope;
+    offsetsMs.push(hourAngleDeg * MS_PER_SIDEREAL_DEGREE);
+  }
+  return offsetsMs.sort((a, b) => a - b);
+}
+
+function isAboveAtLowerTransit(boundary: SkyBoundary, decDeg: number): boolean {
+  const sumDeg = boundary.latDeg + decDeg;
+  return Math.abs(sumDeg) - 90 > (sumDeg > 0 ? boundary.northAltDeg : boundary.southAltDeg);
+}
+
+/** Returns the parts of `range` in which the target is above `boundary`. */
+export function findIntervalsAboveBoundary(
+  boundary: SkyBoundary,
+  { decDeg, transitMs }: TargetPath,
+  range: Interval,
+): Interval[] {
+  const offsetsMs = findCrossingOffsetsMs(boundary, decDeg);
+  if (isAboveAtLowerTransit(boundary, decDeg)) {
+    if (offsetsMs.length === 0) return [{ startMs: range.startMs, endMs: range.endMs }];
+    // The first crossing is a set. Moved one day on, it pairs with the last rise.
+    offsetsMs.push(offsetsMs[0] + MS_PER_SIDEREAL_DAY);
+    offsetsMs.shift();
+  }
+  if (offsetsMs.length === 0) return [];
+
+  const intervals: Interval[] = [];
+  const lastSetMs = transitMs + offsetsMs[offsetsMs.length - 1];
+  const firstDayIndex = Math.ceil((range.startMs - lastSetMs) / MS_PER_SIDEREAL_DAY);
+  let dayTransitMs = transitMs + firstDayIndex * MS_PER_SIDEREAL_DAY;
+  while (dayTransitMs + offsetsMs[0] < range.endMs) {
+    for (let index = 0; index < offsetsMs.length; index += 2) {
+      const startMs = Math.max(Math.round(dayTransitMs + offsetsMs[index]), range.startMs);
+      const endMs = Math.min(Math.round(dayTransitMs + offsetsMs[index + 1]), range.endMs);
+      if (startMs < endMs) intervals.push({ startMs, endMs });
+    }
+    dayTransitMs += MS_PER_SIDEREAL_DAY;
+  }
+  return intervals;
+}
