@@ -9,10 +9,14 @@ const KOTLIN_DIRECTORY = "android/src/main/java/expo/modules/storebilling";
 
 function resolveBillingModule(platform) {
   const cliPath = require.resolve("expo/bin/autolinking");
-  const output = execFileSync(process.execPath, [cliPath, "resolve", "--platform", platform, "--json"], {
-    cwd: PROJECT_DIRECTORY,
-    encoding: "utf8",
-  });
+  const output = execFileSync(
+    process.execPath,
+    [cliPath, "resolve", "--platform", platform, "--json"],
+    {
+      cwd: PROJECT_DIRECTORY,
+      encoding: "utf8",
+    },
+  );
   return JSON.parse(output).modules.find(({ packageName }) => packageName === "store-billing");
 }
 

@@ -163,7 +163,9 @@ test("getProducts returns only the plans that the store sells, with its prices",
 test("restore reads the subscriptions after synchronising with the store", async () => {
   const { billing, nativeModule } = setUpBilling();
   nativeModule.synchronizePurchases.mockImplementation(async () => {
-    nativeModule.getSubscriptions.mockResolvedValue([{ productId: PRODUCT_ID, state: "subscribed" }]);
+    nativeModule.getSubscriptions.mockResolvedValue([
+      { productId: PRODUCT_ID, state: "subscribed" },
+    ]);
   });
 
   expect((await billing.restore()).status).toBe("active");
