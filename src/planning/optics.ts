@@ -4,7 +4,7 @@ import type { FieldOfView, Rig } from "@/models/rig";
 export type Optics = Pick<Rig, "focalMm" | "reducer" | "sensorWpx" | "sensorHpx" | "pixelUm">;
 
 /** Rounded as in the customary formula, so that results equal those of other calculators. */
-export const ARCMIN_PER_RADIAN = 3438;
+const ARCMIN_PER_RADIAN = 3438;
 const ARCSEC_PER_MILLIRADIAN = 206.265;
 const UM_PER_MM = 1000;
 

@@ -1,0 +1,111 @@
+import type { Dso } from "@/models/dso";
+import type { Frame } from "@/models/frame";
+import type { FieldOfView } from "@/models/rig";
+import { normalizeDegrees, RADIANS_PER_DEGREE } from "@/utils/math";
+
+import { DEFAULT_OVERLAP_PCT, PANEL_COUNT_LIMITS, type MosaicGrid } from "./mosaic";
+import { computeFieldOfView, computeImageScale, type Optics } from "./optics";
+
+type TargetShape = Pick<Dso, "majArcmin" | "minArcmin" | "paDeg">;
+
+/** How a target sits in a rig's frame when their long axes are aligned. */
+export type RigFit =
+  | { kind: "unknown" }
+  | { kind: "small"; sizePx: number }
+  | { kind: "single"; fillPct: number }
+  | ({ kind: "mosaic" } & MosaicGrid);
+
+/** A target's extent along each side of a frame, as a fraction of that side. */
+interface FillFractions {
+  widthFraction: number;
+  heightFraction: number;
+}
+
+const MIN_FILL_FRACTION = 0.1;
+
+/** Above 1, because a catalogue size includes faint edges that a single frame can crop. */
+const MAX_FILL_FRACTION = 1.1;
+
+function computeLongSideFraction(target: TargetShape, fieldOfView: FieldOfView): number {
+  return target.majArcmin / Math.max(fieldOfView.widthArcmin, fieldOfView.heightArcmin);
+}
+
+/** The "Fits my rig" filter: the major axis is 10–110% of the frame's long side. */
+export function fitsFieldOfView(target: TargetShape, fieldOfView: FieldOfView): boolean {
+  const fraction = computeLongSideFraction(target, fieldOfView);
+  return fraction >= MIN_FILL_FRACTION && fraction <= MAX_FILL_FRACTION;
+}
+
+/** Returns the angle from the frame's top to its long axis. */
+function getLongAxisAngleDeg({ widthArcmin, heightArcmin }: FieldOfView): number {
+  return widthArcmin >= heightArcmin ? 90 : 0;
+}
+
+/**
+ * Returns the frame position angle, 0 to 180 degrees, that lays the frame's long side along the
+ * target's major axis, or null when the catalogue gives no direction for that axis.
+ */
+export function computeBestFitPaDeg(target: TargetShape, fieldOfView: FieldOfView): number | null {
+  if (target.paDeg === undefined) return null;
+  return normalizeDegrees(target.paDeg - getLongAxisAngleDeg(fieldOfView)) % 180;
+}
+
+/** Treats the target as an ellipse whose major axis is `axisAngleDeg` from the frame's top. */
+function computeFillFractions(
+  { majArcmin, minArcmin = majArcmin }: TargetShape,
+  { widthArcmin, heightArcmin }: FieldOfView,
+  axisAngleDeg: number,
+): FillFractions {
+  const sinAngle = Math.sin(axisAngleDeg * RADIANS_PER_DEGREE);
+  const cosAngle = Math.cos(axisAngleDeg * RADIANS_PER_DEGREE);
+  return {
+    widthFraction: Math.hypot(majArcmin * sinAngle, minArcmin * cosAngle) / widthArcmin,
+    heightFraction: Math.hypot(majArcmin * cosAngle, minArcmin * sinAngle) / heightArcmin,
+  };
+}
+
+function countPanels(fillFraction: number, overlapPct: number): number {
+  if (fillFraction <= MAX_FILL_FRACTION) return 1;
+  return Math.ceil((Math.round(fillFraction * 100) - overlapPct) / (100 - overlapPct));
+}
+
+/** Classifies the fit. The panel counts of a mosaic can exceed `PANEL_COUNT_LIMITS`. */
+export function computeRigFit(target: TargetShape, optics: Optics): RigFit {
+  if (target.majArcmin === 0) return { kind: "unknown" };
+
+  const fieldOfView = computeFieldOfView(optics);
+  if (computeLongSideFraction(target, fieldOfView) < MIN_FILL_FRACTION) {
+    const sizePx = Math.round((target.majArcmin * 60) / computeImageScale(optics));
+    return { kind: "small", sizePx };
+  }
+
+  const axisAngleDeg = getLongAxisAngleDeg(fieldOfView);
+  const { widthFraction, heightFraction } = computeFillFractions(target, fieldOfView, axisAngleDeg);
+  const fillFraction = Math.max(widthFraction, heightFraction);
+  if (fillFraction <= MAX_FILL_FRACTION) {
+    return { kind: "single", fillPct: Math.round(fillFraction * 100) };
+  }
+  return {
+    kind: "mosaic",
+    mosaicCols: countPanels(widthFraction, DEFAULT_OVERLAP_PCT),
+    mosaicRows: countPanels(heightFraction, DEFAULT_OVERLAP_PCT),
+  };
+}
+
+/**
+ * Returns the smallest grid, up to 5 × 5, that covers the target at the frame's angle and overlap.
+ * A target without a position angle is taken to lie along the frame's long side.
+ */
+export function suggestMosaicGrid(
+  target: TargetShape,
+  fieldOfView: FieldOfView,
+  { paDeg, overlapPct }: Pick<Frame, "paDeg" | "overlapPct">,
+): MosaicGrid {
+  const axisAngleDeg =
+    target.paDeg === undefined ? getLongAxisAngleDeg(fieldOfView) : target.paDeg - paDeg;
+  const { widthFraction, heightFraction } = computeFillFractions(target, fieldOfView, axisAngleDeg);
+  return {
+    mosaicCols: Math.min(countPanels(widthFraction, overlapPct), PANEL_COUNT_LIMITS.maximum),
+    mosaicRows: Math.min(countPanels(heightFraction, overlapPct), PANEL_COUNT_LIMITS.maximum),
+  };
+}
