@@ -8,6 +8,7 @@ import type { DsoType } from "@/models/dso";
 import { normalizeDegrees } from "@/utils/math";
 
 import { addEntry, listEntries, type CatalogEntry, type EntryMap } from "./catalogEntry";
+import { selectVisualMagnitude } from "./photometry";
 
 const SOURCE_PATH = "d3-celestial/data";
 
@@ -20,12 +21,8 @@ const SHARPLESS_TYPE_BY_CODE: Partial<Record<string, DsoType>> = {
 /** The source writes 999 for an unknown magnitude. */
 const MAX_MAGNITUDE = 25;
 
-const TYPICAL_GALAXY_COLOR_INDEX = 0.8;
-const MIN_GALAXY_COLOR_INDEX = 0.2;
-
 const featureSchema = z.object({
-  // "Sh2 155" and "M31" become "Sh2-155" and "M 31".
-  id: z.string().transform((id) => id.replace(/^Sh2 /, "Sh2-").replace(/^M(?=\d)/, "M ")),
+  id: z.string().transform(convertDesignation),
   properties: z.object({ type: z.string(), mag: z.coerce.number(), dim: z.string() }),
   geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
 });
@@ -33,6 +30,11 @@ const collectionSchema = z.object({ features: z.array(featureSchema) });
 const namesSchema = z.record(z.string(), z.object({ name: z.string() }));
 
 type Feature = z.infer<typeof featureSchema>;
+
+/** Converts "Sh2 155" and "M31" to "Sh2-155" and "M 31". */
+function convertDesignation(sourceId: string): string {
+  return sourceId.replace(/^Sh2 /, "Sh2-").replace(/^M(?=\d)/, "M ");
+}
 
 function readSourceFile(sourceDirectory: string, fileName: string): unknown {
   return JSON.parse(readFileSync(join(sourceDirectory, SOURCE_PATH, fileName), "utf8"));
@@ -50,17 +52,6 @@ function createSharplessEntry({ id, properties, geometry }: Feature): CatalogEnt
     majArcmin,
     minArcmin,
   };
-}
-
-/**
- * Returns the V magnitude of `entry`, whose `mag` is still in the B band. A `visualMag` that makes
- * a galaxy implausibly blue measures only its nucleus, so B and a typical colour replace it.
- */
-function selectVisualMagnitude(entry: CatalogEntry, visualMag?: number): number | undefined {
-  const blueMag = entry.mag;
-  if (entry.type !== "galaxy" || blueMag === undefined) return visualMag ?? blueMag;
-  const isPlausible = visualMag !== undefined && blueMag - visualMag >= MIN_GALAXY_COLOR_INDEX;
-  return isPlausible ? visualMag : blueMag - TYPICAL_GALAXY_COLOR_INDEX;
 }
 
 function applyMagnitudes(entries: EntryMap, features: Feature[], messierFeatures: Feature[]): void {
@@ -91,6 +82,6 @@ export function applyCelestialData(entries: EntryMap, sourceDirectory: string): 
     addEntry(entries, createSharplessEntry(feature));
   }
   for (const [id, { name }] of Object.entries(names)) {
-    entries.get(featureSchema.shape.id.parse(id))?.alternateNames.push(name);
+    entries.get(convertDesignation(id))?.alternateNames.push(name);
   }
 }

@@ -6,6 +6,10 @@ import type { StellariumRecord } from "./stellariumCatalog";
 
 const LIGHT_YEARS_PER_KPC = 3261.56;
 
+/** A smaller distance belongs to a foreground star. */
+const MIN_DISTANCE_KPC = 0.1;
+const MIN_GALAXY_DISTANCE_KPC = 40;
+
 /** c / H0 for H0 = 70 km/s/Mpc. */
 const HUBBLE_DISTANCE_LY = 13.97e9;
 
@@ -23,7 +27,8 @@ function isGalaxy(entry: CatalogEntry): boolean {
 }
 
 function computeDistanceLy(entry: CatalogEntry, record: StellariumRecord): number | undefined {
-  if (record.distanceKpc > 0) return record.distanceKpc * LIGHT_YEARS_PER_KPC;
+  const minDistanceKpc = isGalaxy(entry) ? MIN_GALAXY_DISTANCE_KPC : MIN_DISTANCE_KPC;
+  if (record.distanceKpc >= minDistanceKpc) return record.distanceKpc * LIGHT_YEARS_PER_KPC;
   const isInHubbleFlow = record.redshift >= MIN_REDSHIFT && record.redshift <= MAX_REDSHIFT;
   return isGalaxy(entry) && isInHubbleFlow ? record.redshift * HUBBLE_DISTANCE_LY : undefined;
 }

@@ -6,7 +6,7 @@ import { LIST_SEPARATOR, type ObjectRow } from "@/storage/catalogRepository";
 import { normalizeSearchText } from "@/utils/text";
 
 import type { CatalogEntry } from "./catalogEntry";
-import { resolveSurfaceBrightness } from "./surfaceBrightness";
+import { resolveSurfaceBrightness } from "./photometry";
 
 const CATALOG_ORDER: readonly DsoCatalog[] = ["M", "NGC", "IC", "C", "Sh2", "other"];
 const FREE_TIER_MAX_MAGNITUDE = 11;
@@ -59,6 +59,7 @@ function listDistinctAlternateNames({ commonName = "", alternateNames }: Catalog
 function createObjectRow(entry: CatalogEntry, rowIndex: number): ObjectRow {
   const [id, ...otherDesignations] = entry.designations;
   const surfaceBrightness = resolveSurfaceBrightness(entry);
+  const { majArcmin = 0, minArcmin } = entry;
   const mag = entry.mag === undefined ? null : roundToDecimals(entry.mag, 1);
   return {
     rowIndex,
@@ -70,8 +71,8 @@ function createObjectRow(entry: CatalogEntry, rowIndex: number): ObjectRow {
     type: entry.type,
     raDeg: roundToDecimals(entry.raDeg, 5),
     decDeg: roundToDecimals(entry.decDeg, 5),
-    majArcmin: roundToDecimals(entry.majArcmin ?? 0, 2),
-    minArcmin: entry.minArcmin ? roundToDecimals(entry.minArcmin, 2) : null,
+    majArcmin: roundToDecimals(majArcmin, 2),
+    minArcmin: minArcmin ? roundToDecimals(Math.min(minArcmin, majArcmin), 2) : null,
     paDeg: entry.paDeg === undefined ? null : entry.paDeg % 180,
     mag,
     surfaceBrightnessMagArcsec2: roundToDecimals(surfaceBrightness.magArcsec2, 1),
