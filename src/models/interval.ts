@@ -1,5 +1,1 @@
-/** A half-open time range in epoch milliseconds. */
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
+export type { Interval } from "@/utils/intervals";

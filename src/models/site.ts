@@ -24,3 +24,6 @@ export interface HorizonProfile {
 }
 
 export const FLAT_HORIZON_ALTITUDES_DEG: readonly number[] = Array(HORIZON_POINT_COUNT).fill(0);
+
+/** A position that the user has chosen but not yet confirmed as a site. */
+export type SiteDraft = Omit<Site, "id" | "isActive">;

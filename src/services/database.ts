@@ -48,3 +48,19 @@ export function createDatabase(connection: SqlExecutor): Database {
       }),
   };
 }
+
+/** Returns a database that calls `openDatabase` on first use, and again after a failure to open. */
+export function createLazyDatabase(openDatabase: () => Promise<Database>): Database {
+  let database: Database | undefined;
+
+  async function getDatabase(): Promise<Database> {
+    database ??= await openDatabase();
+    return database;
+  }
+
+  return createDatabase({
+    executeScript: async (sql) => (await getDatabase()).executeScript(sql),
+    runStatement: async (sql, parameters) => (await getDatabase()).runStatement(sql, parameters),
+    queryRows: async (sql, parameters) => (await getDatabase()).queryRows(sql, parameters),
+  });
+}

@@ -1,0 +1,18 @@
+import type { ForecastHour } from "@/models/forecast";
+import type { Site } from "@/models/site";
+
+/** One hour as a source reports it, before it is cached for a site. */
+export type ForecastReading = Omit<ForecastHour, "siteId" | "fetchedAt">;
+
+export interface ForecastAttribution {
+  /** Shown after "Weather data by". */
+  name: string;
+  url: string | null;
+}
+
+export interface ForecastSource {
+  /** Returns the credit that must appear wherever this source's data does. */
+  getAttribution(): ForecastAttribution;
+  /** Fetches yesterday and `dayCount` days from today, in the site's zone. */
+  fetchForecast(site: Site, dayCount: number): Promise<ForecastReading[]>;
+}
