@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { Text, type TextProps, type TextStyle } from "react-native";
+
+import { MAX_FONT_SCALE } from "@/theme/metrics";
+import type { ColorName } from "@/theme/palettes";
+import { FONT_FAMILY, TEXT_STYLES, type TextVariant } from "@/theme/typography";
+import { usePalette } from "@/theme/usePalette";
+
+const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
+  display: "title",
+  title: "title",
+  heading: "title",
+  engraved: "value",
+  readout: "value",
+  body: "body",
+  bodyStrong: "title",
+  detail: "body",
+  detailStrong: "title",
+  caption: "secondary",
+  captionStrong: "value",
+  label: "accent",
+};
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+}
+
+export function AppText({
+  variant = "body",
+  color,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color ?? DEFAULT_COLORS[variant]], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+/** A key value inside an `AppText`. It inherits the size. */
+export function Strong({
+  color = "value",
+  children,
+}: PropsWithChildren<{ color?: ColorName }>): ReactNode {
+  const palette = usePalette();
+  return <Text style={{ fontFamily: FONT_FAMILY.strong, color: palette[color] }}>{children}</Text>;
+}

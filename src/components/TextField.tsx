@@ -1,0 +1,152 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
+import { FONT_FAMILY, TEXT_STYLES } from "@/theme/typography";
+import { createStylesHook, usePalette } from "@/theme/usePalette";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+
+interface InputBoxProps extends TextInputProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+function InputBox({
+  leading,
+  trailing,
+  isInvalid,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactNode {
+  const palette = usePalette();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Row gap="sm" style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {leading}
+      <TextInput
+        autoCorrect={false}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={palette.secondary}
+        selectionColor={palette.accent}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+        style={styles.input}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+export interface TextFieldProps extends Omit<InputBoxProps, "isInvalid"> {
+  label: string;
+  unit?: string;
+  error?: string;
+  /** Shares the width of a `Row` with its siblings. */
+  isFlexible?: boolean;
+}
+
+/** A labelled input with its error beneath it. */
+export function TextField({
+  label,
+  unit,
+  error,
+  isFlexible,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" isFlexible={isFlexible}>
+      <AppText variant="caption" aria-hidden>
+        {label}
+      </AppText>
+      <InputBox
+        aria-label={label}
+        isInvalid={error !== undefined}
+        trailing={
+          unit ? (
+            <AppText variant="detail" color="secondary" style={styles.unit}>
+              {unit}
+            </AppText>
+          ) : null
+        }
+        {...inputProps}
+      />
+      {error ? (
+        <AppText variant="caption" color="bad" role="alert">
+          {error}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+interface SearchFieldProps extends TextInputProps {
+  /** Also the accessible name. */
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  return (
+    <InputBox
+      aria-label={props.placeholder}
+      autoCapitalize="none"
+      returnKeyType="search"
+      maxLength={100}
+      leading={<Icon name="search-outline" size={18} color="secondary" />}
+      trailing={
+        props.value !== "" && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            variant="plain"
+            onPress={() => props.onChangeText("")}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  box: {
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.controlBorder,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.accent },
+  invalid: { borderColor: palette.bad },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 0,
+    // The box's border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: TEXT_STYLES.body.fontSize,
+    color: palette.title,
+  },
+  unit: { marginRight: SPACING.md },
+}));
