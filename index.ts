@@ -1,0 +1,24 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import { createDeviceCameraAccess } from "@/services/camera";
+import { createDeviceClock } from "@/services/clock";
+import { createDeviceDatabaseFiles } from "@/services/databaseFiles";
+import { createDeviceMotionSource } from "@/services/deviceMotion";
+import { createDeviceFileExchange } from "@/services/fileExchange";
+import { createDeviceLocationSource } from "@/services/location";
+import type { Services } from "@/services/services";
+import { createStoreBilling } from "@/services/storeBilling";
+
+const services: Services = {
+  billing: createStoreBilling(),
+  camera: createDeviceCameraAccess(),
+  clock: createDeviceClock(),
+  databaseFiles: createDeviceDatabaseFiles(),
+  fileExchange: createDeviceFileExchange(),
+  location: createDeviceLocationSource(),
+  motion: createDeviceMotionSource(),
+};
+
+registerRootComponent(() => createElement(App, { services }));
