@@ -1,0 +1,41 @@
+import {
+  BUNDLED_DATABASE_ASSETS,
+  createDeviceDatabaseFiles,
+  wrapSqliteConnection,
+  type DatabaseFiles,
+} from "@/services/databaseFiles";
+import type { FileExchange } from "@/services/fileExchange";
+import { Asset } from "expo-asset";
+import { getDocumentAsync } from "expo-document-picker";
+import { deserializeDatabaseAsync } from "expo-sqlite";
+
+
+/** A browser has no file system to copy a bundled database to, so it opens one in memory. */
+export function createBrowserDatabaseFiles(): DatabaseFiles {
+  return {
+    ...createDeviceDatabaseFiles(),
+    async openBundledDatabase(name) {
+      const response = await fetch(Asset.fromModule(BUNDLED_DATABASE_ASSETS[name]).uri);
+      const fileBytes = new Uint8Array(await response.arrayBuffer());
+      return wrapSqliteConnection(await deserializeDatabaseAsync(fileBytes));
+    },
+  };
+}
+
+/** A browser has no share sheet, so a shared file is downloaded. */
+export function createBrowserFileExchange(): FileExchange {
+  return {
+    async shareFile({ fileName, text, mimeType }) {
+      const link = document.createElement("a");
+      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      link.download = fileName;
+      link.click();
+    },
+    async pickFile() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
+      return file
+        ? { fileName: file.name, sizeBytes: file.size, readText: () => file.text() }
+        : null;
+    },
+  };
+}
