@@ -31,6 +31,10 @@ module.exports = {
     {
       displayName: "node",
       testMatch: ["<rootDir>/test/**/*.test.ts"],
+      transform: {
+        "\\.[jt]sx?$": "babel-jest",
+        "\\.(jpg|png)$": "jest-expo/src/preset/assetFileTransformer.js",
+      },
       moduleNameMapper,
     },
     createPlatformProject("ios"),

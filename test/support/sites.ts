@@ -14,3 +14,8 @@ export function createSite(overrides: Partial<Site> = {}): Site {
     ...overrides,
   };
 }
+
+/** Returns a row of the `horizons` table, for a scenario. */
+export function createHorizonRow(altitudesDeg: readonly number[], siteId = "boulder") {
+  return { siteId, altitudesJson: JSON.stringify(altitudesDeg) };
+}
