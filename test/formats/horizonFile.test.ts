@@ -61,6 +61,7 @@ describe("parseHorizonFile", () => {
   it.each([
     ["0 10\n\n90 high", "Line 3: the altitude, “high”, is not a number."],
     ["0 1O\n90 20\n180 30", "Line 1: the altitude, “1O”, is not a number."],
+    ["O 10\n90 20\n180 30", "Line 1: the azimuth, “O”, is not a number."],
     ["0,10\neast,20", "Line 2: the azimuth, “east”, is not a number."],
     ["0,10\n90\n180,20", "Line 2: the altitude is missing."],
     ["0,10,5\n90,,5", "Line 2: the altitude is missing."],

@@ -14,15 +14,15 @@ const MAX_QUOTED_LENGTH = 24;
 
 const COMMENT_MARKER = /#|\/\/|^; ?(?=[a-z][^;]*$)/i;
 const QUOTED_DECIMAL_COMMA = /"([^",]*\d),(\d+)"/g;
+const THROUGH_LAST_CELL = /^.*[^\s,;]/;
 const EXPONENT_NOTATION = /^[+-]?\d+(?:[.,]\d+)?e[+-]?\d+$/i;
 
 function cleanContent(content: string): string {
-  return content
+  const unquotedText = content
     .replace(/[°º]/g, "")
     .replace(QUOTED_DECIMAL_COMMA, "$1.$2")
-    .replace(/"/g, "")
-    .replace(/[\s,;]+$/, "")
-    .trim();
+    .replace(/"/g, "");
+  return THROUGH_LAST_CELL.exec(unquotedText)?.[0].trim() ?? "";
 }
 
 /** Splits `text` into its non-blank lines. */

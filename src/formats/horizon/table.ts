@@ -12,10 +12,14 @@ interface ColumnLayout {
 /** Azimuth, altitude and an optional upper limit or light dome. */
 const DEFAULT_LAYOUT: ColumnLayout = { azimuthIndex: 0, altitudeIndex: 1, columnCount: 3 };
 
+/** Bounds the search for the first point, so that an unrelated text file is refused quickly. */
+const MAX_PREAMBLE_LINE_COUNT = 1000;
+
 const WHITESPACE = /\s+/;
+const WORD = /\p{L}{2}/u;
 
 /** In order of precedence. A bare comma is last, because it can be a decimal separator. */
-const DELIMITERS = [/[;|]/, /\t+/, /,\s+|\s+,/, WHITESPACE, /,/];
+const DELIMITERS = [/[;|]/, /\t+/, /,\s|\s,/, WHITESPACE, /,/];
 
 const AZIMUTH_HEADING = /\b(?:az|heading|bearing)/i;
 const ALTITUDE_HEADING = /\b(?:(?:min_?)?alt|el\b|elev|lower)/i;
@@ -31,6 +35,7 @@ function countNumbers(cells: string[]): number {
 /** Detected for each line, because N.I.N.A. accepts files that mix delimiters. */
 function detectDelimiter({ content }: Line): RegExp {
   const candidates = DELIMITERS.filter((delimiter) => delimiter.test(content));
+  if (candidates.length === 1) return candidates[0];
   const delimiter = candidates.find((candidate) => countNumbers(content.split(candidate)) >= 2);
   return delimiter ?? candidates[0] ?? WHITESPACE;
 }
@@ -54,18 +59,19 @@ function resolveLayout(header: string, row: Line): ColumnLayout {
     : DEFAULT_LAYOUT;
 }
 
-/** True for a malformed point too, so that it is reported, but not for the title "2026 survey". */
+/** True for a malformed point too, so that it is reported. False for "Pier 2" or "2026 survey". */
 function isDataRow(line: Line, layout: ColumnLayout): boolean {
   const cells = splitCells(line);
-  const azDeg = parseCell(cells[layout.azimuthIndex]);
-  if (azDeg === null) return false;
-  return isAzimuthInRange(azDeg) || parseCell(cells[layout.altitudeIndex]) !== null;
+  const azimuthCell = cells[layout.azimuthIndex] ?? "";
+  if (parseCell(cells[layout.altitudeIndex]) !== null) return !WORD.test(azimuthCell);
+  const azDeg = parseCell(azimuthCell);
+  return azDeg !== null && isAzimuthInRange(azDeg);
 }
 
 /** Skips titles up to the first data row. The header, if any, can be a row or a comment. */
 function findTable(lines: Line[]): { rows: Line[]; layout: ColumnLayout } {
   let header = "";
-  for (const [index, line] of lines.entries()) {
+  for (const [index, line] of lines.slice(0, MAX_PREAMBLE_LINE_COUNT).entries()) {
     if (CEILING_HEADING.test(line.content)) {
       throw new HorizonFileError(`${line.location}: a ceiling is not supported, only a skyline.`);
     }
