@@ -6,6 +6,7 @@ import { MS_PER_DAY } from "@/utils/time";
 
 import {
   computeDateToHorizontalRotation,
+  computeElevationDeg,
   computeJ2000ToDateRotation,
   computeSiderealTimeDeg,
 } from "./frames";
@@ -17,6 +18,7 @@ export const MS_PER_SIDEREAL_DEGREE = MS_PER_DAY / 360.98564737;
 const SAMPLE_INDICES = [0, 1, 2, 3];
 const SAMPLE_STEP_MS = MS_PER_DAY / 3;
 const LIGHT_TIME_MS_PER_AU = MS_PER_DAY / C_AUDAY;
+const MAX_ABERRATION_DEG = 0.006;
 // WGS 84 ellipsoid.
 const EARTH_RADIUS_AU = 6378.137 / KM_PER_AU;
 const EARTH_ECCENTRICITY_SQUARED = 0.00669438;
@@ -29,20 +31,22 @@ export type EphemerisBody = "sun" | "moon";
  */
 export interface Ephemeris {
   latDeg: number;
+  sinLat: number;
+  cosLat: number;
   startMs: number;
   startSiderealTimeDeg: number;
   j2000ToDate: Rotation;
   /** Earth's velocity of date as a fraction of the speed of light. */
   aberration: Vector;
+  /** The most by which an apparent declination of date differs from its J2000 value. */
+  maxDeclinationShiftDeg: number;
   /** From Earth's centre to the site at sea level, in AU, in the horizontal frame. */
   siteOffset: Vector;
   /** Geocentric positions of date in AU, `SAMPLE_STEP_MS` apart from `startMs`. */
   samples: Record<EphemerisBody, Vector[]>;
 }
 
-function computeSiteOffset(latDeg: number): Vector {
-  const sinLat = Math.sin(latDeg * RADIANS_PER_DEGREE);
-  const cosLat = Math.cos(latDeg * RADIANS_PER_DEGREE);
+function computeSiteOffset(sinLat: number, cosLat: number): Vector {
   const radiusFactor = Math.sqrt(1 - EARTH_ECCENTRICITY_SQUARED * sinLat * sinLat);
   const north = (-EARTH_ECCENTRICITY_SQUARED * sinLat * cosLat) / radiusFactor;
   return scaleVector({ x: 0, y: north, z: radiusFactor }, EARTH_RADIUS_AU);
@@ -59,13 +63,18 @@ export function createEphemeris(site: GeographicPosition, startMs: number): Ephe
   const timesMs = SAMPLE_INDICES.map((index) => startMs + index * SAMPLE_STEP_MS);
   const sun = timesMs.map((timeMs) => rotateVector(j2000ToDate, computeSunJ2000Vector(timeMs)));
   const moon = timesMs.map((timeMs) => rotateVector(j2000ToDate, GeoMoon(new Date(timeMs))));
+  const sinLat = Math.sin(site.lat * RADIANS_PER_DEGREE);
+  const cosLat = Math.cos(site.lat * RADIANS_PER_DEGREE);
   return {
     latDeg: site.lat,
+    sinLat,
+    cosLat,
     startMs,
     startSiderealTimeDeg: computeSiderealTimeDeg(site.lon, startMs),
     j2000ToDate,
     aberration: scaleVector(subtractVectors(sun[1], sun[2]), LIGHT_TIME_MS_PER_AU / SAMPLE_STEP_MS),
-    siteOffset: computeSiteOffset(site.lat),
+    maxDeclinationShiftDeg: 90 - computeElevationDeg(j2000ToDate[2]) + MAX_ABERRATION_DEG,
+    siteOffset: computeSiteOffset(sinLat, cosLat),
     samples: { sun, moon },
   };
 }

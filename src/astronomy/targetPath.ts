@@ -5,7 +5,7 @@ import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 import { getDateToHorizontalRotation, MS_PER_SIDEREAL_DEGREE } from "./ephemeris";
 import { convertEquatorialToVector, convertVectorToHorizontal } from "./frames";
 import type { Night } from "./night";
-import { addVectors, normalizeVector, rotateVector, type Vector } from "./vector";
+import { rotateVector, type Vector } from "./vector";
 
 export const MS_PER_SIDEREAL_DAY = 360 * MS_PER_SIDEREAL_DEGREE;
 const SIDEREAL_RADIANS_PER_MS = RADIANS_PER_DEGREE / MS_PER_SIDEREAL_DEGREE;
@@ -29,20 +29,31 @@ function findNearestTransitMs(transitMs: number, timeMs: number): number {
   return transitMs + Math.round((timeMs - transitMs) / MS_PER_SIDEREAL_DAY) * MS_PER_SIDEREAL_DAY;
 }
 
+/**
+ * This runs once per object of a ranking. It works on components because, without a JIT, the calls
+ * and intermediate objects of the general vector functions more than double its cost.
+ */
 export function computeTargetPath(target: EquatorialPosition, night: Night): TargetPath {
-  const { j2000ToDate, aberration, latDeg, startMs, startSiderealTimeDeg } = night.ephemeris;
-  const geometric = rotateVector(j2000ToDate, convertEquatorialToVector(target));
-  const direction = normalizeVector(addVectors(geometric, aberration));
-  const { x, y, z: sinDec } = direction;
-  const cosDec = Math.sqrt(x * x + y * y);
+  const { ephemeris } = night;
+  const { j2000ToDate, aberration } = ephemeris;
+  const { 0: xAxis, 1: yAxis, 2: zAxis } = j2000ToDate;
+  const { x: x2000, y: y2000, z: z2000 } = convertEquatorialToVector(target);
+  const x = xAxis.x * x2000 + xAxis.y * y2000 + xAxis.z * z2000 + aberration.x;
+  const y = yAxis.x * x2000 + yAxis.y * y2000 + yAxis.z * z2000 + aberration.y;
+  const z = zAxis.x * x2000 + zAxis.y * y2000 + zAxis.z * z2000 + aberration.z;
+  const length = Math.sqrt(x * x + y * y + z * z);
+  const direction = { x: x / length, y: y / length, z: z / length };
+
+  const decRad = Math.asin(direction.z);
   const raDeg = Math.atan2(y, x) * DEGREES_PER_RADIAN;
-  const transitMs = startMs + (raDeg - startSiderealTimeDeg) * MS_PER_SIDEREAL_DEGREE;
+  const transitMs =
+    ephemeris.startMs + (raDeg - ephemeris.startSiderealTimeDeg) * MS_PER_SIDEREAL_DEGREE;
   return {
     direction,
-    decDeg: Math.atan2(sinDec, cosDec) * DEGREES_PER_RADIAN,
+    decDeg: decRad * DEGREES_PER_RADIAN,
     transitMs: Math.round(findNearestTransitMs(transitMs, night.solarMidnightMs)),
-    sinAltMean: Math.sin(latDeg * RADIANS_PER_DEGREE) * sinDec,
-    sinAltAmplitude: Math.cos(latDeg * RADIANS_PER_DEGREE) * cosDec,
+    sinAltMean: ephemeris.sinLat * direction.z,
+    sinAltAmplitude: ephemeris.cosLat * Math.cos(decRad),
   };
 }
 

@@ -11,7 +11,7 @@ import type { Dso } from "@/models/dso";
 import type { ForecastHour } from "@/models/forecast";
 import type { Interval } from "@/models/interval";
 import type { TargetScore, TargetStatus } from "@/models/targetScore";
-import { intersectIntervals, subtractIntervals, sumDurationHours } from "@/utils/intervals";
+import { subtractIntervals, sumDurationHours, sumOverlapHours } from "@/utils/intervals";
 import { clamp, DEGREES_PER_RADIAN } from "@/utils/math";
 import { type ChunkOptions, runInChunks } from "@/utils/runInChunks";
 
@@ -109,12 +109,11 @@ function createTargetScore(
   const { path, status, peakAltDeg, usableIntervals } = geometry;
   const { night } = context;
   const usablePeakAltDeg = findPeakAltitudeDeg(path, usableIntervals);
-  const clearHours = sumDurationHours(intersectIntervals(usableIntervals, context.clearIntervals));
+  const clearHours = sumOverlapHours(usableIntervals, context.clearIntervals);
 
   const exposureIntervals = status === "usable" ? usableIntervals : [context.scoredRange];
   const moonUpFraction =
-    sumDurationHours(intersectIntervals(exposureIntervals, night.moonUpIntervals)) /
-    sumDurationHours(exposureIntervals);
+    sumOverlapHours(exposureIntervals, night.moonUpIntervals) / sumDurationHours(exposureIntervals);
   const effectiveMoonIllumination = night.moonIlluminatedFraction * moonUpFraction;
   const cosMoonSeparation = computeDotProduct(path.direction, context.moonDirection);
   const moonSeparationDeg = Math.acos(clamp(cosMoonSeparation, -1, 1)) * DEGREES_PER_RADIAN;
@@ -155,11 +154,15 @@ export function scoreTarget(dso: Dso, conditions: ScoringConditions): TargetScor
 export function scoreTargets(input: RankingInput): TargetScore[] {
   const context = createScoringContext(input);
   if (!context) return [];
+  // Declination alone rejects an object whose transit is below the lowest point of the profile.
+  const { latDeg, maxDeclinationShiftDeg } = input.night.ephemeris;
+  const maxZenithDistanceDeg = 90 - input.horizon.minAltDeg + maxDeclinationShiftDeg;
   const scores: TargetScore[] = [];
-  for (const dso of input.objects) {
+  input.objects.forEach((dso) => {
+    if (Math.abs(dso.decDeg - latDeg) > maxZenithDistanceDeg) return;
     const geometry = computeGeometry(dso, context);
     if (geometry.status !== "belowHorizon") scores.push(createTargetScore(dso, geometry, context));
-  }
+  });
   return scores;
 }
 

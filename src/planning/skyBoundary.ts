@@ -1,8 +1,7 @@
-import { computeElevationDeg, convertHorizontalToVector } from "@/astronomy/frames";
 import { MS_PER_SIDEREAL_DEGREE } from "@/astronomy/ephemeris";
 import { MS_PER_SIDEREAL_DAY, type TargetPath } from "@/astronomy/targetPath";
 import type { Interval } from "@/models/interval";
-import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
+import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 
 /** Divides the 10-degree step of a profile, so that each of its corners is a vertex. */
 const MAX_AZIMUTH_STEP_DEG = 2.5;
@@ -75,18 +74,16 @@ export function createSkyBoundary(
   const segmentsByBand = Array.from({ length: getBandIndex(90) + 1 }, (): Segment[] => []);
 
   function createVertex(azDeg: number, hourAngleSign: number): Vertex {
-    const {
-      x: east,
-      y: north,
-      z: up,
-    } = convertHorizontalToVector({ altDeg: getAltitudeDeg(azDeg), azDeg });
-    const vector = {
-      x: up * cosLat - north * sinLat,
-      y: Math.abs(east),
-      z: up * sinLat + north * cosLat,
+    const altRad = getAltitudeDeg(azDeg) * RADIANS_PER_DEGREE;
+    const up = Math.sin(altRad);
+    const east = Math.cos(altRad) * Math.sin(azDeg * RADIANS_PER_DEGREE);
+    const north = Math.cos(altRad) * Math.cos(azDeg * RADIANS_PER_DEGREE);
+    const hourAngleRad = Math.atan2(Math.abs(east), up * cosLat - north * sinLat);
+    return {
+      azDeg,
+      hourAngleDeg: hourAngleSign * hourAngleRad * DEGREES_PER_RADIAN,
+      decDeg: Math.asin(clamp(up * sinLat + north * cosLat, -1, 1)) * DEGREES_PER_RADIAN,
     };
-    const hourAngleDeg = hourAngleSign * Math.atan2(vector.y, vector.x) * DEGREES_PER_RADIAN;
-    return { azDeg, hourAngleDeg, decDeg: computeElevationDeg(vector) };
   }
 
   function subdivideArc(start: Vertex, end: Vertex, hourAngleSign: number): void {
@@ -112,6 +109,13 @@ export function createSkyBoundary(
   };
 }
 
+/** For the usual two to six values, this is several times faster than `Array.sort`. */
+function insertSorted(values: number[], value: number): void {
+  let index = values.length;
+  for (; index > 0 && values[index - 1] > value; index--) values[index] = values[index - 1];
+  values[index] = value;
+}
+
 /** Returns the ascending times after transit at which a target at `decDeg` crosses `boundary`. */
 function findCrossingOffsetsMs(boundary: SkyBoundary, decDeg: number): number[] {
   const offsetsMs: number[] = [];
@@ -121,9 +125,9 @@ function findCrossingOffsetsMs(boundary: SkyBoundary, decDeg: number): number[] 
     // The half-open range counts a vertex that two segments share exactly once.
     if (decDeg < segment.minDecDeg || decDeg >= segment.maxDecDeg) continue;
     const hourAngleDeg = segment.hourAngleDeg + (decDeg - segment.minDecDeg) * segment.slope;
-    offsetsMs.push(hourAngleDeg * MS_PER_SIDEREAL_DEGREE);
+    insertSorted(offsetsMs, hourAngleDeg * MS_PER_SIDEREAL_DEGREE);
   }
-  return offsetsMs.sort((a, b) => a - b);
+  return offsetsMs;
 }
 
 function isAboveAtLowerTransit(boundary: SkyBoundary, decDeg: number): boolean {

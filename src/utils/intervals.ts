@@ -1,3 +1,4 @@
+import { clamp } from "./math";
 import { MS_PER_HOUR } from "./time";
 
 // Every list of intervals here is sorted by time and has no overlaps.
@@ -49,6 +50,19 @@ export function sumDurationHours(intervals: readonly Interval[]): number {
   let durationMs = 0;
   for (let index = 0; index < intervals.length; index++) {
     durationMs += intervals[index].endMs - intervals[index].startMs;
+  }
+  return durationMs / MS_PER_HOUR;
+}
+
+/** Returns the duration of `intersectIntervals(a, b)` without allocating the list. */
+export function sumOverlapHours(a: readonly Interval[], b: readonly Interval[]): number {
+  let durationMs = 0;
+  for (let indexA = 0; indexA < a.length; indexA++) {
+    const { startMs, endMs } = a[indexA];
+    for (let indexB = 0; indexB < b.length; indexB++) {
+      durationMs +=
+        clamp(b[indexB].endMs, startMs, endMs) - clamp(b[indexB].startMs, startMs, endMs);
+    }
   }
   return durationMs / MS_PER_HOUR;
 }

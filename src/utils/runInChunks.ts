@@ -43,15 +43,16 @@ export async function runInChunks<Item, Result>(
       throw new AbortError(`Aborted after ${processedCount} of ${items.length} items`);
     }
     const deadlineMs = performance.now() + CHUNK_DURATION_MS;
+    let batchDurationMs: number;
     do {
       const batchStartMs = performance.now();
       const batch = items.slice(processedCount, processedCount + batchSize);
       results.push(...processBatch(batch));
       processedCount += batch.length;
-      if (performance.now() - batchStartMs < MIN_BATCH_DURATION_MS) {
+      batchDurationMs = performance.now() - batchStartMs;
+      if (batchDurationMs < MIN_BATCH_DURATION_MS)
         batchSize = Math.min(batchSize * 2, maxBatchSize);
-      }
-    } while (processedCount < items.length && performance.now() < deadlineMs);
+    } while (processedCount < items.length && performance.now() + batchDurationMs < deadlineMs);
     onProgress?.(processedCount / items.length);
   }
   return results;
