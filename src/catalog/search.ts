@@ -57,18 +57,29 @@ function removeSpaces(text: string): string {
   return text.replace(/ /g, "");
 }
 
+/**
+ * Returns each word with a leading space, which anchors a substring match at the start of a word.
+ * A number stays with the word before it, so "sh2 155" cannot match "Sh2-238, NGC 1555".
+ */
+function splitWords(normalizedText: string): string[] {
+  return normalizedText
+    .replace(/ (?=\d)/g, "")
+    .split(" ")
+    .map((word) => ` ${word}`);
+}
+
 function createNameKeys(item: Searchable, designationKeys: string[]): NameKeys | undefined {
   if (!item.commonName && !item.alternateNames?.length) return undefined;
   const commonName = normalizeSearchText(item.commonName ?? "");
-  const alternateNames = normalizeSearchText(item.alternateNames?.join(" ") ?? "");
-  const designations = [...designationKeys, ...designationKeys.map(removeSpaces)].join(" ");
+  const alternateNames = item.alternateNames?.map(normalizeSearchText) ?? [];
   return {
     compactCommonName: removeSpaces(commonName),
-    commonNameWords: ` ${commonName}`,
-    allWords: ` ${commonName} ${alternateNames} ${designations}`,
+    commonNameWords: splitWords(commonName).join(""),
+    allWords: [commonName, ...alternateNames, ...designationKeys].flatMap(splitWords).join(""),
   };
 }
 
+/** Indexing the whole catalogue takes longer than a frame: pass this to `runInChunks`. */
 export function createSearchIndex<Item extends Searchable>(
   items: readonly Item[],
 ): SearchEntry<Item>[] {
@@ -89,7 +100,7 @@ function parseQuery(query: string): QueryKeys | undefined {
     designation: `${designationPrefix}|`,
     designationPrefix,
     compactName: removeSpaces(name),
-    wordPrefixes: name.split(" ").map((word) => ` ${word}`),
+    wordPrefixes: [...new Set(splitWords(name))],
   };
 }
 

@@ -11,10 +11,10 @@ const DEGREE: AngularUnit = { symbol: "°", sizeArcmin: 60 };
 const ARCMINUTE: AngularUnit = { symbol: "′", sizeArcmin: 1 };
 const ARCSECOND: AngularUnit = { symbol: "″", sizeArcmin: 1 / 60 };
 
-const TYPE_SUFFIX_PATTERN = / (Nebula|Galaxy|Galaxies|Cluster|Cloud Complex)$/;
+const TYPE_SUFFIX_PATTERN = / (Nebula|Galaxy|Cloud Complex)$/;
 
-/** Stems that do not identify an object without their suffix, such as "Bode's" or "Double". */
-const INCOMPLETE_STEM_PATTERN = /('s|^(Double|Hidden|Coma|Virgo|Fornax|Perseus|Hercules|Leo))$/;
+/** Titles that are incomplete without their suffix, or would then name a better known object. */
+const INDIVISIBLE_TITLE_PATTERN = /('s \w+|^(Bubble|Cocoon|Hidden|Lost) Galaxy)$/;
 
 /** Returns the common name, or the designation of an object without one. */
 export function getObjectTitle(dso: NamedObject): string {
@@ -24,8 +24,7 @@ export function getObjectTitle(dso: NamedObject): string {
 /** Returns the title without its type, for labels: "Heart" for the Heart Nebula. */
 export function getObjectShortName(dso: NamedObject): string {
   const title = getObjectTitle(dso);
-  const stem = title.replace(TYPE_SUFFIX_PATTERN, "");
-  return INCOMPLETE_STEM_PATTERN.test(stem) ? title : stem;
+  return INDIVISIBLE_TITLE_PATTERN.test(title) ? title : title.replace(TYPE_SUFFIX_PATTERN, "");
 }
 
 export function formatObjectType(type: DsoType): string {
@@ -58,10 +57,14 @@ export function formatAngularSize(sizeArcmin: number): string {
 
 /** Formats both axes in the unit of the major axis, or one axis for a round object. */
 export function formatObjectSize(dso: Pick<Dso, "majArcmin" | "minArcmin">): string {
-  if (dso.majArcmin === 0) return "Unknown";
-  const unit = selectAngularUnit(dso.majArcmin);
-  const majorText = formatInUnit(dso.majArcmin, unit);
-  const minorText = formatInUnit(dso.minArcmin ?? dso.majArcmin, unit);
+  const { majArcmin, minArcmin = majArcmin } = dso;
+  if (majArcmin === 0) return "Unknown";
+  const unit = selectAngularUnit(majArcmin);
+  const majorText = formatInUnit(majArcmin, unit);
+  const isBelowResolution = minArcmin < unit.sizeArcmin / 10;
+  const minorText = isBelowResolution
+    ? formatAngularSize(minArcmin)
+    : formatInUnit(minArcmin, unit);
   return majorText === minorText ? majorText : `${majorText} × ${minorText}`;
 }
 
