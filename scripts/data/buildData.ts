@@ -1,10 +1,17 @@
 import { buildCatalog } from "./catalog/buildCatalog";
+import { buildEquipment } from "./equipment/buildEquipment";
+import { buildPlaces } from "./places/buildPlaces";
+import { buildStars } from "./sky/buildStars";
+import { buildTextures } from "./sky/buildTextures";
 
 type BuildStep = (sourceDirectory: string) => Promise<void>;
 
-/** In dependency order: `pictures` reads the output of `catalog`. */
 const BUILD_STEPS: Record<string, BuildStep> = {
   catalog: buildCatalog,
+  places: buildPlaces,
+  equipment: buildEquipment,
+  stars: buildStars,
+  textures: buildTextures,
 };
 
 async function buildData([sourceDirectory, selectedStep]: string[]): Promise<void> {
