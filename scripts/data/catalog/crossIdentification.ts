@@ -50,10 +50,11 @@ function applyRecord(entries: EntryMap, entry: CatalogEntry, record: StellariumR
     if (catalog === "C" || catalog === "Sh2") addDesignation(entries, entry, designation);
   }
   if (entry.type === "nebula") entry.type = record.nebulaType ?? "nebula";
+  entry.majArcmin ||= record.majArcmin;
   entry.distanceLy ??= computeDistanceLy(entry, record);
 }
 
-/** Adds Caldwell and Sharpless numbers, missing Sharpless objects, nebula types and distances. */
+/** Adds Caldwell and Sharpless numbers, nebula types, distances, and missing objects and sizes. */
 export function applyCrossIdentifications(
   entries: EntryMap,
   records: readonly StellariumRecord[],
