@@ -6,7 +6,7 @@ import { computeLength } from "@/astronomy/vector";
 
 import type { MotionSource } from "./motion";
 import { convertDeviceMotion } from "./motionConventions";
-import { convertPermissionResponse } from "./permission";
+import { convertPermissionResponse, type PermissionResult } from "./permission";
 
 /** Android emits on the first display frame after the interval, so 16 would drop frames at 60 Hz. */
 const MOTION_INTERVAL_MS = 15;
@@ -33,12 +33,17 @@ function subscribeToSensors(listener: (sample: MotionSample) => void): () => voi
   };
 }
 
+async function requestPermission(): Promise<PermissionResult> {
+  // On Android expo-sensors would ask for "Physical activity", which guards none of these sensors.
+  if (Platform.OS === "android") return "granted";
+  return convertPermissionResponse(await DeviceMotion.requestPermissionsAsync());
+}
+
 export function createDeviceMotionSource(): MotionSource {
   return {
     isAvailable: async () =>
       (await DeviceMotion.isAvailableAsync()) && Magnetometer.isAvailableAsync(),
-    requestPermission: async () =>
-      convertPermissionResponse(await DeviceMotion.requestPermissionsAsync()),
+    requestPermission,
     subscribe: subscribeToSensors,
   };
 }

@@ -1,4 +1,5 @@
 import { DeviceMotion, Magnetometer } from "expo-sensors";
+import { Platform } from "react-native";
 
 import { createDeviceMotionSource } from "@/services/deviceMotion";
 
@@ -52,8 +53,10 @@ test.each([
   [{ granted: true, canAskAgain: true }, "granted"],
   [{ granted: false, canAskAgain: true }, "denied"],
   [{ granted: false, canAskAgain: false }, "blocked"],
-])("maps the permission response %j to %s", async (response, expectedResult) => {
+])("maps the permission response %j to %s on iOS only", async (response, iosResult) => {
   jest.spyOn(DeviceMotion, "requestPermissionsAsync").mockResolvedValue(response);
 
-  expect(await createDeviceMotionSource().requestPermission()).toBe(expectedResult);
+  expect(await createDeviceMotionSource().requestPermission()).toBe(
+    Platform.select({ ios: iosResult, android: "granted" }),
+  );
 });
