@@ -9,6 +9,7 @@ export interface FakeBilling extends Billing {
   getState(): FakeBillingState;
   /** Notifies the `onChange` listeners, except in the state "error". */
   setState(state: FakeBillingState): void;
+  getPurchaseOutcome(): FakePurchaseOutcome;
   setPurchaseOutcome(outcome: FakePurchaseOutcome): void;
   /** Delays every later response, to expose the loading and purchasing states. */
   setResponseDelay(delayMs: number): void;
@@ -53,6 +54,7 @@ export function createFakeBilling(initialState: FakeBillingState = "free"): Fake
     async purchase(purchasedProductId) {
       await simulateRequest();
       if (purchaseOutcome === "failed") throw new Error('The fake purchase outcome is "failed"');
+      if (purchaseOutcome === "pending") state = "pending";
       if (purchaseOutcome !== "purchased") return { outcome: purchaseOutcome };
       productId = purchasedProductId;
       state = "active";
@@ -73,6 +75,7 @@ export function createFakeBilling(initialState: FakeBillingState = "free"): Fake
       state = nextState;
       if (state !== "error") listeners.forEach((listener) => listener(createReport()));
     },
+    getPurchaseOutcome: () => purchaseOutcome,
     setPurchaseOutcome(outcome) {
       purchaseOutcome = outcome;
     },

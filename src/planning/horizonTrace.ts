@@ -32,7 +32,8 @@ export function interruptTrace(trace: HorizonTrace): HorizonTrace {
  * raises an altitude, so lowering the phone erases nothing. Returns `trace` if nothing changed.
  */
 export function extendTrace(trace: HorizonTrace, direction: HorizontalPosition): HorizonTrace {
-  if (direction.altDeg < MIN_ALT_DEG || direction.altDeg > MAX_ALT_DEG) return interruptTrace(trace);
+  if (direction.altDeg < MIN_ALT_DEG || direction.altDeg > MAX_ALT_DEG)
+    return interruptTrace(trace);
 
   const end = {
     azDeg: normalizeDegrees(Math.round(direction.azDeg)),
@@ -48,7 +49,10 @@ export function extendTrace(trace: HorizonTrace, direction: HorizontalPosition):
 }
 
 /** Lists one position per degree of azimuth after `start`, up to and including `end`. */
-function listPathPositions(start: HorizontalPosition, end: HorizontalPosition): HorizontalPosition[] {
+function listPathPositions(
+  start: HorizontalPosition,
+  end: HorizontalPosition,
+): HorizontalPosition[] {
   const stepDeg = normalizeSignedDegrees(end.azDeg - start.azDeg);
   const positionCount = Math.abs(stepDeg);
   if (positionCount === 0 || positionCount > MAX_STEP_DEG) return [end];
@@ -69,7 +73,10 @@ export function computeTracedProfile({ altitudesDeg }: HorizonTrace): (number | 
 
     let peakAltDeg = 0;
     for (let offsetDeg = -HORIZON_STEP_DEG / 2; offsetDeg <= HORIZON_STEP_DEG / 2; offsetDeg++) {
-      peakAltDeg = Math.max(peakAltDeg, altitudesDeg[normalizeDegrees(centerAzDeg + offsetDeg)] ?? 0);
+      peakAltDeg = Math.max(
+        peakAltDeg,
+        altitudesDeg[normalizeDegrees(centerAzDeg + offsetDeg)] ?? 0,
+      );
     }
     return peakAltDeg;
   });

@@ -1,19 +1,114 @@
-import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { AppState } from "react-native";
+
+import type { Entitlement } from "@/models/entitlement";
+import type { EntitlementReport } from "@/services/billing";
+import { ENTITLEMENT_RECORD } from "@/storage/entitlementRecord";
+import { loadRecord, saveRecord } from "@/storage/storedRecord";
 
 import { createRequiredContext } from "./createRequiredContext";
 import { useServices } from "./ServicesContext";
-import { useAsyncResult } from "./useAsyncResult";
 
 interface EntitlementState {
+  /** The app's only entitlement check. */
   isSubscriber: boolean;
+  /** Null until the first check has ended. */
+  entitlement: Entitlement | null;
+  /** True while a purchase awaits payment or approval. */
+  isPurchasePending: boolean;
+  applyReport(report: EntitlementReport): void;
 }
 
 const [EntitlementContext, useEntitlement] = createRequiredContext<EntitlementState>("Entitlement");
 export { useEntitlement };
 
+/** Stands for a check that proved nothing, so only `lastCheckedAt` changes. */
+const INCONCLUSIVE_REPORT: EntitlementReport = { status: "noRecord" };
+
+function mergeReport(
+  cachedEntitlement: Entitlement | null,
+  report: EntitlementReport,
+  lastCheckedAt: string,
+): Entitlement {
+  const entitlement = { active: false, productId: "", ...cachedEntitlement, lastCheckedAt };
+  if (report.status === "noRecord") return entitlement;
+  if (report.status === "pending") return { ...entitlement, active: false };
+  return {
+    active: report.status === "active",
+    productId: report.productId ?? entitlement.productId,
+    expiresAt: report.expiresAt,
+    lastCheckedAt,
+  };
+}
+
+/** Checks with the store at launch, on return to the foreground and on every store event. */
 export function EntitlementProvider({ children }: PropsWithChildren): ReactNode {
-  const { billing } = useServices();
-  const { value: report } = useAsyncResult(useCallback(() => billing.getEntitlement(), [billing]));
-  const state = useMemo(() => ({ isSubscriber: report?.status === "active" }), [report]);
-  return <EntitlementContext value={state}>{children}</EntitlementContext>;
+  const { billing, clock } = useServices();
+  const [entitlement, setEntitlement] = useState<Entitlement | null>();
+  const [isPurchasePending, setIsPurchasePending] = useState(false);
+  const conclusiveReportCountRef = useRef(0);
+  const isCacheLoaded = entitlement !== undefined;
+
+  const applyReport = useCallback(
+    (report: EntitlementReport) => {
+      const checkedAt = new Date(clock.getNowMs()).toISOString();
+      setEntitlement((cached = null) => mergeReport(cached, report, checkedAt));
+      if (report.status === "noRecord") return;
+      conclusiveReportCountRef.current += 1;
+      setIsPurchasePending(report.status === "pending");
+    },
+    [clock],
+  );
+
+  useEffect(() => {
+    void loadRecord(ENTITLEMENT_RECORD).then(setEntitlement);
+  }, []);
+
+  useEffect(() => {
+    // The store remains the source of truth, and the next check repeats a failed write.
+    if (entitlement) saveRecord(ENTITLEMENT_RECORD, entitlement).catch(console.warn);
+  }, [entitlement]);
+
+  useEffect(() => {
+    if (!isCacheLoaded) return;
+
+    async function checkEntitlement(): Promise<void> {
+      const initialReportCount = conclusiveReportCountRef.current;
+      const report = await billing.getEntitlement().catch(() => INCONCLUSIVE_REPORT);
+      // A slow response must not undo a purchase that completed in the meantime.
+      const isOutdated = conclusiveReportCountRef.current !== initialReportCount;
+      applyReport(isOutdated ? INCONCLUSIVE_REPORT : report);
+    }
+
+    void checkEntitlement();
+    const unsubscribeFromStore = billing.onChange(applyReport);
+    const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") void checkEntitlement();
+    });
+    return () => {
+      unsubscribeFromStore();
+      appStateSubscription.remove();
+    };
+  }, [applyReport, billing, isCacheLoaded]);
+
+  const state = useMemo<EntitlementState>(
+    () => ({
+      isSubscriber: entitlement?.active ?? false,
+      entitlement: entitlement ?? null,
+      isPurchasePending,
+      applyReport,
+    }),
+    [entitlement, isPurchasePending, applyReport],
+  );
+
+  // Waiting for the cache keeps locks from flashing at a subscriber.
+  return isCacheLoaded && <EntitlementContext value={state}>{children}</EntitlementContext>;
 }
