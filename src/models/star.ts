@@ -14,7 +14,7 @@ export interface Star extends EquatorialPosition {
   mag: number;
   /** B−V, from about -0.3 (blue) to 2 (red). */
   colorIndex: number;
-  /** True for a star that `DomeStars` also contains. */
+  /** True for a star that `StarChart.domeStars` also contains. */
   isDomeStar: boolean;
 }
 
@@ -27,9 +27,9 @@ export interface NamedStar extends EquatorialPosition {
   constellation: string;
 }
 
-/** `DOME_STAR_STRIDE` values per star, brightest first: J2000 unit vector, magnitude and B−V. */
-export type DomeStars = Float32Array;
-export const DOME_STAR_STRIDE = 5;
+/** `PACKED_STAR_STRIDE` values per star: J2000 unit vector, magnitude and B−V. */
+export type PackedStars = Float32Array;
+export const PACKED_STAR_STRIDE = 5;
 
 /** A constellation's stick figure. The position is the anchor of its label. */
 export interface Constellation extends EquatorialPosition {
@@ -40,7 +40,7 @@ export interface Constellation extends EquatorialPosition {
 }
 
 export interface StarChart {
-  domeStars: DomeStars;
+  domeStars: PackedStars;
   /** Brightest first. */
   namedStars: NamedStar[];
   /** Most prominent first. */

@@ -1,3 +1,4 @@
+import { convertEquatorialToVector } from "@/astronomy/frames";
 import type { EquatorialPosition } from "@/models/coordinates";
 import { NEUTRAL_COLOR_INDEX, type Star } from "@/models/star";
 import { clamp, DEGREES_PER_RADIAN, normalizeDegrees, RADIANS_PER_DEGREE } from "@/utils/math";
@@ -104,4 +105,12 @@ export function decodeCell(cellIndex: number, bytes: Uint8Array, limitingMag: nu
     });
   }
   return stars;
+}
+
+/** Returns the values of `stars` in the layout of `PackedStars`. */
+export function packStars(stars: readonly Star[]): number[] {
+  return stars.flatMap((star) => {
+    const { x, y, z } = convertEquatorialToVector(star);
+    return [x, y, z, star.mag, star.colorIndex];
+  });
 }

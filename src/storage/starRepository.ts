@@ -5,13 +5,15 @@ import {
   FIELD_LIMITING_MAG,
   type Constellation,
   type NamedStar,
+  type PackedStars,
   type Star,
   type StarChart,
 } from "@/models/star";
 import type { SqlExecutor } from "@/services/database";
 import { RADIANS_PER_DEGREE } from "@/utils/math";
+import { runInChunks } from "@/utils/runInChunks";
 
-import { decodeCell, listCellIndexes } from "./starCells";
+import { decodeCell, listCellIndexes, packStars } from "./starCells";
 
 type ConstellationRow = Omit<Constellation, "lines"> & { linesJson: string };
 
@@ -35,6 +37,15 @@ export async function loadStarChart(database: SqlExecutor): Promise<StarChart> {
   };
 }
 
+function queryCells(
+  database: SqlExecutor,
+  center: EquatorialPosition,
+  radiusDeg: number,
+): Promise<{ cellIndex: number; records: Uint8Array }[]> {
+  const cellIndexes = listCellIndexes(center, radiusDeg);
+  return database.queryRows(`SELECT * FROM starCells WHERE cellIndex IN (${cellIndexes.join()})`);
+}
+
 /** Loads the stars within `radiusDeg` of `center`, brightest first, from the cells in view only. */
 export async function loadFieldStars(
   database: SqlExecutor,
@@ -42,9 +53,7 @@ export async function loadFieldStars(
   radiusDeg: number,
   limitingMag: number = FIELD_LIMITING_MAG,
 ): Promise<Star[]> {
-  const cells = await database.queryRows<{ cellIndex: number; records: Uint8Array }>(
-    `SELECT * FROM starCells WHERE cellIndex IN (${listCellIndexes(center, radiusDeg).join()})`,
-  );
+  const cells = await queryCells(database, center, radiusDeg);
   const centerVector = convertEquatorialToVector(center);
   const minimumCosine = Math.cos(radiusDeg * RADIANS_PER_DEGREE);
   return cells
@@ -53,4 +62,24 @@ export async function loadFieldStars(
       (star) => computeDotProduct(centerVector, convertEquatorialToVector(star)) >= minimumCosine,
     )
     .sort((a, b) => a.mag - b.mag);
+}
+
+/** Loads the stars that the chart lacks from every cell near `center`, without blocking a frame. */
+export async function loadFaintStars(
+  database: SqlExecutor,
+  center: EquatorialPosition,
+  radiusDeg: number,
+  limitingMag: number,
+): Promise<PackedStars> {
+  const values = await runInChunks(
+    await queryCells(database, center, radiusDeg),
+    (cells) =>
+      packStars(
+        cells
+          .flatMap(({ cellIndex, records }) => decodeCell(cellIndex, records, limitingMag))
+          .filter((star) => !star.isDomeStar),
+      ),
+    { maxBatchSize: 2 },
+  );
+  return new Float32Array(values);
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { computeSeparationDeg } from "@/astronomy/frames";
-import { DOME_STAR_STRIDE } from "@/models/star";
+import { PACKED_STAR_STRIDE } from "@/models/star";
 import { listCellIndexes } from "@/storage/starCells";
 import { loadFieldStars, loadStarChart } from "@/storage/starRepository";
 
@@ -22,7 +22,7 @@ beforeAll(async () => {
 
 describe("loadStarChart", () => {
   it("returns 41,411 dome stars", () => {
-    expect(chart.domeStars.length / DOME_STAR_STRIDE).toBe(41_411);
+    expect(chart.domeStars.length / PACKED_STAR_STRIDE).toBe(41_411);
   });
 
   it("lists Sirius as the brightest named star", () => {

@@ -1,8 +1,8 @@
 import path from "node:path";
 
-import { computeSeparationDeg, convertEquatorialToVector } from "@/astronomy/frames";
+import { computeSeparationDeg } from "@/astronomy/frames";
 import type { Star } from "@/models/star";
-import { encodeCell, getCellIndex, listCellIndexes } from "@/storage/starCells";
+import { encodeCell, getCellIndex, listCellIndexes, packStars } from "@/storage/starCells";
 
 import { insertRows, writeSqliteAsset } from "../sqliteAsset";
 import { readConstellations, readDomeStars, readNamedStars } from "./readHipparcos";
@@ -41,16 +41,9 @@ function mergeStars(domeStars: readonly Star[], tychoStars: readonly Star[]): St
   );
 }
 
-function encodeDomeStars(stars: readonly Star[]): Uint8Array {
-  const values = stars.flatMap((star) => {
-    const { x, y, z } = convertEquatorialToVector(star);
-    return [x, y, z, star.mag, star.colorIndex];
-  });
-  return new Uint8Array(Float32Array.from(values).buffer);
-}
-
 export async function buildStars(sourceDirectory: string): Promise<void> {
   const domeStars = readDomeStars(sourceDirectory);
+  const domeRecords = new Uint8Array(new Float32Array(packStars(domeStars)).buffer);
   const starsByCell = groupByCell(mergeStars(domeStars, readTycho2Stars(sourceDirectory)));
   const cellRows = [...starsByCell].map(([cellIndex, stars]) => ({
     cellIndex,
@@ -70,7 +63,7 @@ export async function buildStars(sourceDirectory: string): Promise<void> {
       CREATE TABLE constellations (name TEXT, rank INTEGER, raDeg REAL, decDeg REAL, linesJson TEXT);
       CREATE TABLE starCells (cellIndex INTEGER PRIMARY KEY, records BLOB);
     `);
-    insertRows(database, "domeStars", [{ records: encodeDomeStars(domeStars) }]);
+    insertRows(database, "domeStars", [{ records: domeRecords }]);
     insertRows(database, "namedStars", readNamedStars(sourceDirectory, domeStars));
     insertRows(database, "constellations", constellationRows);
     insertRows(database, "starCells", cellRows);

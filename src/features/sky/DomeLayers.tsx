@@ -1,0 +1,55 @@
+import { useMemo, type ReactNode } from "react";
+
+import { AtmosphereLayer } from "@/renderer/layers/AtmosphereLayer";
+import { ConstellationLayer } from "@/renderer/layers/ConstellationLayer";
+import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
+import { FieldStarLayer } from "@/renderer/layers/FieldStarLayer";
+import { GridLayer } from "@/renderer/layers/GridLayer";
+import { GroundLayer } from "@/renderer/layers/GroundLayer";
+import { MilkyWayLayer } from "@/renderer/layers/MilkyWayLayer";
+import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
+import { SolarSystemLayer } from "@/renderer/layers/SolarSystemLayer";
+import { StarLayer } from "@/renderer/layers/StarLayer";
+import { TrackLayer } from "@/renderer/layers/TrackLayer";
+import { useCatalog } from "@/state/CatalogContext";
+import { useActiveSite } from "@/state/NightContext";
+
+import { filterObjectsByCatalog, type LayerSettings } from "./layerSettings";
+import type { SkySelection } from "./useSkySelection";
+
+interface DomeLayersProps {
+  layers: LayerSettings;
+  selection: SkySelection | null;
+}
+
+const TRANSLUCENT_GROUND_OPACITY = 0.55;
+
+export function DomeLayers({ layers, selection }: DomeLayersProps): ReactNode {
+  const { horizonAltitudesDeg } = useActiveSite();
+  const { objects } = useCatalog();
+  const shownObjects = useMemo(
+    () => filterObjectsByCatalog(objects, layers.catalogs),
+    [objects, layers.catalogs],
+  );
+  const groundOpacity = selection?.isBelowHorizon ? TRANSLUCENT_GROUND_OPACITY : 1;
+
+  return (
+    <>
+      <AtmosphereLayer />
+      {layers.hasMilkyWay && <MilkyWayLayer />}
+      {layers.hasHorizontalGrid && <GridLayer frame="horizontal" />}
+      {layers.hasEquatorialGrid && <GridLayer frame="j2000" />}
+      {layers.hasConstellations && <ConstellationLayer />}
+      <StarLayer />
+      <FieldStarLayer />
+      <DeepSkyLayer objects={shownObjects} />
+      <SolarSystemLayer />
+      <GroundLayer
+        altitudesDeg={horizonAltitudesDeg}
+        opacity={layers.hasGround ? groundOpacity : 0}
+      />
+      {selection && <TrackLayer track={selection.pass.track} />}
+      {selection && <SelectionLayer target={selection.target} />}
+    </>
+  );
+}

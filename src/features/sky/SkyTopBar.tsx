@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Row } from "@/components/Stack";
+import { Touchable } from "@/components/Touchable";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/usePalette";
+
+interface SkyTopBarProps {
+  onOpenSearch(): void;
+  onOpenLayers(): void;
+  onOpenPointMode(): void;
+}
+
+export function SkyTopBar({
+  onOpenSearch,
+  onOpenLayers,
+  onOpenPointMode,
+}: SkyTopBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="sm">
+      <Touchable aria-label="Search the sky" onPress={onOpenSearch} style={styles.search}>
+        <Icon name="search-outline" size={18} color="value" />
+        <AppText numberOfLines={1} style={styles.placeholder}>
+          Search the sky
+        </AppText>
+      </Touchable>
+      <IconButton icon="layers-outline" label="Layers" onPress={onOpenLayers} />
+      <IconButton icon="compass-outline" label="Point mode" onPress={onOpenPointMode} />
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  search: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.accentBorder,
+    backgroundColor: palette.glass,
+  },
+  placeholder: { flex: 1 },
+}));

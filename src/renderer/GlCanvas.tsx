@@ -1,0 +1,96 @@
+import { useIsFocused } from "@react-navigation/native";
+import { GLView, type ExpoWebGLRenderingContext } from "expo-gl";
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+import {
+  GestureDetector,
+  type ComposedGesture,
+  type GestureType,
+} from "react-native-gesture-handler";
+
+import type { Viewport } from "@/astronomy/projection";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { GUTTER } from "@/theme/metrics";
+import { createStylesHook, useIsRedMode } from "@/theme/usePalette";
+
+import type { GlScene } from "./glScene";
+import { createRenderLoop, type RenderLoop } from "./renderLoop";
+
+interface GlCanvasProps {
+  scene: GlScene;
+  /** What a screen reader says in place of the drawing. */
+  label: string;
+  gesture: ComposedGesture | GestureType;
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** Fills its parent with `scene`. It draws only while its screen is focused and in the foreground. */
+export function GlCanvas(props: GlCanvasProps): ReactNode {
+  const styles = useStyles();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!hasFailed) return <GlSurface {...props} setHasFailed={setHasFailed} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.failure]}>
+      <EmptyState
+        icon="planet-outline"
+        title="The view could not be drawn"
+        message="The graphics stopped responding. If it happens again, close other apps first."
+      >
+        <Button label="Try again" onPress={() => setHasFailed(false)} />
+      </EmptyState>
+    </View>
+  );
+}
+
+function GlSurface({
+  scene,
+  label,
+  gesture,
+  setHasFailed,
+}: GlCanvasProps & { setHasFailed(hasFailed: boolean): void }): ReactNode {
+  const isRedMode = useIsRedMode();
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isVisible = useIsFocused() && appState !== "background";
+  // Android destroys the context when the screen is detached and supplies a new one on return.
+  const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
+  const [{ width, height }, setViewport] = useState<Viewport>({ width: 0, height: 0 });
+  const loopRef = useRef<RenderLoop>(null);
+
+  useEffect(() => {
+    if (!gl) return;
+    loopRef.current = createRenderLoop(gl, scene, (error) => {
+      console.warn("Rendering failed", error);
+      setHasFailed(true);
+    });
+    return loopRef.current.dispose;
+  }, [gl, scene, setHasFailed]);
+
+  useEffect(() => {
+    if (!isVisible || width === 0 || height === 0) return;
+    loopRef.current?.resume({ viewport: { width, height }, isRedMode });
+    return loopRef.current?.pause;
+  }, [gl, scene, isVisible, width, height, isRedMode]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+        <GLView
+          // The shaders antialias their own edges.
+          msaaSamples={0}
+          onContextCreate={setGl}
+          onLayout={(event) => setViewport(event.nativeEvent.layout)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  failure: { justifyContent: "center", padding: GUTTER, backgroundColor: palette.background },
+}));

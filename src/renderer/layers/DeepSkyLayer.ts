@@ -1,0 +1,94 @@
+import { useCallback } from "react";
+
+import { convertEquatorialToVector } from "@/astronomy/frames";
+import { computeMaxFovDeg } from "@/astronomy/levelOfDetail";
+import { computePointsPerDegree, isInViewport, projectDirection } from "@/astronomy/projection";
+import { createViewCuller, type Cullable } from "@/astronomy/viewCuller";
+import { getObjectShortName } from "@/formats/objectText";
+import type { Dso } from "@/models/dso";
+import { useRequiredAsyncResult } from "@/state/useAsyncResult";
+import { skyColors } from "@/theme/skyColors";
+import { runInChunks } from "@/utils/runInChunks";
+
+import { createSymbolSprite, SYMBOL_FRAGMENT_SHADER } from "../deepSkySymbols";
+import type { LabelStyle } from "../labelBatch";
+import { computeDsoRadius } from "../marks";
+import { parseColor } from "../materials";
+import { LABEL_PRIORITIES, type SkyLabel, type SkyLayer } from "../skyLayer";
+import type { SkyScene } from "../skyScene";
+import { SpriteBatch } from "../spriteBatch";
+import { useSkyLayer } from "../useSkyLayer";
+
+interface DeepSkyEntry extends Cullable {
+  dso: Dso;
+  text: string;
+}
+
+const LABEL_STYLE: LabelStyle = {
+  font: "body",
+  fontSize: 12,
+  color: parseColor(skyColors.deepSky),
+};
+const MAX_SYMBOL_COUNT = 120;
+/** A symbol fades in over this fraction of the field of view at which it appears. */
+const FADE_FRACTION = 0.1;
+
+function createEntry(dso: Dso): DeepSkyEntry {
+  return {
+    dso,
+    text: getObjectShortName(dso),
+    direction: convertEquatorialToVector(dso),
+    maxFovDeg: computeMaxFovDeg(dso),
+    radiusDeg: dso.majArcmin / 120,
+  };
+}
+
+function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): SkyLayer {
+  const listCandidates = createViewCuller(entries);
+  const symbols = new SpriteBatch(scene.uniforms, MAX_SYMBOL_COUNT, {
+    fragmentShader: SYMBOL_FRAGMENT_SHADER,
+  });
+  return {
+    order: "deepSky",
+    objects: [symbols.mesh],
+    update({ projection, fovDeg, view }) {
+      const labels: SkyLabel[] = [];
+      symbols.clear();
+      for (const entry of listCandidates({ ...view, fovDeg })) {
+        const { dso, text, direction, maxFovDeg } = entry;
+        if (maxFovDeg <= fovDeg || labels.length === MAX_SYMBOL_COUNT) break;
+        const anchor = projectDirection(projection, direction);
+        const markRadius = computeDsoRadius(dso, computePointsPerDegree(projection, anchor));
+        if (!isInViewport(projection, anchor, markRadius)) continue;
+
+        const fade = Math.min((1 - fovDeg / maxFovDeg) / FADE_FRACTION, 1);
+        const sprite = createSymbolSprite(projection, entry, anchor, markRadius);
+        sprite.opacity *= fade;
+        symbols.add(sprite);
+        labels.push({
+          key: dso.id,
+          target: { kind: "dso", dso },
+          text,
+          style: LABEL_STYLE,
+          anchor,
+          markRadius,
+          priority: LABEL_PRIORITIES.deepSky + maxFovDeg / 2,
+          isTextHidden: fade < 1,
+        });
+      }
+      return labels;
+    },
+  };
+}
+
+/** Symbols and names for `objects`, which must be memoised. More of them appear on zooming in. */
+export function DeepSkyLayer({ objects }: { objects: readonly Dso[] }): null {
+  const { latestValue: entries } = useRequiredAsyncResult(
+    useCallback(
+      (signal: AbortSignal) => runInChunks(objects, (batch) => batch.map(createEntry), { signal }),
+      [objects],
+    ),
+  );
+  useSkyLayer(useCallback((scene) => entries && createDeepSkyLayer(scene, entries), [entries]));
+  return null;
+}

@@ -1,0 +1,55 @@
+import { Mesh, PlaneGeometry, Vector3, type IUniform, type Texture } from "three";
+
+import { convertEquatorialToVector } from "@/astronomy/frames";
+import type { Picture } from "@/models/picture";
+
+import { createSkyMaterial, type SkyUniforms } from "./skyMaterials";
+
+const SEGMENT_COUNT = 6;
+
+// The corners lie in one plane, so interpolating between them is the picture's gnomonic projection.
+const VERTEX_SHADER = /* glsl */ `
+  uniform vec3 uCorners[4];
+  varying vec2 vUv;
+
+  void main() {
+    vUv = vec2(uv.x, 1.0 - uv.y);
+    vec3 bottom = mix(uCorners[0], uCorners[1], uv.x);
+    vec3 top = mix(uCorners[3], uCorners[2], uv.x);
+    gl_Position = convertPointToClip(projectView(uJ2000ToView * normalize(mix(bottom, top, uv.y))));
+  }
+`;
+
+const FRAGMENT_SHADER = /* glsl */ `
+  uniform sampler2D uPicture;
+  uniform float uBrightness;
+  varying vec2 vUv;
+
+  void main() {
+    vec2 feather = smoothstep(0.0, 0.14, min(vUv, 1.0 - vUv));
+    gl_FragColor = encodeLight(texture2D(uPicture, vUv).rgb * feather.x * feather.y * uBrightness);
+  }
+`;
+
+/** Draws a photograph between its four J2000 corners, as light with feathered edges. */
+export function createPictureMesh(
+  uniforms: SkyUniforms,
+  picture: Picture,
+  texture: Texture,
+  brightness: IUniform<number>,
+): Mesh {
+  const corners = picture.corners.map((corner) =>
+    new Vector3().copy(convertEquatorialToVector(corner)),
+  );
+  const material = createSkyMaterial(uniforms, {
+    vertexShader: VERTEX_SHADER,
+    fragmentShader: FRAGMENT_SHADER,
+    uniforms: {
+      uCorners: { value: corners },
+      uPicture: { value: texture },
+      uBrightness: brightness,
+    },
+    isEmissive: true,
+  });
+  return new Mesh(new PlaneGeometry(1, 1, SEGMENT_COUNT, SEGMENT_COUNT), material);
+}

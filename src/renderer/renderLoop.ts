@@ -1,0 +1,102 @@
+import type { ExpoWebGLRenderingContext } from "expo-gl";
+import { PixelRatio } from "react-native";
+import { WebGLRenderer } from "three";
+
+import type { Viewport } from "@/astronomy/projection";
+
+import type { GlScene } from "./glScene";
+import { disposeResources } from "./materials";
+
+export interface RenderSettings {
+  viewport: Viewport;
+  isRedMode: boolean;
+}
+
+export interface RenderLoop {
+  /** Draws one frame, and then one per request of the scene until `pause`. */
+  resume(settings: RenderSettings): void;
+  pause(): void;
+  dispose(): void;
+}
+
+/** A phone has no canvas element. This has the members of one that `WebGLRenderer` uses. */
+function createCanvasAdapter(gl: ExpoWebGLRenderingContext): HTMLCanvasElement {
+  const canvas: Partial<Record<keyof HTMLCanvasElement, unknown>> = {
+    width: gl.drawingBufferWidth,
+    height: gl.drawingBufferHeight,
+    addEventListener: () => undefined,
+    removeEventListener: () => undefined,
+    getContext: () => gl,
+  };
+  return canvas as HTMLCanvasElement;
+}
+
+function createRenderer(gl: ExpoWebGLRenderingContext): WebGLRenderer {
+  const renderer = new WebGLRenderer({ canvas: createCanvasAdapter(gl), alpha: true });
+  renderer.setPixelRatio(PixelRatio.get());
+  renderer.debug.onShaderError = (_, program, vertexShader, fragmentShader) => {
+    const shaderLogs = [vertexShader, fragmentShader].map((shader) => gl.getShaderInfoLog(shader));
+    throw new Error(
+      `Shader failed to link: ${gl.getProgramInfoLog(program)} ${shaderLogs.join(" ")}`,
+    );
+  };
+  return renderer;
+}
+
+export function createRenderLoop(
+  gl: ExpoWebGLRenderingContext,
+  scene: GlScene,
+  onError: (error: unknown) => void,
+): RenderLoop {
+  let renderer: WebGLRenderer | null = null;
+  let settings: RenderSettings | null = null;
+  let frameRequestId: number | null = null;
+
+  function drawFrame({ viewport, isRedMode }: RenderSettings, frameTimeMs: number): void {
+    if (gl.isContextLost()) throw new Error("The GL context was lost");
+    renderer ??= createRenderer(gl);
+    scene.screenUniforms.uViewport.value.set(viewport.width, viewport.height);
+    scene.screenUniforms.uPixelRatio.value = renderer.getPixelRatio();
+    scene.screenUniforms.uRedMode.value = Number(isRedMode);
+    scene.prepareFrame(viewport, frameTimeMs);
+    // expo-gl does not update `drawingBufferWidth` after a resize, so the layout gives the size.
+    renderer.setViewport(0, 0, viewport.width, viewport.height);
+    renderer.render(scene.root, scene.renderCamera);
+    scene.finishFrame?.();
+    gl.endFrameEXP();
+  }
+
+  function scheduleFrame(): void {
+    if (!settings || frameRequestId !== null) return;
+    frameRequestId = requestAnimationFrame((frameTimeMs) => {
+      frameRequestId = null;
+      try {
+        if (settings) drawFrame(settings, frameTimeMs);
+      } catch (error) {
+        pause();
+        onError(error);
+      }
+    });
+  }
+
+  function pause(): void {
+    if (frameRequestId !== null) cancelAnimationFrame(frameRequestId);
+    frameRequestId = null;
+    settings = null;
+  }
+
+  scene.setListener({ onRenderRequest: scheduleFrame, onError });
+  return {
+    resume(nextSettings) {
+      settings = nextSettings;
+      scheduleFrame();
+    },
+    pause,
+    dispose() {
+      pause();
+      scene.setListener(null);
+      disposeResources(scene.root);
+      renderer?.dispose();
+    },
+  };
+}
