@@ -1,9 +1,10 @@
 import type { Database } from "@/services/database";
 
 import { INITIAL_SCHEMA } from "./migrations/001-initialSchema";
+import { PROJECTS_AND_SCHEDULES } from "./migrations/002-projectsAndSchedules";
 
 /** Element `n` upgrades `user_version` from `n` to `n + 1`. A released migration never changes. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA, PROJECTS_AND_SCHEDULES];
 
 /** The database was written by a later release. It is left untouched. */
 export class NewerDatabaseError extends Error {
