@@ -5,7 +5,8 @@ import type { Site } from "@/models/site";
 export type ForecastReading = Omit<ForecastHour, "siteId" | "fetchedAt">;
 
 export interface ForecastAttribution {
-  /** Shown after "Weather data by". */
+  /** The words before `name`, such as "Weather data by". */
+  prefix: string;
   name: string;
   url: string | null;
 }
@@ -16,3 +17,6 @@ export interface ForecastSource {
   /** Fetches yesterday and `dayCount` days from today, in the site's zone. */
   fetchForecast(site: Site, dayCount: number): Promise<ForecastReading[]>;
 }
+
+/** The source rejected the request's parameters or key, so an automatic retry cannot succeed. */
+export class InvalidForecastRequestError extends Error {}
