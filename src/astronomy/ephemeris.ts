@@ -31,8 +31,6 @@ export type EphemerisBody = "sun" | "moon";
  */
 export interface Ephemeris {
   latDeg: number;
-  sinLat: number;
-  cosLat: number;
   startMs: number;
   startSiderealTimeDeg: number;
   j2000ToDate: Rotation;
@@ -46,7 +44,9 @@ export interface Ephemeris {
   samples: Record<EphemerisBody, Vector[]>;
 }
 
-function computeSiteOffset(sinLat: number, cosLat: number): Vector {
+function computeSiteOffset(latDeg: number): Vector {
+  const sinLat = Math.sin(latDeg * RADIANS_PER_DEGREE);
+  const cosLat = Math.cos(latDeg * RADIANS_PER_DEGREE);
   const radiusFactor = Math.sqrt(1 - EARTH_ECCENTRICITY_SQUARED * sinLat * sinLat);
   const north = (-EARTH_ECCENTRICITY_SQUARED * sinLat * cosLat) / radiusFactor;
   return scaleVector({ x: 0, y: north, z: radiusFactor }, EARTH_RADIUS_AU);
@@ -63,18 +63,14 @@ export function createEphemeris(site: GeographicPosition, startMs: number): Ephe
   const timesMs = SAMPLE_INDICES.map((index) => startMs + index * SAMPLE_STEP_MS);
   const sun = timesMs.map((timeMs) => rotateVector(j2000ToDate, computeSunJ2000Vector(timeMs)));
   const moon = timesMs.map((timeMs) => rotateVector(j2000ToDate, GeoMoon(new Date(timeMs))));
-  const sinLat = Math.sin(site.lat * RADIANS_PER_DEGREE);
-  const cosLat = Math.cos(site.lat * RADIANS_PER_DEGREE);
   return {
     latDeg: site.lat,
-    sinLat,
-    cosLat,
     startMs,
     startSiderealTimeDeg: computeSiderealTimeDeg(site.lon, startMs),
     j2000ToDate,
     aberration: scaleVector(subtractVectors(sun[1], sun[2]), LIGHT_TIME_MS_PER_AU / SAMPLE_STEP_MS),
     maxDeclinationShiftDeg: 90 - computeElevationDeg(j2000ToDate[2]) + MAX_ABERRATION_DEG,
-    siteOffset: computeSiteOffset(sinLat, cosLat),
+    siteOffset: computeSiteOffset(site.lat),
     samples: { sun, moon },
   };
 }

@@ -1,5 +1,5 @@
 import type { HorizontalPosition } from "@/models/coordinates";
-import { RADIANS_PER_DEGREE } from "@/utils/math";
+import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 import { MS_PER_MINUTE } from "@/utils/time";
 
 import {
@@ -8,15 +8,10 @@ import {
   getGeocentricVector,
   getTopocentricVector,
 } from "./ephemeris";
-import { convertVectorToHorizontal } from "./frames";
-import {
-  computeAngleDeg,
-  invertRotation,
-  normalizeVector,
-  rotateVector,
-  subtractVectors,
-  type Vector,
-} from "./vector";
+import { convertVectorToEquatorial, convertVectorToHorizontal } from "./frames";
+import { computeAngleDeg, invertRotation, rotateVector, subtractVectors } from "./vector";
+
+const { acos, cos, sin } = Math;
 
 /** Over half a day's motion, so that each quarter names at least one night of every month. */
 const QUARTER_TOLERANCE_DEG = 7.5;
@@ -49,13 +44,22 @@ export function getMoonPosition(ephemeris: Ephemeris, timeMs: number): Horizonta
   return convertVectorToHorizontal(getTopocentricVector(ephemeris, "moon", timeMs));
 }
 
-/** Returns the unit vector from the site to the Moon, in the equatorial frame of date. */
-export function getMoonDirection(ephemeris: Ephemeris, timeMs: number): Vector {
+/** Returns a function that gives the topocentric Moon separation of an apparent place of date. */
+export function createMoonSeparationFunction(
+  ephemeris: Ephemeris,
+  timeMs: number,
+): (raDeg: number, decDeg: number) => number {
   const horizontalToDate = invertRotation(getDateToHorizontalRotation(ephemeris, timeMs));
-  return rotateVector(
-    horizontalToDate,
-    normalizeVector(getTopocentricVector(ephemeris, "moon", timeMs)),
-  );
+  const moon = rotateVector(horizontalToDate, getTopocentricVector(ephemeris, "moon", timeMs));
+  const { raDeg: moonRaDeg, decDeg: moonDecDeg } = convertVectorToEquatorial(moon);
+  const sinMoonDec = sin(moonDecDeg * RADIANS_PER_DEGREE);
+  const cosMoonDec = cos(moonDecDeg * RADIANS_PER_DEGREE);
+  return (raDeg, decDeg) => {
+    const decRad = decDeg * RADIANS_PER_DEGREE;
+    const cosRaOffset = cos((raDeg - moonRaDeg) * RADIANS_PER_DEGREE);
+    const cosSeparation = sinMoonDec * sin(decRad) + cosMoonDec * cos(decRad) * cosRaOffset;
+    return acos(clamp(cosSeparation, -1, 1)) * DEGREES_PER_RADIAN;
+  };
 }
 
 function computePhaseAngleDeg(ephemeris: Ephemeris, timeMs: number): number {
@@ -70,7 +74,7 @@ export function computeMoonState(ephemeris: Ephemeris, timeMs: number): MoonStat
   return {
     moonAltDeg: altDeg,
     moonAzDeg: azDeg,
-    moonIlluminatedFraction: (1 + Math.cos(phaseAngleDeg * RADIANS_PER_DEGREE)) / 2,
+    moonIlluminatedFraction: (1 + cos(phaseAngleDeg * RADIANS_PER_DEGREE)) / 2,
     moonPhaseAngleDeg: phaseAngleDeg,
     isMoonWaxing: computePhaseAngleDeg(ephemeris, timeMs + MS_PER_MINUTE) < phaseAngleDeg,
   };

@@ -2,12 +2,18 @@ import type { EquatorialPosition, HorizontalPosition } from "@/models/coordinate
 import type { Interval } from "@/models/interval";
 import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 
-import { getDateToHorizontalRotation, MS_PER_SIDEREAL_DEGREE } from "./ephemeris";
+import {
+  getDateToHorizontalRotation,
+  getSiderealTimeDeg,
+  MS_PER_SIDEREAL_DEGREE,
+} from "./ephemeris";
 import { convertEquatorialToVector, convertVectorToHorizontal } from "./frames";
 import type { Night } from "./night";
-import { rotateVector, type Vector } from "./vector";
+import { rotateVector } from "./vector";
 
-export const MS_PER_SIDEREAL_DAY = 360 * MS_PER_SIDEREAL_DEGREE;
+const { asin, atan2, cos, round, sin, sqrt } = Math;
+
+export const MS_PER_SIDEREAL_DAY = round(360 * MS_PER_SIDEREAL_DEGREE);
 const SIDEREAL_RADIANS_PER_MS = RADIANS_PER_DEGREE / MS_PER_SIDEREAL_DEGREE;
 
 /**
@@ -15,9 +21,8 @@ const SIDEREAL_RADIANS_PER_MS = RADIANS_PER_DEGREE / MS_PER_SIDEREAL_DEGREE;
  * sin(altitude) = `sinAltMean` + `sinAltAmplitude` * cos(hour angle).
  */
 export interface TargetPath {
-  /** Unit vector of the apparent place of date: with precession, nutation and aberration. */
-  direction: Vector;
-  /** Apparent declination of date. */
+  /** The apparent place of date: with precession, nutation and aberration. RA is -180 to 180. */
+  raDeg: number;
   decDeg: number;
   /** The upper transit nearest to solar midnight. */
   transitMs: number;
@@ -25,42 +30,54 @@ export interface TargetPath {
   sinAltAmplitude: number;
 }
 
-function findNearestTransitMs(transitMs: number, timeMs: number): number {
-  return transitMs + Math.round((timeMs - transitMs) / MS_PER_SIDEREAL_DAY) * MS_PER_SIDEREAL_DAY;
-}
-
 /**
- * This runs once per object of a ranking. It works on components because, without a JIT, the calls
- * and intermediate objects of the general vector functions more than double its cost.
+ * Returns `computeTargetPath` bound to `night`. It holds the night's terms as plain numbers because,
+ * without a JIT, property reads and intermediate vectors would be most of the cost of a ranking.
  */
-export function computeTargetPath(target: EquatorialPosition, night: Night): TargetPath {
-  const { ephemeris } = night;
-  const { j2000ToDate, aberration } = ephemeris;
-  const { 0: xAxis, 1: yAxis, 2: zAxis } = j2000ToDate;
-  const { x: x2000, y: y2000, z: z2000 } = convertEquatorialToVector(target);
-  const x = xAxis.x * x2000 + xAxis.y * y2000 + xAxis.z * z2000 + aberration.x;
-  const y = yAxis.x * x2000 + yAxis.y * y2000 + yAxis.z * z2000 + aberration.y;
-  const z = zAxis.x * x2000 + zAxis.y * y2000 + zAxis.z * z2000 + aberration.z;
-  const length = Math.sqrt(x * x + y * y + z * z);
-  const direction = { x: x / length, y: y / length, z: z / length };
+export function createPathFunction(night: Night): (target: EquatorialPosition) => TargetPath {
+  const { solarMidnightMs, ephemeris } = night;
+  const [{ x: xx, y: xy, z: xz }, { x: yx, y: yy, z: yz }, { x: zx, y: zy, z: zz }] =
+    ephemeris.j2000ToDate;
+  const { x: aberrationX, y: aberrationY, z: aberrationZ } = ephemeris.aberration;
+  const sinLat = sin(ephemeris.latDeg * RADIANS_PER_DEGREE);
+  const cosLat = cos(ephemeris.latDeg * RADIANS_PER_DEGREE);
+  const midnightRaDeg = getSiderealTimeDeg(ephemeris, solarMidnightMs);
 
-  const decRad = Math.asin(direction.z);
-  const raDeg = Math.atan2(y, x) * DEGREES_PER_RADIAN;
-  const transitMs =
-    ephemeris.startMs + (raDeg - ephemeris.startSiderealTimeDeg) * MS_PER_SIDEREAL_DEGREE;
-  return {
-    direction,
-    decDeg: decRad * DEGREES_PER_RADIAN,
-    transitMs: Math.round(findNearestTransitMs(transitMs, night.solarMidnightMs)),
-    sinAltMean: ephemeris.sinLat * direction.z,
-    sinAltAmplitude: ephemeris.cosLat * Math.cos(decRad),
+  return (target) => {
+    const raRad = target.raDeg * RADIANS_PER_DEGREE;
+    const decRad = target.decDeg * RADIANS_PER_DEGREE;
+    const cosDec = cos(decRad);
+    const x2000 = cosDec * cos(raRad);
+    const y2000 = cosDec * sin(raRad);
+    const z2000 = sin(decRad);
+
+    const x = xx * x2000 + xy * y2000 + xz * z2000 + aberrationX;
+    const y = yx * x2000 + yy * y2000 + yz * z2000 + aberrationY;
+    const z = zx * x2000 + zy * y2000 + zz * z2000 + aberrationZ;
+    const equatorialLength = sqrt(x * x + y * y);
+    const length = sqrt(x * x + y * y + z * z);
+    const raDeg = atan2(y, x) * DEGREES_PER_RADIAN;
+    const transitOffsetDays = (raDeg - midnightRaDeg) / 360;
+    return {
+      raDeg,
+      decDeg: atan2(z, equatorialLength) * DEGREES_PER_RADIAN,
+      transitMs:
+        solarMidnightMs +
+        round((transitOffsetDays - round(transitOffsetDays)) * MS_PER_SIDEREAL_DAY),
+      sinAltMean: (sinLat * z) / length,
+      sinAltAmplitude: (cosLat * equatorialLength) / length,
+    };
   };
 }
 
+export function computeTargetPath(target: EquatorialPosition, night: Night): TargetPath {
+  return createPathFunction(night)(target);
+}
+
 export function getPathAltitudeDeg(path: TargetPath, timeMs: number): number {
-  const cosHourAngle = Math.cos((timeMs - path.transitMs) * SIDEREAL_RADIANS_PER_MS);
+  const cosHourAngle = cos((timeMs - path.transitMs) * SIDEREAL_RADIANS_PER_MS);
   const sinAlt = path.sinAltMean + path.sinAltAmplitude * cosHourAngle;
-  return Math.asin(clamp(sinAlt, -1, 1)) * DEGREES_PER_RADIAN;
+  return asin(clamp(sinAlt, -1, 1)) * DEGREES_PER_RADIAN;
 }
 
 export function getPathPosition(
@@ -69,10 +86,11 @@ export function getPathPosition(
   timeMs: number,
 ): HorizontalPosition {
   const rotation = getDateToHorizontalRotation(night.ephemeris, timeMs);
-  return convertVectorToHorizontal(rotateVector(rotation, path.direction));
+  return convertVectorToHorizontal(rotateVector(rotation, convertEquatorialToVector(path)));
 }
 
 /** Returns the instant within `interval` at which the target is highest. */
-export function findPeakMs(path: TargetPath, { startMs, endMs }: Interval): number {
-  return clamp(findNearestTransitMs(path.transitMs, (startMs + endMs) / 2), startMs, endMs);
+export function findPeakMs({ transitMs }: TargetPath, { startMs, endMs }: Interval): number {
+  const dayCount = round(((startMs + endMs) / 2 - transitMs) / MS_PER_SIDEREAL_DAY);
+  return clamp(transitMs + dayCount * MS_PER_SIDEREAL_DAY, startMs, endMs);
 }

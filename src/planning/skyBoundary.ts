@@ -9,7 +9,7 @@ const MAX_AZIMUTH_STEP_DEG = 2.5;
 const MIN_AZIMUTH_STEP_DEG = 0.0005;
 /** The greatest arc between the middle of a segment and the true line. */
 const MAX_ERROR_DEG = 0.001;
-const BANDS_PER_DEGREE = 2;
+const BANDS_PER_DEGREE = 4;
 
 /** The east half of the sky has hour angles from -180 to 0, the west half from 0 to 180. */
 interface Vertex {
@@ -21,10 +21,9 @@ interface Vertex {
 interface Segment {
   minDecDeg: number;
   maxDecDeg: number;
-  /** Hour angle at `minDecDeg`. */
-  hourAngleDeg: number;
-  /** Change of hour angle per degree of declination. */
-  slope: number;
+  /** Time after transit at which a target at `minDecDeg` crosses the segment. */
+  offsetMs: number;
+  offsetMsPerDecDeg: number;
 }
 
 /**
@@ -32,9 +31,9 @@ interface Segment {
  * fixed and a target moves along one declination, so its crossings need no time sampling.
  */
 export interface SkyBoundary {
-  latDeg: number;
-  northAltDeg: number;
-  southAltDeg: number;
+  /** A target between these two declinations is below the line at its lower transit. */
+  southLimitDecDeg: number;
+  northLimitDecDeg: number;
   /** The segments that touch each declination band, indexed by `getBandIndex`. */
   segmentsByBand: Segment[][];
 }
@@ -46,11 +45,12 @@ function getBandIndex(decDeg: number): number {
 function addSegment(segmentsByBand: Segment[][], start: Vertex, end: Vertex): void {
   if (start.decDeg === end.decDeg) return;
   const south = start.decDeg < end.decDeg ? start : end;
+  const slope = (end.hourAngleDeg - start.hourAngleDeg) / (end.decDeg - start.decDeg);
   const segment = {
     minDecDeg: south.decDeg,
     maxDecDeg: Math.max(start.decDeg, end.decDeg),
-    hourAngleDeg: south.hourAngleDeg,
-    slope: (end.hourAngleDeg - start.hourAngleDeg) / (end.decDeg - start.decDeg),
+    offsetMs: south.hourAngleDeg * MS_PER_SIDEREAL_DEGREE,
+    offsetMsPerDecDeg: slope * MS_PER_SIDEREAL_DEGREE,
   };
   const lastIndex = getBandIndex(segment.maxDecDeg);
   for (let index = getBandIndex(segment.minDecDeg); index <= lastIndex; index++) {
@@ -102,9 +102,8 @@ export function createSkyBoundary(
     subdivideArc(createVertex(azDeg, sign), createVertex(azDeg + MAX_AZIMUTH_STEP_DEG, sign), sign);
   }
   return {
-    latDeg,
-    northAltDeg: getAltitudeDeg(0),
-    southAltDeg: getAltitudeDeg(180),
+    southLimitDecDeg: -90 - latDeg - getAltitudeDeg(180),
+    northLimitDecDeg: 90 - latDeg + getAltitudeDeg(0),
     segmentsByBand,
   };
 }
@@ -122,17 +121,15 @@ function findCrossingOffsetsMs(boundary: SkyBoundary, decDeg: number): number[] 
   const segments = boundary.segmentsByBand[getBandIndex(decDeg)];
   for (let index = 0; index < segments.length; index++) {
     const segment = segments[index];
+    const decOffsetDeg = decDeg - segment.minDecDeg;
     // The half-open range counts a vertex that two segments share exactly once.
-    if (decDeg < segment.minDecDeg || decDeg >= segment.maxDecDeg) continue;
-    const hourAngleDeg = segment.hourAngleDeg + (decDeg - segment.minDecDeg) * segment.slope;
-    insertSorted(offsetsMs, hourAngleDeg * MS_PER_SIDEREAL_DEGREE);
+    if (decOffsetDeg < 0 || decDeg >= segment.maxDecDeg) continue;
+    insertSorted(
+      offsetsMs,
+      Math.round(segment.offsetMs + decOffsetDeg * segment.offsetMsPerDecDeg),
+    );
   }
   return offsetsMs;
-}
-
-function isAboveAtLowerTransit(boundary: SkyBoundary, decDeg: number): boolean {
-  const sumDeg = boundary.latDeg + decDeg;
-  return Math.abs(sumDeg) - 90 > (sumDeg > 0 ? boundary.northAltDeg : boundary.southAltDeg);
 }
 
 /** Returns the parts of `range` in which the target is above `boundary`. */
@@ -141,23 +138,27 @@ export function findIntervalsAboveBoundary(
   { decDeg, transitMs }: TargetPath,
   range: Interval,
 ): Interval[] {
+  const { startMs: rangeStartMs, endMs: rangeEndMs } = range;
   const offsetsMs = findCrossingOffsetsMs(boundary, decDeg);
-  if (isAboveAtLowerTransit(boundary, decDeg)) {
-    if (offsetsMs.length === 0) return [{ startMs: range.startMs, endMs: range.endMs }];
+  const crossingCount = offsetsMs.length;
+  const startsAbove = decDeg > boundary.northLimitDecDeg || decDeg < boundary.southLimitDecDeg;
+  if (crossingCount === 0) return startsAbove ? [{ startMs: rangeStartMs, endMs: rangeEndMs }] : [];
+  if (startsAbove) {
     // The first crossing is a set. Moved one day on, it pairs with the last rise.
     offsetsMs.push(offsetsMs[0] + MS_PER_SIDEREAL_DAY);
     offsetsMs.shift();
   }
-  if (offsetsMs.length === 0) return [];
 
   const intervals: Interval[] = [];
-  const lastSetMs = transitMs + offsetsMs[offsetsMs.length - 1];
-  const firstDayIndex = Math.ceil((range.startMs - lastSetMs) / MS_PER_SIDEREAL_DAY);
+  const lastSetMs = transitMs + offsetsMs[crossingCount - 1];
+  const firstDayIndex = Math.ceil((rangeStartMs - lastSetMs) / MS_PER_SIDEREAL_DAY);
   let dayTransitMs = transitMs + firstDayIndex * MS_PER_SIDEREAL_DAY;
-  while (dayTransitMs + offsetsMs[0] < range.endMs) {
-    for (let index = 0; index < offsetsMs.length; index += 2) {
-      const startMs = Math.max(Math.round(dayTransitMs + offsetsMs[index]), range.startMs);
-      const endMs = Math.min(Math.round(dayTransitMs + offsetsMs[index + 1]), range.endMs);
+  while (dayTransitMs + offsetsMs[0] < rangeEndMs) {
+    for (let index = 0; index < crossingCount; index += 2) {
+      const riseMs = dayTransitMs + offsetsMs[index];
+      const setMs = dayTransitMs + offsetsMs[index + 1];
+      const startMs = riseMs > rangeStartMs ? riseMs : rangeStartMs;
+      const endMs = setMs < rangeEndMs ? setMs : rangeEndMs;
       if (startMs < endMs) intervals.push({ startMs, endMs });
     }
     dayTransitMs += MS_PER_SIDEREAL_DAY;
