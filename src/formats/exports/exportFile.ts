@@ -66,6 +66,13 @@ export const EXPORT_FORMATS: Record<ExportFormatId, ExportFormat> = {
   },
 };
 
+/** Returns the formats that can hold `targetCount` targets, in display order. */
+export function listExportFormatIds(targetCount: number): ExportFormatId[] {
+  return EXPORT_FORMAT_IDS.filter((formatId) =>
+    EXPORT_FORMATS[formatId].supportsMultipleTargets ? targetCount >= 1 : targetCount === 1,
+  );
+}
+
 /** In code points. At four bytes each, the file name stays under the usual limit of 255 bytes. */
 const MAX_FILE_STEM_LENGTH = 50;
 
@@ -85,7 +92,7 @@ export function createExportFile(
   title?: string,
 ): ExportFile {
   const format = EXPORT_FORMATS[formatId];
-  if (targets.length === 0 || (targets.length > 1 && !format.supportsMultipleTargets)) {
+  if (!listExportFormatIds(targets.length).includes(formatId)) {
     throw new RangeError(`format "${formatId}" cannot hold ${targets.length} targets`);
   }
   return {
