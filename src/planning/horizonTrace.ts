@@ -17,6 +17,9 @@ export interface HorizonTrace {
   position: HorizontalPosition | null;
 }
 
+/** The 36 profile values; null for a direction that the crosshair has not crossed. */
+export type TracedProfile = readonly (number | null)[];
+
 export const EMPTY_HORIZON_TRACE: HorizonTrace = {
   altitudesDeg: Array(360).fill(null),
   position: null,
@@ -62,11 +65,8 @@ function listPathPositions(
   }));
 }
 
-/**
- * Returns the 36 profile values, null for a direction that the crosshair has not crossed. Each is
- * the highest altitude within half a step, so that a narrow tree is not lost.
- */
-export function computeTracedProfile({ altitudesDeg }: HorizonTrace): (number | null)[] {
+/** Each value is the highest altitude within half a step, so that a narrow tree is not lost. */
+export function computeTracedProfile({ altitudesDeg }: HorizonTrace): TracedProfile {
   return Array.from({ length: HORIZON_POINT_COUNT }, (_, pointIndex) => {
     const centerAzDeg = pointIndex * HORIZON_STEP_DEG;
     if (altitudesDeg[centerAzDeg] === null) return null;
