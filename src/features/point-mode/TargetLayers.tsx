@@ -8,7 +8,6 @@ import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
 import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
 
-import { PictureLayer } from "@/renderer/layers/PictureLayer";
 
 /** Translucent, so that a target that has not risen can still be found. */
 const GROUND_OPACITY = 0.75;
@@ -23,7 +22,6 @@ export function TargetLayers({ target, isOverCamera }: TargetLayersProps): React
   const { objects } = useCatalog();
   return (
     <>
-      {!isOverCamera && <PictureLayer />}
       <ConstellationLayer />
       <DeepSkyLayer objects={objects} />
       <GroundLayer altitudesDeg={horizonAltitudesDeg} opacity={isOverCamera ? 0 : GROUND_OPACITY} />
