@@ -1,0 +1,145 @@
+import type { Night } from "@/astronomy/night";
+import { computeTargetPath } from "@/astronomy/targetPath";
+import type { EquatorialPosition } from "@/models/coordinates";
+import type { Interval } from "@/models/interval";
+import type { ScheduleBlock, ScheduleLimits } from "@/models/schedule";
+import { intersectIntervals, mergeIntervals, subtractIntervals } from "@/utils/intervals";
+import { runInChunks } from "@/utils/runInChunks";
+
+import type { Horizon } from "./horizon";
+import {
+  addUndominated,
+  computeSlotValues,
+  MIN_BLOCK_SLOT_COUNT,
+  scheduleBestTargets,
+  scheduleEveryTarget,
+  SLOT_MS,
+  type ScheduleCandidate,
+} from "./schedule";
+import { computeVisibility } from "./visibility";
+
+export const MIN_BLOCK_MS = MIN_BLOCK_SLOT_COUNT * SLOT_MS;
+
+export interface ScheduleTarget extends EquatorialPosition {
+  dsoId: string;
+}
+
+export interface ScheduleConditions extends ScheduleLimits {
+  night: Night;
+  horizon: Horizon;
+  /** The time forecast as not clear. Time without a forecast counts as clear. */
+  cloudIntervals: readonly Interval[];
+  /** Time before this instant has passed. */
+  nowMs: number;
+}
+
+/** In the order in which they apply. */
+const SCHEDULE_CONSTRAINTS = ["darkness", "horizon", "clock", "cloud", "limits"] as const;
+
+export type ScheduleConstraint = (typeof SCHEDULE_CONSTRAINTS)[number];
+
+export function roundUpToSlot(timeMs: number): number {
+  return Math.ceil(timeMs / SLOT_MS) * SLOT_MS;
+}
+
+/** Shrinks `interval` to quarter-hours of UTC, which are quarter-hours in every zone. */
+export function alignToSlots({ startMs, endMs }: Interval): Interval {
+  return { startMs: roundUpToSlot(startMs), endMs: Math.floor(endMs / SLOT_MS) * SLOT_MS };
+}
+
+function getSlotRange({ window }: Night): Interval {
+  return window ? alignToSlots(window) : { startMs: 0, endMs: 0 };
+}
+
+/** Returns the time that is left after each constraint. Without `target` the horizon is ignored. */
+function applyConstraints(
+  conditions: ScheduleConditions,
+  target?: EquatorialPosition,
+): Record<ScheduleConstraint, Interval[]> {
+  const { night, nowMs, cloudIntervals, earliestStartMs, latestEndMs } = conditions;
+  const darkness = night.window ? [night.window] : [];
+  const horizon = target
+    ? computeVisibility(target, night, conditions.horizon).usableIntervals
+    : darkness;
+  const clock = intersectIntervals(horizon, [{ startMs: nowMs, endMs: Infinity }]);
+  const cloud = subtractIntervals(clock, cloudIntervals);
+  const limits = intersectIntervals(cloud, [
+    { startMs: earliestStartMs ?? -Infinity, endMs: latestEndMs ?? Infinity },
+  ]);
+  return { darkness, horizon, clock, cloud, limits };
+}
+
+/** Returns the usable, clear time of `target` that is still to come and within the user's limits. */
+export function findAvailableIntervals(
+  conditions: ScheduleConditions,
+  target: EquatorialPosition,
+): Interval[] {
+  return applyConstraints(conditions, target).limits;
+}
+
+/** Returns what prevents a block for `target` (without one, for every target), or `undefined`. */
+export function findBlockingConstraint(
+  conditions: ScheduleConditions,
+  target?: EquatorialPosition,
+): ScheduleConstraint | undefined {
+  const intervalsByConstraint = applyConstraints(conditions, target);
+  return SCHEDULE_CONSTRAINTS.find((constraint) =>
+    intervalsByConstraint[constraint]
+      .map(alignToSlots)
+      .every(({ startMs, endMs }) => endMs - startMs < MIN_BLOCK_MS),
+  );
+}
+
+/** Elapsed time is available only to the target that had it in `currentBlocks`. */
+function createCandidate(
+  target: ScheduleTarget,
+  conditions: ScheduleConditions,
+  currentBlocks: readonly ScheduleBlock[] = [],
+): ScheduleCandidate {
+  const { night, nowMs } = conditions;
+  const ownBlocks = currentBlocks.filter(({ dsoId }) => dsoId === target.dsoId);
+  const intervals = mergeIntervals([
+    ...intersectIntervals(ownBlocks, [{ startMs: -Infinity, endMs: nowMs }]),
+    ...findAvailableIntervals(conditions, target),
+  ]);
+  return {
+    dsoId: target.dsoId,
+    slotValues: computeSlotValues(computeTargetPath(target, night), intervals, getSlotRange(night)),
+  };
+}
+
+/** Chooses the best schedule among any number of `targets` without blocking a frame. */
+export async function createBlocks(
+  targets: readonly ScheduleTarget[],
+  conditions: ScheduleConditions,
+): Promise<ScheduleBlock[]> {
+  let candidates: ScheduleCandidate[] = [];
+  await runInChunks(targets, (batch) => {
+    for (const target of batch)
+      candidates = addUndominated(candidates, createCandidate(target, conditions));
+    return [];
+  });
+  return runInChunks([getSlotRange(conditions.night)], ([range]) =>
+    scheduleBestTargets(candidates, range),
+  );
+}
+
+/** Shares the rest of the night among `targets`, each with a block where that is possible. */
+export function reviseBlocks(
+  currentBlocks: readonly ScheduleBlock[],
+  targets: readonly ScheduleTarget[],
+  conditions: ScheduleConditions,
+): ScheduleBlock[] {
+  const candidates = targets.map((target) => createCandidate(target, conditions, currentBlocks));
+  return scheduleEveryTarget(candidates, getSlotRange(conditions.night));
+}
+
+/** True when part of `block` that is still to come is no longer usable or clear. */
+export function isBlockOutdated(
+  block: ScheduleBlock,
+  target: EquatorialPosition,
+  conditions: ScheduleConditions,
+): boolean {
+  const remainder = intersectIntervals([block], [{ startMs: conditions.nowMs, endMs: Infinity }]);
+  return subtractIntervals(remainder, findAvailableIntervals(conditions, target)).length > 0;
+}
