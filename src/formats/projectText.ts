@@ -1,0 +1,34 @@
+import type { SavedFrame } from "@/models/frame";
+import type { ProjectWithLog } from "@/models/project";
+import { computeProjectProgress, countGridPanels } from "@/planning/projectProgress";
+
+import { formatPositionAngle } from "./coordinates";
+import { formatMosaicGrid } from "./rigText";
+
+/** Formats hours that the user typed or scheduled, without rounding a quarter: "12 h", "4.25 h". */
+export function formatExactHours(hours: number): string {
+  return `${Number(hours.toFixed(2))} h`;
+}
+
+/** Formats as "12.5 of 20 h". */
+export function formatProjectProgress(project: ProjectWithLog): string {
+  return `${computeProjectProgress(project).loggedHours} of ${formatExactHours(project.goalHours)}`;
+}
+
+/** Returns "7.5 h to go", "Goal reached" or "Finished". */
+export function formatProjectStatus(project: ProjectWithLog): string {
+  if (project.finishedAt) return "Finished";
+  const { remainingHours } = computeProjectProgress(project);
+  return remainingHours > 0 ? `${formatExactHours(remainingHours)} to go` : "Goal reached";
+}
+
+/** Formats as "FRA400 · PA 125°" or "FRA400 · 2 × 2 · PA 125°". */
+export function formatFrameSummary(frame: SavedFrame): string {
+  const gridTexts = countGridPanels(frame) > 1 ? [formatMosaicGrid(frame)] : [];
+  return [frame.rigName, ...gridTexts, `PA ${formatPositionAngle(frame.paDeg)}°`].join(" · ");
+}
+
+/** Returns "Project" or "Project · 2 × 2 mosaic". */
+export function formatProjectKind(project: ProjectWithLog): string {
+  return countGridPanels(project) > 1 ? `Project · ${formatMosaicGrid(project)} mosaic` : "Project";
+}
