@@ -5,16 +5,21 @@ import { sumDurationHours } from "@/utils/intervals";
 import { MS_PER_DAY, MS_PER_HOUR } from "@/utils/time";
 
 const MIN_FORECAST_DAY_COUNT = 2;
-/** Seven nights end on the eighth day. */
-export const MAX_FORECAST_DAY_COUNT = 8;
+export const FORECAST_NIGHT_COUNT = 7;
+export const MAX_FORECAST_DAY_COUNT = FORECAST_NIGHT_COUNT + 1;
 
 const REFRESH_AGE_MS = MS_PER_HOUR;
 const EXPIRY_AGE_MS = MS_PER_DAY;
 
+/** True if the night of `date` ends after the longest request made on `todayDate`. */
+export function isBeyondForecast(todayDate: string, date: string): boolean {
+  return countDaysBetween(todayDate, date) >= FORECAST_NIGHT_COUNT;
+}
+
 /** Returns the days to request for the night of `date`; the minimum if no request reaches it. */
 export function getForecastDayCount(todayDate: string, date: string): number {
-  const dayCount = MIN_FORECAST_DAY_COUNT + Math.max(0, countDaysBetween(todayDate, date));
-  return dayCount > MAX_FORECAST_DAY_COUNT ? MIN_FORECAST_DAY_COUNT : dayCount;
+  if (isBeyondForecast(todayDate, date)) return MIN_FORECAST_DAY_COUNT;
+  return MIN_FORECAST_DAY_COUNT + Math.max(0, countDaysBetween(todayDate, date));
 }
 
 /**

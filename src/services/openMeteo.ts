@@ -47,6 +47,26 @@ function createStatusError(status: number): Error {
     : new Error(message);
 }
 
+/**
+ * Aborts `request` and rejects after `timeoutMs`. Aborting alone is not enough: on Android, Expo's
+ * `response.json()` never settles if the connection fails or is aborted during the body.
+ */
+function runWithTimeout<Result>(
+  request: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => {
+      reject(new Error(`Forecast request timed out after ${timeoutMs} ms`));
+      controller.abort();
+    }, timeoutMs);
+    request(controller.signal)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
 export function createOpenMeteoSource({
   baseUrl = "https://api.open-meteo.com",
   apiKey,
@@ -55,21 +75,12 @@ export function createOpenMeteoSource({
   /** From `Retry-After`. The rate limit is per client, so it holds for every site. */
   let blockedUntilMs = 0;
 
-  async function fetchJson(url: string): Promise<unknown> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-      const response = await fetch(url, { signal: controller.signal });
-      if (response.ok) return await response.json();
-      const retryAfterSeconds = Number(response.headers.get("Retry-After"));
-      if (retryAfterSeconds > 0) blockedUntilMs = Date.now() + retryAfterSeconds * MS_PER_SECOND;
-      throw createStatusError(response.status);
-    } catch (error) {
-      if (!controller.signal.aborted) throw error;
-      throw new Error(`Forecast request timed out after ${timeoutMs} ms`);
-    } finally {
-      clearTimeout(timer);
-    }
+  async function fetchJson(url: string, signal: AbortSignal): Promise<unknown> {
+    const response = await fetch(url, { signal });
+    if (response.ok) return response.json();
+    const retryAfterSeconds = Number(response.headers.get("Retry-After"));
+    if (retryAfterSeconds > 0) blockedUntilMs = Date.now() + retryAfterSeconds * MS_PER_SECOND;
+    throw createStatusError(response.status);
   }
 
   return {
@@ -79,7 +90,8 @@ export function createOpenMeteoSource({
       if (nowMs < blockedUntilMs) {
         throw new Error(`Retry-After blocks forecast requests for ${blockedUntilMs - nowMs} ms`);
       }
-      const body = await fetchJson(`${baseUrl}/v1/forecast?${createQuery(site, dayCount, apiKey)}`);
+      const url = `${baseUrl}/v1/forecast?${createQuery(site, dayCount, apiKey)}`;
+      const body = await runWithTimeout((signal) => fetchJson(url, signal), timeoutMs);
       return parseForecastResponse(body, getZoneOffsetMs(nowMs, site.tz));
     },
   };
