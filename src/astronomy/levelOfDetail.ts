@@ -10,6 +10,7 @@ const MAX_LIMITING_MAG = 13;
 /** Less than the real loss, so that the constellations stay recognisable for planning by day. */
 const DAYLIGHT_LOSS_MAG = 3;
 const UNKNOWN_DSO_MAG = 12;
+const MESSIER_OR_CALDWELL_PATTERN = /^[MC] /;
 
 /** Returns 0 with the Sun at or above -3°, rising to 1 at -16°. */
 export function computeDarkness(sunAltDeg: number): number {
@@ -27,7 +28,9 @@ export function computeLimitingMag(fovDeg: number, darkness: number): number {
 export function computeMaxFovDeg(dso: Dso): number {
   const brightnessFovDeg = 10 ** ((17 - (dso.mag ?? UNKNOWN_DSO_MAG)) / 8);
   const fovDeg = clamp(Math.max(brightnessFovDeg, dso.majArcmin / 3), 3, 24);
-  if (dso.isFeatured && dso.commonName) return 35 + 3 * fovDeg;
-  const isWellKnown = dso.isFeatured || dso.catalog === "M";
-  return isWellKnown ? 28 + fovDeg : fovDeg;
+  if (!dso.isFeatured && dso.catalog !== "M") return fovDeg;
+  const isShowpiece =
+    dso.commonName !== undefined &&
+    dso.designations.some((designation) => MESSIER_OR_CALDWELL_PATTERN.test(designation));
+  return isShowpiece ? 24 + 3.4 * fovDeg : 18 + fovDeg;
 }

@@ -93,7 +93,7 @@ export function createSymbolSprite(
     angleRad: northAngleRad + (dso.paDeg ?? 0) * RADIANS_PER_DEGREE,
     color: COLOR,
     // A large outline is fainter, so that it does not compete with the picture inside it.
-    opacity: 0.7 - 0.48 * MathUtils.smoothstep(radius, 8, 50),
+    opacity: 0.62 - 0.44 * MathUtils.smoothstep(radius, 6, 40),
     parameters: [radius, minorRadius, SYMBOL_BY_TYPE[dso.type]],
   };
 }

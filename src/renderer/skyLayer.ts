@@ -26,13 +26,14 @@ export const LAYER_ORDER = [
 export const LABEL_PRIORITIES = {
   grid: 0,
   faintStar: 100,
-  constellation: 200,
+  minorConstellation: 200,
   deepSky: 300,
-  brightStar: 400,
-  track: 500,
-  body: 600,
-  compass: 700,
-  selection: 800,
+  majorConstellation: 400,
+  brightStar: 500,
+  track: 600,
+  body: 700,
+  compass: 800,
+  selection: 900,
 } as const;
 
 /** The view that one frame shows. */

@@ -11,7 +11,7 @@ export const skyColors = {
   equatorialGrid: "#8FAEFF",
   skyline: "#D9A84E",
   nightGround: "#03060D",
-  nightGroundHaze: "#0D1730",
+  nightGroundHaze: "#0F1A36",
   dayGround: "#0A1716",
   dayGroundHaze: "#2B4B55",
   blueStar: "#A3BFFF",
@@ -40,7 +40,7 @@ export interface AtmosphereColors {
 
 /** Sorted by the Sun's altitude. The day sky is dark enough to keep labels legible. */
 export const atmosphereColors: readonly AtmosphereColors[] = [
-  { sunAltDeg: -18, zenith: "#050A1E", horizon: "#16244C", glow: "#000000" },
+  { sunAltDeg: -18, zenith: "#050A1E", horizon: "#1B2B58", glow: "#000000" },
   { sunAltDeg: -12, zenith: "#07102C", horizon: "#1D3164", glow: "#2A2320" },
   { sunAltDeg: -6, zenith: "#0C1D4A", horizon: "#434F8C", glow: "#D0621A" },
   { sunAltDeg: -1, zenith: "#15346F", horizon: "#8482AC", glow: "#FF8A1E" },

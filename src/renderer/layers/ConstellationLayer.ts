@@ -25,7 +25,7 @@ const LINE_OPACITY = 0.46;
 const LINE_FADE_FOV_DEG = [4, 25] as const;
 const STAR_GAP_DEG = 0.6;
 /** The widest field that names a constellation of rank 1, 2 and 3. */
-const MAX_LABEL_FOV_DEG = [Infinity, 105, 62];
+const MAX_LABEL_FOV_DEG = [Infinity, 100, 42];
 
 /** Shortens both ends, so that a line stops short of its stars. */
 function trimArc(arc: Arc): Arc {
@@ -64,7 +64,7 @@ function createConstellationLayer(
         if (fovDeg > MAX_LABEL_FOV_DEG[rank - 1]) break;
         const anchor = projectDirection(projection, direction);
         if (!isInViewport(projection, anchor)) continue;
-        const priority = LABEL_PRIORITIES.constellation - rank;
+        const priority = LABEL_PRIORITIES[rank === 1 ? "majorConstellation" : "minorConstellation"];
         labels.push({ key: text, text, anchor, priority, style: LABEL_STYLE, markRadius: 0 });
       }
       return labels;

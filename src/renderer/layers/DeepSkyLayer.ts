@@ -2,7 +2,12 @@ import { useCallback } from "react";
 
 import { convertEquatorialToVector } from "@/astronomy/frames";
 import { computeMaxFovDeg } from "@/astronomy/levelOfDetail";
-import { computePointsPerDegree, isInViewport, projectDirection } from "@/astronomy/projection";
+import {
+  computePointsPerDegree,
+  isInViewport,
+  projectDirection,
+  type ScreenPoint,
+} from "@/astronomy/projection";
 import { createViewCuller, type Cullable } from "@/astronomy/viewCuller";
 import { getObjectShortName } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
@@ -29,7 +34,9 @@ const LABEL_STYLE: LabelStyle = {
   fontSize: 12,
   color: parseColor(skyColors.deepSky),
 };
-const MAX_SYMBOL_COUNT = 120;
+const MAX_SYMBOL_COUNT = 48;
+/** A symbol closer than this many points to a more prominent one is omitted. */
+const MIN_SYMBOL_SPACING = 20;
 /** A symbol fades in over this fraction of the field of view at which it appears. */
 const FADE_FRACTION = 0.1;
 
@@ -41,6 +48,13 @@ function createEntry(dso: Dso): DeepSkyEntry {
     maxFovDeg: computeMaxFovDeg(dso),
     radiusDeg: dso.majArcmin / 120,
   };
+}
+
+function isCrowded({ x, y }: ScreenPoint, labels: readonly SkyLabel[]): boolean {
+  return labels.some(
+    ({ anchor }) =>
+      Math.abs(anchor.y - y) < MIN_SYMBOL_SPACING && Math.abs(anchor.x - x) < MIN_SYMBOL_SPACING,
+  );
 }
 
 function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): SkyLayer {
@@ -59,7 +73,7 @@ function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): 
         if (maxFovDeg <= fovDeg || labels.length === MAX_SYMBOL_COUNT) break;
         const anchor = projectDirection(projection, direction);
         const markRadius = computeDsoRadius(dso, computePointsPerDegree(projection, anchor));
-        if (!isInViewport(projection, anchor, markRadius)) continue;
+        if (!isInViewport(projection, anchor, markRadius) || isCrowded(anchor, labels)) continue;
 
         const fade = Math.min((1 - fovDeg / maxFovDeg) / FADE_FRACTION, 1);
         const sprite = createSymbolSprite(projection, entry, anchor, markRadius);

@@ -41,11 +41,11 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   vec3 getGroundColor(float azimuth, float depth) {
     // Decorative ridges, all below the skyline, each nearer one with less haze.
-    float haze = 0.25 + 0.75 * exp(-7.0 * depth);
+    float haze = 0.45 + 0.55 * exp(-7.0 * depth);
     for (float ridge = 1.0; ridge < 3.5; ridge++) {
       float wave = sin(azimuth * (8.0 - ridge) + 2.3 * ridge) + 0.4 * sin(azimuth * (17.0 - 2.0 * ridge) + ridge);
       float ridgeDepth = ridge * (0.012 + 0.02 * ridge + 0.011 * wave);
-      haze *= 1.0 - 0.3 * clamp((depth - ridgeDepth) * uScale, 0.0, 1.0);
+      haze *= 1.0 - 0.34 * clamp((depth - ridgeDepth) * uScale, 0.0, 1.0);
     }
     vec3 night = mix(${formatGlslColor(skyColors.nightGround)}, ${formatGlslColor(skyColors.nightGroundHaze)}, haze);
     vec3 day = mix(${formatGlslColor(skyColors.dayGround)}, ${formatGlslColor(skyColors.dayGroundHaze)}, haze);

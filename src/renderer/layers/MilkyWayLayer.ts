@@ -8,11 +8,14 @@ import type { SkyScene } from "../skyScene";
 import { useSkyLayer } from "../useSkyLayer";
 
 /** The panorama has 10′ pixels, so it fades out between these fields of view. */
-const FADE_FOV_DEG = [4, 45] as const;
+const FADE_FOV_DEG = [5, 60] as const;
+/** The fraction of its light that the panorama loses at the horizon. */
+const HORIZON_EXTINCTION = 0.85;
 
 const FRAGMENT_SHADER = /* glsl */ `
   uniform sampler2D uPanorama;
   uniform float uBrightness;
+  uniform float uExtinction;
 
   void main() {
     vec3 direction = getDirection();
@@ -21,22 +24,26 @@ const FRAGMENT_SHADER = /* glsl */ `
     float v = acos(clamp(direction.z, -1.0, 1.0)) / PI;
     // An explicit level avoids the seam that the jump in u would select a coarse mipmap for.
     vec3 color = textureLod(uPanorama, vec2(u, v), 0.0).rgb;
-    color = mix(color, vec3(dot(color, vec3(0.3, 0.5, 0.2))), 0.35) * vec3(1.08, 0.94, 1.06);
+    color = mix(color, vec3(dot(color, vec3(0.3, 0.5, 0.2))), 0.22) * vec3(1.1, 0.93, 1.02);
+    float sinAltitude = (unprojectPoint(vPoint) * uHorizontalToView).z;
+    color *= 1.0 - uExtinction * exp(-7.0 * abs(sinAltitude));
     gl_FragColor = encodeLight(color / (0.75 + color) * uBrightness * (1.0 - 0.5 * uRedMode));
   }
 `;
 
 function createMilkyWayLayer(scene: SkyScene): SkyLayer {
   const uBrightness = { value: 0 };
+  const uExtinction = { value: 0 };
   const mesh = createFullScreenMesh(scene.uniforms, "j2000", {
     fragmentShader: FRAGMENT_SHADER,
-    uniforms: { uPanorama: scene.createTextureUniform(milkyWayImage), uBrightness },
+    uniforms: { uPanorama: scene.createTextureUniform(milkyWayImage), uBrightness, uExtinction },
     isEmissive: true,
   });
   return {
     order: "milkyWay",
     objects: [mesh],
-    update({ darkness, fovDeg }) {
+    update({ darkness, fovDeg, snapshot }) {
+      uExtinction.value = snapshot ? HORIZON_EXTINCTION : 0;
       uBrightness.value = darkness ** 2 * MathUtils.smoothstep(fovDeg, ...FADE_FOV_DEG);
       mesh.visible = uBrightness.value > 0;
     },

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { MathUtils, type Mesh } from "three";
 
 import { convertHorizontalToVector } from "@/astronomy/frames";
-import { isInViewport, projectDirection } from "@/astronomy/projection";
+import { computeScreenAngleRad, isInViewport, projectDirection } from "@/astronomy/projection";
 import type { TrackPoint } from "@/planning/targetPass";
 import { useTimeFormat, type TimeFormat } from "@/state/useTimeFormat";
 import { skyColors } from "@/theme/skyColors";
@@ -41,6 +41,7 @@ function createTrackLayer(
     .map((point) => ({
       text: formatHour(point.timeMs),
       direction: convertHorizontalToVector(point),
+      nextDirection: convertHorizontalToVector(track[(track.indexOf(point) + 1) % track.length]),
     }));
   const opacity = { value: 0 };
   const createLine = (points: readonly TrackPoint[], width: number): Mesh =>
@@ -61,7 +62,7 @@ function createTrackLayer(
       const fade = MathUtils.smoothstep(fovDeg, ...FADE_FOV_DEG);
       opacity.value = 0.75 * fade;
       dots.clear();
-      return hourMarks.flatMap(({ text, direction }): SkyLabel[] => {
+      return hourMarks.flatMap(({ text, direction, nextDirection }): SkyLabel[] => {
         const anchor = projectDirection(horizontalProjection, direction);
         if (fade === 0 || !isInViewport(horizontalProjection, anchor)) return [];
         dots.add({
@@ -72,6 +73,8 @@ function createTrackLayer(
           opacity: fade,
           parameters: [DOT_RADIUS],
         });
+        const angleRad = computeScreenAngleRad(horizontalProjection, direction, nextDirection);
+        const preferredSide = Math.abs(Math.tan(angleRad)) < 0.5 ? "above" : "right";
         const priority = LABEL_PRIORITIES.track;
         return [
           {
@@ -81,7 +84,7 @@ function createTrackLayer(
             priority,
             style: LABEL_STYLE,
             markRadius: DOT_RADIUS,
-            preferredSide: "above",
+            preferredSide,
           },
         ];
       });
