@@ -11,5 +11,6 @@ export const LICENCE_URLS: Readonly<Partial<Record<string, string>>> = {
   "CC0 1.0": "https://creativecommons.org/publicdomain/zero/1.0/",
   "GPL 2.0 or later": "https://www.gnu.org/licenses/old-licenses/gpl-2.0.html",
   MIT: "https://opensource.org/license/mit",
+  "ODbL 1.0": "https://opendatacommons.org/licenses/odbl/1-0/",
   "SIL Open Font License 1.1": "https://openfontlicense.org/",
 };
