@@ -1,5 +1,6 @@
 import { buildCatalog } from "./catalog/buildCatalog";
 import { buildEquipment } from "./equipment/buildEquipment";
+import { buildPictures } from "./pictures/buildPictures";
 import { buildPlaces } from "./places/buildPlaces";
 import { buildStars } from "./sky/buildStars";
 import { buildTextures } from "./sky/buildTextures";
@@ -9,6 +10,7 @@ type BuildStep = (sourceDirectory: string) => Promise<void>;
 const BUILD_STEPS: Record<string, BuildStep> = {
   catalog: buildCatalog,
   places: buildPlaces,
+  pictures: buildPictures,
   equipment: buildEquipment,
   stars: buildStars,
   textures: buildTextures,

@@ -1,5 +1,6 @@
 /** The text of each licence that the credits name. Informal terms have no entry. */
 export const LICENCE_URLS: Readonly<Partial<Record<string, string>>> = {
+  "Apache Software License": "https://www.apache.org/licenses/",
   "BSD-2-Clause": "https://opensource.org/license/bsd-2-clause",
   "BSD-3-Clause": "https://opensource.org/license/bsd-3-clause",
   "CC BY 3.0": "https://creativecommons.org/licenses/by/3.0/",

@@ -5,6 +5,8 @@ import type { ObjectPicture, Picture, PictureCrop } from "@/models/picture";
 import { clamp } from "@/utils/math";
 import { PICTURES } from "@assets/pictures/manifest";
 
+import { CROP_OVERRIDES } from "./pictureCropOverrides";
+
 const REGISTERED_PICTURES = PICTURES.filter((picture) => picture.isRegistered);
 
 /** The side of a crop as a multiple of the object's major axis. */
@@ -70,11 +72,7 @@ function computeCrop(bounds: ObjectBounds): PictureCrop {
   };
 }
 
-/**
- * Returns the picture of `dso`, or else the picture of a neighbour that shows it in most detail,
- * with a square crop round the object. Returns `null` if no picture shows it well.
- */
-export function findObjectPicture(dso: Dso): ObjectPicture | null {
+function computeObjectPicture(dso: Dso): ObjectPicture | null {
   const candidates = PICTURES.filter((picture) => isWithinRadius(dso, picture))
     .map((picture) => locateObject(dso, picture))
     .sort((first, second) => computeSizePx(second) - computeSizePx(first));
@@ -82,4 +80,17 @@ export function findObjectPicture(dso: Dso): ObjectPicture | null {
     candidates.find(({ picture }) => dso.designations.includes(picture.subject)) ??
     candidates.find(isWithinNeighbourLimits);
   return bounds ? { picture: bounds.picture, crop: computeCrop(bounds) } : null;
+}
+
+/**
+ * Returns the picture of `dso`, or else the picture of a neighbour that shows it in most detail,
+ * with a square crop round the object. Returns `null` if no picture shows it well.
+ */
+export function findObjectPicture(dso: Dso): ObjectPicture | null {
+  const override = CROP_OVERRIDES[dso.id];
+  if (override === undefined) return computeObjectPicture(dso);
+  if (override === null) return null;
+  const { pictureId, ...crop } = override;
+  const picture = PICTURES.find(({ id }) => id === pictureId);
+  return picture ? { picture, crop } : null;
 }

@@ -121,8 +121,8 @@ export const CREDIT_SECTIONS: readonly CreditSection[] = [
     {
       name: "APTS",
       usage: "Telescope and camera specifications",
-      author: "pozar87",
-      licence: "Published figures only",
+      author: "Lukasz Pozarlik",
+      licence: "Apache Software License",
       url: "https://github.com/pozar87/apts",
     },
     {
