@@ -1,0 +1,115 @@
+import { useCallback, type ReactNode } from "react";
+import Svg, { Circle, G, Path } from "react-native-svg";
+
+import { projectToTangentPlane } from "@/astronomy/tangentPlane";
+import type { Dso } from "@/models/dso";
+import { FIELD_LIMITING_MAG, type Star } from "@/models/star";
+import { useDatabases } from "@/state/DatabasesContext";
+import { useAsyncResult } from "@/state/useAsyncResult";
+import { loadFieldStars } from "@/storage/starRepository";
+import { usePalette } from "@/theme/usePalette";
+import { clamp } from "@/utils/math";
+
+import { ChartLabel } from "./ChartLabel";
+import { ObjectGlow } from "./ObjectGlow";
+
+/** Diameter of the graduated ring as a fraction of the chart's shorter side. */
+const RING_FRACTION = { thumbnail: 0.88, large: 0.62 };
+const LARGE_CHART_MIN_SIZE = 200;
+/** Keeps the star density the same at every chart size. */
+const AREA_PER_STAR = 160;
+
+/** Returns the angular diameter of the ring on the finder chart of `dso`. */
+export function getFinderRingArcmin(dso: Dso): number {
+  return clamp(dso.majArcmin * 1.5, 2, 1800);
+}
+
+/** Returns SVG path data with one dot per star, sized by magnitude. One path draws faster than many circles. */
+function createStarPath(
+  stars: readonly Star[],
+  dso: Dso,
+  pointsPerDeg: number,
+  dotScale: number,
+): string {
+  const faintestMag = stars.at(-1)?.mag ?? FIELD_LIMITING_MAG;
+  return stars
+    .map((star) => {
+      const offset = projectToTangentPlane(dso, star);
+      if (!offset) return "";
+      const radius = Math.min(0.5 + 0.28 * (faintestMag - star.mag), 2) * dotScale;
+      const x = -offset.eastDeg * pointsPerDeg - radius;
+      const y = -offset.northDeg * pointsPerDeg;
+      const arc = `a${radius.toFixed(2)} ${radius.toFixed(2)} 0 1 0`;
+      const diameter = (2 * radius).toFixed(2);
+      return `M${x.toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} -${diameter} 0`;
+    })
+    .join("");
+}
+
+/** A chart of catalogue stars and the object's outline, for an object without a photograph. */
+export function FinderChart({
+  dso,
+  width,
+  height,
+}: {
+  dso: Dso;
+  width: number;
+  height: number;
+}): ReactNode {
+  const palette = usePalette();
+  const { starsDatabase } = useDatabases();
+  const shorterSide = Math.min(width, height);
+  const isLarge = shorterSide >= LARGE_CHART_MIN_SIZE;
+  const ringRadius = (shorterSide * RING_FRACTION[isLarge ? "large" : "thumbnail"]) / 2;
+  const pointsPerArcmin = (2 * ringRadius) / getFinderRingArcmin(dso);
+  const fieldRadiusDeg = Math.hypot(width, height) / 2 / pointsPerArcmin / 60;
+
+  const { value: stars = [] } = useAsyncResult(
+    useCallback(() => {
+      // Star counts triple per magnitude, so a wide field needs only the brighter ones.
+      const limitingMag = Math.min(FIELD_LIMITING_MAG, 13 - 4 * Math.log10(fieldRadiusDeg));
+      return loadFieldStars(starsDatabase, dso, fieldRadiusDeg, limitingMag);
+    }, [starsDatabase, dso, fieldRadiusDeg]),
+  );
+  const drawnStars = stars.slice(0, (width * height) / AREA_PER_STAR);
+  const ring = { fill: "none", stroke: palette.accent };
+
+  return (
+    <Svg width={width} height={height} style={{ backgroundColor: palette.nightSky }}>
+      <G transform={`translate(${width / 2} ${height / 2})`}>
+        <Circle
+          {...ring}
+          r={ringRadius}
+          fill={palette.astronomicalSky}
+          fillOpacity={0.4}
+          strokeOpacity={0.45}
+          strokeWidth={0.8}
+        />
+        {isLarge && (
+          <>
+            <Circle
+              {...ring}
+              r={ringRadius + 3}
+              strokeOpacity={0.55}
+              strokeWidth={6}
+              strokeDasharray={`1 ${((ringRadius + 3) * Math.PI) / 36 - 1}`}
+            />
+            <Circle {...ring} r={ringRadius * 1.5} strokeOpacity={0.14} />
+            <Circle {...ring} r={ringRadius * 2} strokeOpacity={0.09} />
+            <ChartLabel x={0} y={-ringRadius - 13} textAnchor="middle" color="accent">
+              N
+            </ChartLabel>
+            <ChartLabel x={-ringRadius - 18} y={4} textAnchor="middle" color="accent">
+              E
+            </ChartLabel>
+          </>
+        )}
+        <ObjectGlow dso={dso} pointsPerArcmin={pointsPerArcmin} />
+        <Path
+          d={createStarPath(drawnStars, dso, pointsPerArcmin * 60, isLarge ? 1.7 : 1)}
+          fill={palette.value}
+        />
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,66 @@
+import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
+
+import { searchObjects, type Searchable, type SearchIndex } from "@/catalog/search";
+
+import { EmptyState, LoadingState } from "./EmptyState";
+import { Divider } from "./ListRow";
+import { Sheet } from "./Sheet";
+import { SubscriberGate } from "./SubscriberGate";
+import { SearchField } from "./TextField";
+
+interface SearchSheetProps<Item> {
+  title: string;
+  /** `undefined` while it is being built. */
+  index: SearchIndex<Item> | undefined;
+  /** Listed until the user types. */
+  suggestions: readonly Item[];
+  renderRow(item: Item): ReactElement;
+  onClose(): void;
+}
+
+/** A full-height sheet that searches `index` on each keystroke. */
+export function SearchSheet<Item extends Searchable>({
+  title,
+  index,
+  suggestions,
+  renderRow,
+  onClose,
+}: SearchSheetProps<Item>): ReactNode {
+  const [typedQuery, setTypedQuery] = useState("");
+  const query = useDeferredValue(typedQuery.trim());
+  const results = useMemo(
+    () => (query === "" ? suggestions : searchObjects(index ?? [], query)),
+    [index, query, suggestions],
+  );
+
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title="No match"
+      message="Try a name such as Rosette, or a number such as M 31, NGC 7000 or Sh2-155."
+    >
+      <SubscriberGate label="Fainter NGC, IC and Sharpless objects" />
+    </EmptyState>
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose} isFullHeight>
+      <SearchField
+        placeholder="Name or catalogue number"
+        value={typedQuery}
+        onChangeText={setTypedQuery}
+        autoFocus
+      />
+      <FlashList
+        data={results}
+        renderItem={({ item }) => renderRow(item)}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={index ? noMatch : <LoadingState message="Opening the catalogue…" />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+      />
+    </Sheet>
+  );
+}
