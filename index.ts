@@ -8,6 +8,8 @@ import { createDeviceDatabaseFiles } from "@/services/databaseFiles";
 import { createDeviceMotionSource } from "@/services/deviceMotion";
 import { createDeviceFileExchange } from "@/services/fileExchange";
 import { createDeviceLocationSource } from "@/services/location";
+import { createOpenMeteoSource } from "@/services/openMeteo";
+import { OPEN_METEO_SETTINGS } from "@/services/openMeteoSettings";
 import type { Services } from "@/services/services";
 import { createStoreBilling } from "@/services/storeBilling";
 
@@ -17,6 +19,7 @@ const services: Services = {
   clock: createDeviceClock(),
   databaseFiles: createDeviceDatabaseFiles(),
   fileExchange: createDeviceFileExchange(),
+  forecast: createOpenMeteoSource(OPEN_METEO_SETTINGS),
   location: createDeviceLocationSource(),
   motion: createDeviceMotionSource(),
 };

@@ -1,8 +1,7 @@
-
 import { App } from "@/App";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { NAVY_PALETTE } from "@/theme/palettes";
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useReducer, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DevPanel } from "./DevPanel";
@@ -19,10 +18,11 @@ export function DevApp({ services, scenario }: DevAppProps): ReactNode {
   const { isPending } = useRequiredAsyncResult(
     useCallback(() => applyScenario(services, scenario ?? {}), [services, scenario]),
   );
+  const [launchCount, restartApp] = useReducer((count: number) => count + 1, 0);
   return (
     <View style={styles.root}>
-      {!isPending && <App services={services} />}
-      {!scenario && <DevPanel services={services} />}
+      {!isPending && <App key={launchCount} services={services} />}
+      {!scenario && <DevPanel services={services} onRestartApp={restartApp} />}
     </View>
   );
 }

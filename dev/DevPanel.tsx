@@ -3,13 +3,19 @@ import { NAVY_PALETTE } from "@/theme/palettes";
 import { useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 
-
 import { ClockControl } from "./ClockControl";
 import type { FakeServices } from "./fakeServices";
+import { ForecastControl } from "./ForecastControl";
+import { MotionControls } from "./MotionControls";
 import { StateControl } from "./PanelControls";
 
+interface DevPanelProps {
+  services: FakeServices;
+  onRestartApp(): void;
+}
+
 /** A drawer that sets each fake. Closed, it is a narrow tab inside the right gutter. */
-export function DevPanel({ services }: { services: FakeServices }): ReactNode {
+export function DevPanel({ services, onRestartApp }: DevPanelProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.drawer}>
@@ -25,6 +31,7 @@ export function DevPanel({ services }: { services: FakeServices }): ReactNode {
       {isOpen && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
           <ClockControl clock={services.clock} />
+          <ForecastControl services={services} onRestartApp={onRestartApp} />
           <StateControl
             title="Location"
             fake={services.location}
@@ -36,6 +43,14 @@ export function DevPanel({ services }: { services: FakeServices }): ReactNode {
             states={["free", "active", "lapsed", "pending", "restorable", "error"]}
           />
           <StateControl
+            title="Next purchase"
+            fake={{
+              getState: services.billing.getPurchaseOutcome,
+              setState: services.billing.setPurchaseOutcome,
+            }}
+            states={["purchased", "pending", "cancelled", "failed"]}
+          />
+          <StateControl
             title="Sharing"
             fake={services.fileExchange}
             states={["working", "failing"]}
@@ -45,6 +60,7 @@ export function DevPanel({ services }: { services: FakeServices }): ReactNode {
             fake={services.camera}
             states={["granted", "denied", "blocked"]}
           />
+          <MotionControls motion={services.motion} />
         </ScrollView>
       )}
     </View>

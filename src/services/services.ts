@@ -3,6 +3,7 @@ import type { CameraAccess } from "./camera";
 import type { Clock } from "./clock";
 import type { DatabaseFiles } from "./databaseFiles";
 import type { FileExchange } from "./fileExchange";
+import type { ForecastSource } from "./forecastSource";
 import type { LocationSource } from "./location";
 import type { MotionSource } from "./motion";
 
@@ -13,6 +14,7 @@ export interface Services {
   clock: Clock;
   databaseFiles: DatabaseFiles;
   fileExchange: FileExchange;
+  forecast: ForecastSource;
   location: LocationSource;
   motion: MotionSource;
 }

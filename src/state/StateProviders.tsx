@@ -4,9 +4,12 @@ import { CatalogProvider } from "./CatalogContext";
 import { DatabasesProvider } from "./DatabasesContext";
 import { EntitlementProvider } from "./EntitlementContext";
 import { FavouritesProvider } from "./FavouritesContext";
+import { ForecastProvider } from "./ForecastContext";
 import { FramesProvider } from "./FramesContext";
 import { NightProvider } from "./NightContext";
+import { ProjectsProvider } from "./ProjectsContext";
 import { RigsProvider } from "./RigsContext";
+import { SchedulesProvider } from "./SchedulesContext";
 import { SitesProvider } from "./SitesContext";
 
 /** Outermost first. A provider may read the contexts before it. */
@@ -18,7 +21,10 @@ const PROVIDERS = [
   FavouritesProvider,
   RigsProvider,
   FramesProvider,
+  ProjectsProvider,
+  SchedulesProvider,
   NightProvider,
+  ForecastProvider,
 ];
 
 export function StateProviders({ children }: PropsWithChildren): ReactNode {

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import type { ScoringConditions } from "@/planning/ranking";
 import { MS_PER_MINUTE } from "@/utils/time";
 
+import { useForecast } from "./ForecastContext";
 import { useActiveSite, useNight } from "./NightContext";
 import { useClockValue } from "./useClock";
 
@@ -22,10 +23,11 @@ export function useWindowProgressMs(): number | undefined {
 export function useScoringConditions(): ScoringConditions {
   const { site, horizon } = useActiveSite();
   const { night, isWholeNight } = useNight();
+  const forecastHours = useForecast().scoringHours;
   const progressMs = useWindowProgressMs();
   const startMs = isWholeNight ? undefined : progressMs;
   return useMemo(
-    () => ({ night, horizon, bortle: site.bortle, forecastHours: [], startMs }),
-    [night, horizon, site.bortle, startMs],
+    () => ({ night, horizon, bortle: site.bortle, forecastHours, startMs }),
+    [night, horizon, site.bortle, forecastHours, startMs],
   );
 }
