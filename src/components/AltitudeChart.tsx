@@ -5,7 +5,8 @@ import Svg, { Circle, Line } from "react-native-svg";
 
 import type { Night } from "@/astronomy/night";
 import { computeTargetPath, findPeakMs, getPathPosition } from "@/astronomy/targetPath";
-import { formatCompassPoint, formatDegrees } from "@/formats/quantities";
+import { formatCompassPoint } from "@/formats/compass";
+import { formatDegrees } from "@/formats/quantities";
 import type { EquatorialPosition } from "@/models/coordinates";
 import { computeVisibility } from "@/planning/visibility";
 import { useActiveSite } from "@/state/NightContext";

@@ -4,7 +4,15 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@/utils/time";
 import { formatCount } from "./quantities";
 
 // The names are listed here because `Intl` is slow on Hermes and the interface is English only.
-const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const WEEKDAY_NAMES = [
+  "Sunday",
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+];
 const MONTH_NAMES = [
   "January",
   "February",
@@ -47,9 +55,14 @@ export function formatClockHour(timeMs: number, format: ClockFormat): string {
   return format.is24HourClock ? text : text.replace(":00", "");
 }
 
+/** Returns the weekday of a civil date: "Thursday". */
+export function formatFullWeekday(date: string): string {
+  return WEEKDAY_NAMES[new Date(date).getUTCDay()];
+}
+
 /** Returns the abbreviated weekday of a civil date: "Thu". */
 export function formatWeekday(date: string): string {
-  return WEEKDAY_NAMES[new Date(date).getUTCDay()];
+  return formatFullWeekday(date).slice(0, 3);
 }
 
 /** Returns the month of a civil date: "October". */

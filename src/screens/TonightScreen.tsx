@@ -1,8 +1,96 @@
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { ScrollScreen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
+import { ForecastRefreshControl } from "@/components/ForecastRefreshControl";
+import { ObjectSearchSheet } from "@/components/ObjectSearchSheet";
+import { Screen } from "@/components/Screen";
+import { Column } from "@/components/Stack";
+import { ProjectProgressLine } from "@/features/projects/ProjectProgressLine";
+import { EmptyTargetList } from "@/features/tonight/EmptyTargetList";
+import { FilterSheet } from "@/features/tonight/FilterSheet";
+import { ListControls } from "@/features/tonight/ListControls";
+import { NightSummary } from "@/features/tonight/NightSummary";
+import { TargetCard } from "@/features/tonight/TargetCard";
+import { TonightHeader } from "@/features/tonight/TonightHeader";
+import { useTargetFilters } from "@/features/tonight/useTargetFilters";
+import { useTargetList, type ListedTarget, type ListScope } from "@/features/tonight/useTargetList";
+import type { TabScreenProps } from "@/navigation/routes";
+import { NO_FILTERS } from "@/planning/targetFilters";
+import { GUTTER, SPACING } from "@/theme/metrics";
 
-export function TonightScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="Tonight" hasBackButton />} />;
+const SEARCH_SUGGESTION_COUNT = 12;
+
+function renderTarget({ item }: ListRenderItemInfo<ListedTarget>): ReactElement {
+  return (
+    <TargetCard target={item}>
+      <ProjectProgressLine dsoId={item.dso.id} />
+    </TargetCard>
+  );
 }
+
+export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactNode {
+  const [scope, setScope] = useState<ListScope>("top");
+  const [openSheet, setOpenSheet] = useState<"filters" | "search" | null>(null);
+  const filterControls = useTargetFilters();
+  const list = useTargetList(scope, filterControls.filters);
+  const listRef = useRef<FlashListRef<ListedTarget>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen>
+      <FlashList
+        ref={listRef}
+        testID="target-list"
+        data={list?.targets}
+        renderItem={renderTarget}
+        keyExtractor={({ dso }) => dso.id}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.header}>
+            <TonightHeader onSearch={() => setOpenSheet("search")} />
+            <NightSummary />
+            <ListControls
+              {...filterControls}
+              scope={scope}
+              list={list}
+              onChangeScope={setScope}
+              onOpenFilters={() => setOpenSheet("filters")}
+            />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyTargetList
+            list={list}
+            onClearFilters={() => filterControls.onChangeFilters(NO_FILTERS)}
+          />
+        }
+        refreshControl={<ForecastRefreshControl />}
+        // By default the list would scroll to follow its first card to a new rank.
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+      {openSheet === "filters" && (
+        <FilterSheet
+          {...filterControls}
+          matchCount={list?.targets.length}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === "search" && (
+        <ObjectSearchSheet
+          title="Search"
+          suggestions={list?.targets.slice(0, SEARCH_SUGGESTION_COUNT).map(({ dso }) => dso)}
+          onSelect={(dso) => navigation.navigate("ObjectDetail", { dsoId: dso.id })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
+  header: { marginBottom: SPACING.md },
+});

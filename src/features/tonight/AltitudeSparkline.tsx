@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import Svg, { Line, Path } from "react-native-svg";
+
+import type { Night } from "@/astronomy/night";
+import {
+  createAreaPath,
+  createLinePath,
+  getChartRange,
+  getTimeX,
+  type ChartPoint,
+} from "@/components/chartGeometry";
+import type { Dso } from "@/models/dso";
+import { sampleAltitudeCurve } from "@/planning/altitudeCurve";
+import { computeVisibility } from "@/planning/visibility";
+import { useActiveSite } from "@/state/NightContext";
+import { usePalette } from "@/theme/usePalette";
+
+const WIDTH = 220;
+const HEIGHT = 20;
+const SAMPLE_COUNT = 17;
+
+/** The target's altitude during its usable time, on an axis from sunset to sunrise. */
+export function AltitudeSparkline({ dso, night }: { dso: Dso; night: Night }): ReactNode {
+  const palette = usePalette();
+  const { horizon } = useActiveSite();
+  const range = getChartRange(night);
+  const curves = computeVisibility(dso, night, horizon).usableIntervals.map((interval) =>
+    sampleAltitudeCurve(dso, night, horizon, interval, SAMPLE_COUNT).map(
+      ({ timeMs, altDeg }): ChartPoint => [
+        getTimeX(timeMs, range, WIDTH),
+        HEIGHT - (altDeg / 90) * (HEIGHT - 1),
+      ],
+    ),
+  );
+
+  return (
+    <Svg
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="none"
+      aria-hidden
+    >
+      <Line x1={0} x2={WIDTH} y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={palette.track} />
+      <Path
+        d={curves.map((points) => createAreaPath(points, HEIGHT)).join("")}
+        fill={palette.accentFill}
+      />
+      <Path
+        d={curves.map(createLinePath).join("")}
+        fill="none"
+        stroke={palette.accent}
+        strokeWidth={1.25}
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/components/Chip";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Row } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
+import { formatCount, formatInteger } from "@/formats/quantities";
+import { NO_FILTERS, type TargetFilters } from "@/planning/targetFilters";
+import { useRigs } from "@/state/RigsContext";
+import { RADIUS } from "@/theme/metrics";
+
+import type { FilterControls } from "./useTargetFilters";
+import type { ListScope, TargetList } from "./useTargetList";
+
+/** Counts the filters that the sheet sets. "Fits my rig" shows its own state. */
+function countSheetFilters({ typeGroups, mustFitRig, ...limits }: TargetFilters): number {
+  return (
+    Object.values(limits).filter((limit) => limit !== null).length + Math.sign(typeGroups.length)
+  );
+}
+
+interface ListControlsProps extends FilterControls {
+  scope: ListScope;
+  list: TargetList | undefined;
+  onChangeScope(scope: ListScope): void;
+  onOpenFilters(): void;
+}
+
+export function ListControls({
+  scope,
+  list,
+  filters,
+  onChangeScope,
+  onChangeFilters,
+  onOpenFilters,
+}: ListControlsProps): ReactNode {
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const { activeRig } = useRigs();
+  const filterCount = countSheetFilters(filters);
+
+  function toggleRigFilter(): void {
+    onChangeFilters({ mustFitRig: !filters.mustFitRig });
+    if (!activeRig) navigation.navigate("RigForm");
+  }
+
+  return (
+    <>
+      <Row gap={isCompact ? "xs" : "sm"} canWrap>
+        <Chip
+          label={isCompact ? "Top" : "Top targets"}
+          aria-label="Top targets"
+          isSelected={scope === "top"}
+          onPress={() => onChangeScope("top")}
+        />
+        <Chip label="All" isSelected={scope === "all"} onPress={() => onChangeScope("all")} />
+        <Chip label="Fits my rig" isSelected={filters.mustFitRig} onPress={toggleRigFilter} />
+        <IconButton
+          icon="options-outline"
+          label="Filters"
+          isSelected={filterCount > 0}
+          onPress={onOpenFilters}
+          style={styles.filterButton}
+        />
+      </Row>
+      {filterCount > 0 && list && list.targets.length > 0 && (
+        <Notice
+          icon="funnel-outline"
+          message={`${formatCount(filterCount, "filter")}: ${formatInteger(list.targets.length)} of ${formatCount(list.unfilteredCount, "target")}`}
+          action={{ label: "Clear", onPress: () => onChangeFilters(NO_FILTERS) }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filterButton: { marginLeft: "auto", borderRadius: RADIUS.control },
+});

@@ -1,0 +1,58 @@
+import type { Night } from "@/astronomy/night";
+import type { Interval } from "@/models/interval";
+import type { NightOutlook } from "@/planning/nightOutlook";
+import type { ColorName } from "@/theme/palettes";
+import { intersectIntervals, sumDurationHours } from "@/utils/intervals";
+
+/** Illuminated fraction times the share of the clear time with the Moon up. */
+const BRIGHT_MOON_THRESHOLD = 0.6;
+
+export interface NightHeadline {
+  verdict: string;
+  color: ColorName;
+  headline: string;
+}
+
+export const NO_DARKNESS_HEADLINE: NightHeadline = {
+  verdict: "Too light",
+  color: "caution",
+  headline: "No dark hours",
+};
+
+/** Formats as "7 clear dark hours", or in minutes when under an hour. */
+function formatDuration(hours: number, adjectives: string): string {
+  const [count, unit] =
+    hours < 1 ? [Math.ceil(hours * 60), "minute"] : [Number(hours.toFixed(1)), "hour"];
+  return `${count} ${adjectives} ${unit}${count === 1 ? "" : "s"}`;
+}
+
+/** Gives the verdict on `range`, which is the window of `night` or what is left of it. */
+export function createNightHeadline(
+  night: Night,
+  range: Interval,
+  outlook: NightOutlook,
+): NightHeadline {
+  const suffix = range.startMs === night.window?.startMs ? "" : " left";
+  if (outlook.rating === "unknown") {
+    return {
+      verdict: "Imaging window",
+      color: "accent",
+      headline: formatDuration(sumDurationHours([range]), "dark") + suffix,
+    };
+  }
+  if (outlook.rating === "cloudy") {
+    return { verdict: "Cloudy night", color: "bad", headline: `No clear dark hours${suffix}` };
+  }
+
+  const headline = formatDuration(outlook.clearHours, "clear dark") + suffix;
+  if (outlook.rating === "mixed") return { verdict: "Partly clear", color: "caution", headline };
+
+  const moonlitHours = sumDurationHours(
+    intersectIntervals(outlook.clearIntervals, night.moonUpIntervals),
+  );
+  const isMoonBright =
+    (night.moonIlluminatedFraction * moonlitHours) / outlook.clearHours > BRIGHT_MOON_THRESHOLD;
+  return isMoonBright
+    ? { verdict: "Clear, moonlit", color: "caution", headline }
+    : { verdict: "Good night", color: "good", headline };
+}
