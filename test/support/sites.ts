@@ -19,3 +19,9 @@ export function createSite(overrides: Partial<Site> = {}): Site {
 export function createHorizonRow(altitudesDeg: readonly number[], siteId = "boulder") {
   return { siteId, altitudesJson: JSON.stringify(altitudesDeg) };
 }
+
+/** Has only nautical darkness in June. */
+export const FRANKFURT = { name: "Frankfurt am Main", lat: 50.1, lon: 8.7, tz: "Europe/Berlin" };
+
+/** Has midnight sun in July and polar night in December. */
+export const TROMSO = { name: "Tromsø", lat: 69.66, lon: 18.82, tz: "Europe/Oslo" };

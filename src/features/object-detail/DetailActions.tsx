@@ -1,0 +1,50 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Row } from "@/components/Stack";
+import { SubscriberGate } from "@/components/SubscriberGate";
+import { useIsCompact } from "@/components/useIsCompact";
+import { useRigs } from "@/state/RigsContext";
+
+export function DetailActions({ dsoId }: { dsoId: string }): ReactNode {
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const { activeRig } = useRigs();
+
+  function openFraming(): void {
+    if (activeRig) navigation.navigate("Framing", { dsoId });
+    else navigation.navigate("RigForm", { frameDsoId: dsoId });
+  }
+
+  return (
+    <Row gap="sm" align="stretch" canWrap>
+      <Button
+        label="Frame"
+        icon={isCompact ? undefined : "scan-outline"}
+        isFlexible
+        onPress={openFraming}
+      />
+      <Button
+        label={isCompact ? "In sky" : "Show in sky"}
+        aria-label="Show in sky"
+        variant="secondary"
+        isFlexible
+        onPress={() =>
+          navigation.dispatch(StackActions.popTo("Tabs", { screen: "Sky", params: { dsoId } }))
+        }
+      />
+      <SubscriberGate label="Plan year" style={styles.lock}>
+        <Button
+          label="Plan year"
+          variant="secondary"
+          isFlexible
+          onPress={() => navigation.navigate("Planner", { dsoId })}
+        />
+      </SubscriberGate>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ lock: { flexGrow: 1 } });
