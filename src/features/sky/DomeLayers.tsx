@@ -7,6 +7,7 @@ import { FieldStarLayer } from "@/renderer/layers/FieldStarLayer";
 import { GridLayer } from "@/renderer/layers/GridLayer";
 import { GroundLayer } from "@/renderer/layers/GroundLayer";
 import { MilkyWayLayer } from "@/renderer/layers/MilkyWayLayer";
+import { PictureLayer } from "@/renderer/layers/PictureLayer";
 import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
 import { SolarSystemLayer } from "@/renderer/layers/SolarSystemLayer";
 import { StarLayer } from "@/renderer/layers/StarLayer";
@@ -37,6 +38,7 @@ export function DomeLayers({ layers, selection }: DomeLayersProps): ReactNode {
     <>
       <AtmosphereLayer />
       {layers.hasMilkyWay && <MilkyWayLayer />}
+      {layers.hasPictures && <PictureLayer />}
       {layers.hasHorizontalGrid && <GridLayer frame="horizontal" />}
       {layers.hasEquatorialGrid && <GridLayer frame="j2000" />}
       {layers.hasConstellations && <ConstellationLayer />}

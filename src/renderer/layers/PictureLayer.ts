@@ -1,0 +1,130 @@
+import { MathUtils, type Texture } from "three";
+
+import { convertEquatorialToVector } from "@/astronomy/frames";
+import { isInViewport, projectDirection } from "@/astronomy/projection";
+import { intersectsCircle } from "@/astronomy/viewCuller";
+import type { Picture } from "@/models/picture";
+import { RADIANS_PER_DEGREE } from "@/utils/math";
+
+import { disposeResources } from "../materials";
+import { createPictureMesh } from "../pictureMesh";
+import type { SkyFrame, SkyLayer } from "../skyLayer";
+import type { SkyScene } from "../skyScene";
+import { loadTexture } from "../textures";
+import { useSkyLayer } from "../useSkyLayer";
+
+import { listRegisteredPictures } from "@/storage/pictureLibrary";
+
+/** Leaves 18 MB of the 64 MB texture budget to the Milky Way, the Moon and the glyphs. */
+const BUDGET_BYTES = 46e6;
+/** RGBA, and a third more for mipmaps. */
+const BYTES_PER_PIXEL = 16 / 3;
+const MAX_VISIBLE_COUNT = 16;
+/** A picture fades in as its radius on screen grows through this range, in points. */
+const FADE_RADIUS = [9, 24] as const;
+const FADE_MS = 400;
+
+function countBytes(pictures: Iterable<Picture>): number {
+  let pixelCount = 0;
+  for (const { widthPx, heightPx } of pictures) pixelCount += widthPx * heightPx;
+  return pixelCount * BYTES_PER_PIXEL;
+}
+
+function computeScreenRadius(picture: Picture, frame: SkyFrame): number {
+  return picture.radiusDeg * RADIANS_PER_DEGREE * frame.projection.scale;
+}
+
+/** Returns a function that lists the largest pictures in view that fit the budget together. */
+function createPictureSelector(): (frame: SkyFrame) => Picture[] {
+  const entries = listRegisteredPictures()
+    .map((picture) => ({
+      picture,
+      direction: convertEquatorialToVector(picture.center),
+      radiusDeg: picture.radiusDeg,
+    }))
+    .sort((a, b) => b.radiusDeg - a.radiusDeg);
+
+  return (frame) => {
+    const { projection, view } = frame;
+    const pictures: Picture[] = [];
+    for (const entry of entries) {
+      const radius = computeScreenRadius(entry.picture, frame);
+      if (radius <= FADE_RADIUS[0] || pictures.length === MAX_VISIBLE_COUNT) break;
+      const isSelected =
+        intersectsCircle(entry, view) &&
+        isInViewport(projection, projectDirection(projection, entry.direction), radius) &&
+        countBytes([...pictures, entry.picture]) <= BUDGET_BYTES;
+      if (isSelected) pictures.push(entry.picture);
+    }
+    return pictures;
+  };
+}
+
+function createPictureLayer(scene: SkyScene): SkyLayer {
+  const selectPictures = createPictureSelector();
+  /** In order of loading, which is also the order of eviction. */
+  const layersByPicture = new Map<Picture, SkyLayer>();
+  let visiblePictures: Picture[] = [];
+  let isLoading = false;
+
+  function createSinglePictureLayer(picture: Picture, texture: Texture): SkyLayer {
+    const brightness = { value: 0 };
+    const mesh = createPictureMesh(scene.uniforms, picture, texture, brightness);
+    let firstFrameTimeMs: number | undefined;
+    return {
+      order: "pictures",
+      objects: [mesh],
+      update(frame) {
+        firstFrameTimeMs ??= frame.frameTimeMs;
+        const timeFade = Math.min((frame.frameTimeMs - firstFrameTimeMs) / FADE_MS, 1);
+        if (timeFade < 1) scene.requestRender();
+        const sizeFade = MathUtils.smoothstep(computeScreenRadius(picture, frame), ...FADE_RADIUS);
+        brightness.value = timeFade * sizeFade * MathUtils.lerp(0.4, 1, frame.darkness);
+        mesh.visible = visiblePictures.includes(picture);
+      },
+    };
+  }
+
+  function evictPictures(): void {
+    for (const [picture, layer] of layersByPicture) {
+      if (countBytes(layersByPicture.keys()) <= BUDGET_BYTES) return;
+      if (visiblePictures.includes(picture)) continue;
+      layersByPicture.delete(picture);
+      // The texture is freed at once, so that it never coexists with the one that replaces it.
+      layer.objects.forEach(disposeResources);
+      scene.removeLayer(layer);
+    }
+  }
+
+  // expo-gl decodes an image on the JavaScript thread, so at most one is uploaded per frame.
+  async function loadPicture(picture: Picture): Promise<void> {
+    isLoading = true;
+    const texture = await loadTexture(picture.source).finally(() => (isLoading = false));
+    scene.requestRender();
+    if (!visiblePictures.includes(picture)) return;
+    const layer = createSinglePictureLayer(picture, texture);
+    layersByPicture.set(picture, layer);
+    evictPictures();
+    scene.addLayer(layer);
+  }
+
+  return {
+    order: "pictures",
+    objects: [],
+    update(frame) {
+      visiblePictures = selectPictures(frame);
+      const missingPicture = visiblePictures.find((picture) => !layersByPicture.has(picture));
+      if (missingPicture && !isLoading) loadPicture(missingPicture).catch(scene.reportError);
+    },
+    dispose() {
+      visiblePictures = [];
+      for (const layer of layersByPicture.values()) scene.removeLayer(layer);
+    },
+  };
+}
+
+/** The registered photographs, each at its true position, loaded as it comes into view. */
+export function PictureLayer(): null {
+  useSkyLayer(createPictureLayer);
+  return null;
+}
