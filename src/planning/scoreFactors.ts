@@ -23,13 +23,14 @@ const FULL_SCORE_HOURS = 8;
 const FULL_SCORE_MOON_SEPARATION_DEG = 90;
 const ZERO_SCORE_TRANSIT_OFFSET_MS = 6 * MS_PER_HOUR;
 
+/** Anything brighter is easy under any sky, so more brightness earns nothing. */
 const BRIGHTEST_SURFACE_BRIGHTNESS = 21;
 const MIN_AREA_ARCMIN2 = 0.05;
-const MAX_AREA_ARCMIN2 = 900;
-/** Signal-to-noise ratio grows with the square root of area: 2.5 / 2 magnitudes per decade. */
-const AREA_MAG_PER_DECADE = 1.25;
-const ZERO_SCORE_CONTRAST_MAG = -5;
-const CONTRAST_RANGE_MAG = 8;
+const MAX_AREA_ARCMIN2 = 3600;
+/** Signal-to-noise ratio alone gives 1.25. The rest is for the structure that a large object shows. */
+const AREA_MAG_PER_DECADE = 1.6;
+const ZERO_SCORE_CONTRAST_MAG = -3.25;
+const CONTRAST_RANGE_MAG = 7;
 
 export function computeAltFactor(usablePeakAltDeg: number | null): number {
   if (usablePeakAltDeg === null) return 0;
