@@ -6,6 +6,11 @@ import { createSkyBoundary, type SkyBoundary } from "./skyBoundary";
 /** Time below this altitude is never usable, whatever the profile. */
 export const MIN_USABLE_ALT_DEG = 20;
 
+/** The sky turns by this angle in a quarter of a second. */
+const USABLE_MAX_ERROR_DEG = 0.001;
+/** Coarser, because the profile alone decides only whether an object is listed, never for how long. */
+const PROFILE_MAX_ERROR_DEG = 0.005;
+
 /** A site's horizon profile, prepared for visibility queries. It is valid for every date. */
 export interface Horizon {
   altitudesDeg: readonly number[];
@@ -35,14 +40,15 @@ export function createHorizon(site: Site, altitudesDeg: readonly number[]): Hori
       `altitudesDeg[${invalidIndex}] must be from 0 to 90, received ${altitudesDeg[invalidIndex]}`,
     );
   }
+  const getProfileAltDeg = (azDeg: number): number => getHorizonAltitudeDeg(altitudesDeg, azDeg);
   return {
     altitudesDeg,
     minAltDeg: Math.min(...altitudesDeg),
-    profileBoundary: createSkyBoundary(site.lat, (azDeg) =>
-      getHorizonAltitudeDeg(altitudesDeg, azDeg),
-    ),
-    usableBoundary: createSkyBoundary(site.lat, (azDeg) =>
-      Math.max(getHorizonAltitudeDeg(altitudesDeg, azDeg), MIN_USABLE_ALT_DEG),
+    profileBoundary: createSkyBoundary(site.lat, getProfileAltDeg, PROFILE_MAX_ERROR_DEG),
+    usableBoundary: createSkyBoundary(
+      site.lat,
+      (azDeg) => Math.max(getProfileAltDeg(azDeg), MIN_USABLE_ALT_DEG),
+      USABLE_MAX_ERROR_DEG,
     ),
   };
 }

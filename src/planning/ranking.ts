@@ -25,22 +25,35 @@ export function scoreTarget(dso: Dso, conditions: ScoringConditions): TargetScor
   return range && createTargetScorer(conditions, range, { skipsBelowHorizon: false })(dso);
 }
 
+/** Returns `scoreTargets` bound to `conditions`. */
+function createBatchScorer(
+  conditions: ScoringConditions,
+): (objects: readonly Dso[]) => TargetScore[] {
+  const { night, horizon, startMs } = conditions;
+  const range = getScoredRange(night, startMs);
+  if (!range) return () => [];
+  const scoreObject = createTargetScorer(conditions, range, { skipsBelowHorizon: true });
+  // Declination alone rejects an object whose transit is below the lowest point of the profile.
+  const { latDeg, maxDeclinationShiftDeg } = night.ephemeris;
+  const maxZenithDistanceDeg = 90 - horizon.minAltDeg + maxDeclinationShiftDeg;
+  const minDecDeg = latDeg - maxZenithDistanceDeg;
+  const maxDecDeg = latDeg + maxZenithDistanceDeg;
+
+  return (objects) => {
+    const scores: TargetScore[] = [];
+    for (let index = 0; index < objects.length; index++) {
+      const dso = objects[index];
+      const { decDeg } = dso;
+      const score = decDeg > minDecDeg && decDeg < maxDecDeg ? scoreObject(dso) : null;
+      if (score) scores.push(score);
+    }
+    return scores;
+  };
+}
+
 /** Scores, in input order, the objects that clear the horizon profile in the scored time. */
 export function scoreTargets(input: RankingInput): TargetScore[] {
-  const range = getScoredRange(input.night, input.startMs);
-  if (!range) return [];
-  const scoreObject = createTargetScorer(input, range, { skipsBelowHorizon: true });
-  // Declination alone rejects an object whose transit is below the lowest point of the profile.
-  const { latDeg, maxDeclinationShiftDeg } = input.night.ephemeris;
-  const maxZenithDistanceDeg = 90 - input.horizon.minAltDeg + maxDeclinationShiftDeg;
-
-  const scores: TargetScore[] = [];
-  input.objects.forEach((dso) => {
-    if (Math.abs(dso.decDeg - latDeg) > maxZenithDistanceDeg) return;
-    const score = scoreObject(dso);
-    if (score) scores.push(score);
-  });
-  return scores;
+  return createBatchScorer(input)(input.objects);
 }
 
 /** Orders by descending score, then by descending peak altitude, then by id. */
@@ -59,13 +72,9 @@ export async function rankTargetsInChunks(
   input: RankingInput,
   options: ChunkOptions = {},
 ): Promise<TargetScore[]> {
-  // One sort of the whole catalogue would take several frames, so each score is sorted on its own.
+  const scores = await runInChunks(input.objects, createBatchScorer(input), options);
+  // One sort of the whole catalogue can outlast a frame, so each score value is sorted separately.
   const groupsByScore = Array.from({ length: MAX_SCORE + 1 }, (): TargetScore[] => []);
-  const scores = await runInChunks(
-    input.objects,
-    (objects) => scoreTargets({ ...input, objects }),
-    options,
-  );
   scores.forEach((score) => groupsByScore[score.score].push(score));
   return runInChunks(groupsByScore.reverse(), ([group]) => group.sort(compareTargetScores), {
     signal: options.signal,

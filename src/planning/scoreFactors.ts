@@ -6,6 +6,8 @@ import { MS_PER_HOUR } from "@/utils/time";
 import { MIN_USABLE_ALT_DEG } from "./horizon";
 import { getSurfaceBrightness } from "./skyBrightness";
 
+const { abs, log10, round, sin } = Math;
+
 export const MAX_SCORE = 100;
 
 export const SCORE_WEIGHTS: Readonly<ScoreFactors> = {
@@ -17,8 +19,8 @@ export const SCORE_WEIGHTS: Readonly<ScoreFactors> = {
   season: 0.1,
 };
 
-const SIN_MIN_ALT = Math.sin(MIN_USABLE_ALT_DEG * RADIANS_PER_DEGREE);
-const SIN_FULL_SCORE_ALT = Math.sin(70 * RADIANS_PER_DEGREE);
+const SIN_MIN_ALT = sin(MIN_USABLE_ALT_DEG * RADIANS_PER_DEGREE);
+const SIN_FULL_SCORE_ALT = sin(70 * RADIANS_PER_DEGREE);
 const FULL_SCORE_HOURS = 8;
 const FULL_SCORE_MOON_SEPARATION_DEG = 90;
 const ZERO_SCORE_TRANSIT_OFFSET_MS = 6 * MS_PER_HOUR;
@@ -34,7 +36,7 @@ const CONTRAST_RANGE_MAG = 7;
 
 export function computeAltFactor(usablePeakAltDeg: number | null): number {
   if (usablePeakAltDeg === null) return 0;
-  const sinAlt = Math.sin(usablePeakAltDeg * RADIANS_PER_DEGREE);
+  const sinAlt = sin(usablePeakAltDeg * RADIANS_PER_DEGREE);
   return clamp((sinAlt - SIN_MIN_ALT) / (SIN_FULL_SCORE_ALT - SIN_MIN_ALT), 0, 1);
 }
 
@@ -51,14 +53,14 @@ export function computeMoonSepFactor(effectiveIllumination: number, separationDe
 export function computeSkyBrightFactor(dso: Dso, skyBrightnessMagArcsec2: number): number {
   const areaArcmin2 = (Math.PI / 4) * dso.majArcmin * (dso.minArcmin ?? dso.majArcmin);
   const areaGainMag =
-    AREA_MAG_PER_DECADE * Math.log10(clamp(areaArcmin2, MIN_AREA_ARCMIN2, MAX_AREA_ARCMIN2));
+    AREA_MAG_PER_DECADE * log10(clamp(areaArcmin2, MIN_AREA_ARCMIN2, MAX_AREA_ARCMIN2));
   const surfaceBrightness = Math.max(getSurfaceBrightness(dso), BRIGHTEST_SURFACE_BRIGHTNESS);
   const contrastMag = skyBrightnessMagArcsec2 - surfaceBrightness + areaGainMag;
   return clamp((contrastMag - ZERO_SCORE_CONTRAST_MAG) / CONTRAST_RANGE_MAG, 0, 1);
 }
 
 export function computeSeasonFactor(transitMs: number, solarMidnightMs: number): number {
-  return Math.max(0, 1 - Math.abs(transitMs - solarMidnightMs) / ZERO_SCORE_TRANSIT_OFFSET_MS);
+  return Math.max(0, 1 - abs(transitMs - solarMidnightMs) / ZERO_SCORE_TRANSIT_OFFSET_MS);
 }
 
 /** Returns the weighted sum of `factors` as an integer from 0 to 100. */
@@ -70,5 +72,5 @@ export function computeScore(factors: ScoreFactors): number {
     SCORE_WEIGHTS.moonIllum * factors.moonIllum +
     SCORE_WEIGHTS.skyBright * factors.skyBright +
     SCORE_WEIGHTS.season * factors.season;
-  return Math.round(MAX_SCORE * weightedSum);
+  return round(MAX_SCORE * weightedSum);
 }

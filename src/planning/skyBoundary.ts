@@ -7,8 +7,6 @@ import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 const MAX_AZIMUTH_STEP_DEG = 2.5;
 /** Ends the subdivision at a celestial pole, where the hour angle is discontinuous. */
 const MIN_AZIMUTH_STEP_DEG = 0.0005;
-/** The greatest arc between the middle of a segment and the true line. */
-const MAX_ERROR_DEG = 0.001;
 const BANDS_PER_DEGREE = 4;
 
 /** The east half of the sky has hour angles from -180 to 0, the west half from 0 to 180. */
@@ -64,10 +62,14 @@ function computeMidpointErrorDeg(start: Vertex, middle: Vertex, end: Vertex): nu
   return Math.hypot(hourAngleErrorDeg * Math.cos(middle.decDeg * RADIANS_PER_DEGREE), decErrorDeg);
 }
 
-/** Converts the line with altitude `getAltitudeDeg(azDeg)`, as seen from latitude `latDeg`. */
+/**
+ * Converts the line with altitude `getAltitudeDeg(azDeg)`, as seen from latitude `latDeg`, to
+ * segments whose middles are within `maxErrorDeg` of it.
+ */
 export function createSkyBoundary(
   latDeg: number,
   getAltitudeDeg: (azDeg: number) => number,
+  maxErrorDeg: number,
 ): SkyBoundary {
   const sinLat = Math.sin(latDeg * RADIANS_PER_DEGREE);
   const cosLat = Math.cos(latDeg * RADIANS_PER_DEGREE);
@@ -88,7 +90,7 @@ export function createSkyBoundary(
 
   function subdivideArc(start: Vertex, end: Vertex, hourAngleSign: number): void {
     const middle = createVertex((start.azDeg + end.azDeg) / 2, hourAngleSign);
-    const isAccurate = computeMidpointErrorDeg(start, middle, end) <= MAX_ERROR_DEG;
+    const isAccurate = computeMidpointErrorDeg(start, middle, end) <= maxErrorDeg;
     if (isAccurate || end.azDeg - start.azDeg <= MIN_AZIMUTH_STEP_DEG) {
       addSegment(segmentsByBand, start, end);
     } else {
