@@ -10,6 +10,8 @@ export type Sensor = Pick<Rig, "sensorWpx" | "sensorHpx" | "pixelUm">;
 export interface EquipmentPreset {
   /** Brand and model, such as "ZWO Seestar S50". Unique among the presets. */
   name: string;
+  /** The model alone, such as "Seestar S50". */
+  model: string;
   category: EquipmentCategory;
   optics?: Optics;
   sensor?: Sensor;

@@ -40,16 +40,18 @@ function createSensor(row: z.infer<typeof sensorSchema>): Sensor {
 }
 
 function createPreset(row: z.infer<typeof rowSchema>): EquipmentPreset {
-  const name = row.model.startsWith(row.brand) ? row.model : `${row.brand} ${row.model}`;
+  const { brand, model } = row;
+  const name = model.startsWith(brand) ? model : `${brand} ${model}`;
   switch (row.category) {
     case "telescope":
     case "lens":
-      return { name, category: "telescope", optics: createOptics(row) };
+      return { name, model, category: "telescope", optics: createOptics(row) };
     case "camera":
-      return { name, category: "camera", sensor: createSensor(row) };
+      return { name, model, category: "camera", sensor: createSensor(row) };
     case "smart_telescope":
       return {
         name,
+        model,
         category: "smartTelescope",
         optics: createOptics(row),
         sensor: createSensor(row),
