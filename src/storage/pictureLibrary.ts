@@ -45,7 +45,8 @@ function isWithinRadius(dso: Dso, { center, radiusDeg }: Picture): boolean {
 
 function locateObject(dso: Dso, picture: Picture): ObjectBounds {
   const { x, y } = createPictureProjection(picture.corners)(convertEquatorialToVector(dso));
-  const sideArcmin = computeSeparationDeg(picture.corners[0], picture.corners[1]) * 60;
+  const [bottomLeft, bottomRight] = picture.corners;
+  const sideArcmin = computeSeparationDeg(bottomLeft, bottomRight) * 60;
   return { picture, centerX: x, centerY: y, size: dso.majArcmin / sideArcmin };
 }
 

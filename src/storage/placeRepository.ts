@@ -136,7 +136,7 @@ export async function findNearestPlace(
 }
 
 /**
- * Estimates the Bortle class at `position`. Central Europe has over 15,000 settlements in range, so
+ * Estimates the Bortle class at `position`. Central Europe has over 10,000 settlements in range, so
  * SQLite, which runs off the JavaScript thread, reduces the distant ones to one row per grid cell.
  */
 export async function estimateBortleAt(
