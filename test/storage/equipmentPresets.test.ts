@@ -28,6 +28,7 @@ test("gives a Seestar its optics and a portrait sensor", () => {
   expect(searchEquipmentPresets("Seestar S50")).toEqual([
     {
       name: "ZWO Seestar S50",
+      model: "Seestar S50",
       category: "smartTelescope",
       optics: { focalMm: 250, apertureMm: 50 },
       sensor: { sensorWpx: 1080, sensorHpx: 1920, pixelUm: 2.9 },
