@@ -32,6 +32,10 @@ const ARCMIN_PER_DEGREE = 60;
 /** The finite-difference step that measures the direction of a grid column. */
 const DIRECTION_STEP_ARCMIN = 0.01;
 
+export function isMosaic({ mosaicCols, mosaicRows }: MosaicGrid): boolean {
+  return mosaicCols * mosaicRows > 1;
+}
+
 /** Converts an offset in a frame at `paDeg` to an offset east and north. */
 function rotateFrameOffset(rightArcmin: number, upArcmin: number, paDeg: number): TangentOffset {
   const sinPa = Math.sin(paDeg * RADIANS_PER_DEGREE);
@@ -60,7 +64,10 @@ function unprojectGridOffset(
 }
 
 /** Returns the direction of `target` from `origin`, east of north. */
-function computePositionAngleDeg(origin: EquatorialPosition, target: EquatorialPosition): number {
+export function computePositionAngleDeg(
+  origin: EquatorialPosition,
+  target: EquatorialPosition,
+): number {
   const rotation = computeJ2000ToTangentRotation(origin);
   const { x, y } = rotateVector(rotation, convertEquatorialToVector(target));
   return normalizeDegrees(Math.atan2(x, y) * DEGREES_PER_RADIAN);

@@ -38,7 +38,9 @@ function formatTarget(target: ExportTarget): string {
     ...formatOptionalLine("Time", target.timeRange),
     `Centre (J2000): ${formatPointing(centerRa, centerDec, paDeg)}`,
     ...formatOptionalLine("Rig", target.rigName),
-    `Field: ${formatFieldOfView(target.fieldOfView)}`,
+    ...(target.fieldOfView.widthArcmin > 0
+      ? [`Field: ${formatFieldOfView(target.fieldOfView)}`]
+      : []),
     ...formatMosaicLines(target),
   ].join("\n");
 }

@@ -5,7 +5,7 @@ import type { FrameGeometry } from "@/planning/mosaic";
 export interface ExportTarget {
   name: string;
   frame: FrameGeometry;
-  /** The nominal field of one panel. */
+  /** The nominal field of one panel; 0 × 0 when there is no rig. */
   fieldOfView: FieldOfView;
   /** Written in plain text only. */
   rigName?: string;

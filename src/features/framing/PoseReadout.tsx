@@ -1,0 +1,62 @@
+import { useCallback, useSyncExternalStore, type ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Fact } from "@/components/Fact";
+import { Icon } from "@/components/Icon";
+import { Row } from "@/components/Stack";
+import { Touchable } from "@/components/Touchable";
+import {
+  formatDeclination,
+  formatPositionAngle,
+  formatRightAscension,
+} from "@/formats/coordinates";
+
+import type { DraftStore } from "./draftStore";
+
+interface PoseReadoutProps {
+  store: DraftStore;
+  /** Without it the angle cannot be tapped. */
+  onEditAngle?(): void;
+}
+
+/** Digits that change faster cannot be read, and each update is a React render. */
+const PREVIEW_INTERVAL_MS = 125;
+
+/** Reports a commit at once, and previews at most once per `PREVIEW_INTERVAL_MS`. */
+function subscribeThrottled(store: DraftStore, listener: () => void): () => void {
+  let lastReportMs = -Infinity;
+  return store.subscribe(() => {
+    const isPreview = store.getLiveDraft() !== store.getCommittedDraft();
+    if (isPreview && performance.now() - lastReportMs < PREVIEW_INTERVAL_MS) return;
+    lastReportMs = performance.now();
+    listener();
+  });
+}
+
+/** The centre and position angle. It is the only component that renders during a gesture. */
+export function PoseReadout({ store, onEditAngle }: PoseReadoutProps): ReactNode {
+  const { centerRa, centerDec, paDeg } = useSyncExternalStore(
+    useCallback((listener) => subscribeThrottled(store, listener), [store]),
+    store.getLiveDraft,
+  );
+  const angleText = formatPositionAngle(paDeg);
+  return (
+    <Row justify="space-between" gap="xs" canWrap>
+      <Fact label="RA (J2000)" value={formatRightAscension(centerRa)} />
+      <Fact label="Dec" value={formatDeclination(centerDec)} />
+      {onEditAngle ? (
+        <Touchable aria-label={`Position angle: ${angleText}`} onPress={onEditAngle}>
+          <AppText variant="caption">Position angle</AppText>
+          <Row justify="space-between" gap="xs">
+            <AppText variant="bodyStrong" color="value">
+              {angleText}
+            </AppText>
+            <Icon name="create-outline" size={16} color="accent" />
+          </Row>
+        </Touchable>
+      ) : (
+        <Fact label="Position angle" value={angleText} />
+      )}
+    </Row>
+  );
+}
