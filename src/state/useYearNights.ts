@@ -1,0 +1,71 @@
+import { useSyncExternalStore } from "react";
+
+import type { Night } from "@/astronomy/night";
+import type { Site } from "@/models/site";
+import { computeYearNights } from "@/planning/yearPlan";
+import { isAbortError } from "@/utils/runInChunks";
+
+import { useActiveSite, useNight } from "./NightContext";
+
+export interface YearNights {
+  /** `undefined` until all of them are computed. */
+  nights?: readonly Night[];
+  error?: unknown;
+}
+
+interface YearNightsStore {
+  key: string;
+  getSnapshot(): YearNights;
+  onChange(listener: () => void): () => void;
+}
+
+let cachedStore: YearNightsStore | undefined;
+
+/** The computation starts with the first listener, and is cancelled if the last one leaves early. */
+function createStore(key: string, site: Site, startDate: string): YearNightsStore {
+  const listeners = new Set<() => void>();
+  let snapshot: YearNights = {};
+  let controller: AbortController | undefined;
+
+  function publishSnapshot(nextSnapshot: YearNights): void {
+    snapshot = nextSnapshot;
+    listeners.forEach((listener) => listener());
+  }
+
+  function startComputation(): void {
+    controller = new AbortController();
+    computeYearNights(site, startDate, { signal: controller.signal }).then(
+      (nights) => publishSnapshot({ nights }),
+      (error: unknown) => {
+        if (!isAbortError(error)) publishSnapshot({ error });
+      },
+    );
+  }
+
+  return {
+    key,
+    getSnapshot: () => snapshot,
+    onChange(listener) {
+      if (listeners.size === 0 && !snapshot.nights) startComputation();
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) controller?.abort();
+      };
+    },
+  };
+}
+
+function getStore(site: Site, startDate: string): YearNightsStore {
+  const key = [site.lat, site.lon, site.elevationM, site.tz, startDate].join();
+  if (cachedStore?.key !== key) cachedStore = createStore(key, site, startDate);
+  return cachedStore;
+}
+
+/** Returns the active site's 365 nights from tonight. All callers share one chunked computation. */
+export function useYearNights(): YearNights {
+  const store = getStore(useActiveSite().site, useNight().tonightDate);
+  const snapshot = useSyncExternalStore(store.onChange, store.getSnapshot);
+  if (snapshot.error) throw snapshot.error;
+  return snapshot;
+}
