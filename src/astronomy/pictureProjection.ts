@@ -11,7 +11,7 @@ import {
 } from "./vector";
 
 /** Fractions of a picture's side from its top-left corner. */
-export interface PicturePoint {
+interface PicturePoint {
   x: number;
   y: number;
 }

@@ -35,7 +35,7 @@ const BUDGET_BYTES_PER_PIXEL = 0.15;
 
 type ManifestEntry = Omit<Picture, "source">;
 
-/** Encodes at the highest quality within the budget: smooth nebulae need more than star fields. */
+/** Encodes `image` at the highest quality that fits its size budget, or at `MIN_QUALITY`. */
 async function encodeJpeg(image: Sharp): Promise<{ data: Buffer; info: OutputInfo }> {
   for (let quality = MAX_QUALITY; ; quality -= QUALITY_STEP) {
     const jpeg = await image

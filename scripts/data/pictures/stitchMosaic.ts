@@ -13,10 +13,10 @@ import { computeMeanPosition, openSourceImage, type SourceImage } from "./source
 const CHANNEL_COUNT = 3;
 const MAX_SIDE_PX = 2048;
 
-/** Tiles are extended by this much, which closes the gaps that rounded corners leave. */
+/** Extends each tile, to close the gaps that the rounding of corner coordinates leaves. */
 const TILE_MARGIN_PX = 2;
 
-export interface SkyImage {
+interface SkyImage {
   image: Sharp;
   corners: PictureCorners;
 }
