@@ -58,6 +58,10 @@ function validateResponse(body: unknown): z.output<typeof RESPONSE_SCHEMA> {
       throw createResponseError(`${name} has ${values.length} values, expected ${time.length}`);
     }
   }
+  const firstHourMs = Math.floor(time[0] / MS_PER_HOUR) * MS_PER_HOUR;
+  if (time.some((labelMs, index) => labelMs !== firstHourMs + index * MS_PER_HOUR)) {
+    throw createResponseError("time must list consecutive whole hours");
+  }
   if (variables.cloud_cover.every((value) => value === null)) {
     throw createResponseError("cloud_cover has no known value");
   }

@@ -2,26 +2,26 @@ import type { ForecastHour } from "@/models/forecast";
 import type { Site } from "@/models/site";
 import type { Database, SqlExecutor } from "@/services/database";
 
-import { upsertRow, type Table } from "./rows";
+const COLUMNS: readonly (keyof ForecastHour)[] = [
+  "siteId",
+  "time",
+  "cloudTotal",
+  "cloudLow",
+  "cloudMid",
+  "cloudHigh",
+  "precipProb",
+  "tempC",
+  "dewPointC",
+  "humidityPct",
+  "gustKmh",
+  "visibilityM",
+  "fetchedAt",
+];
 
-const FORECAST_HOURS_TABLE: Table<ForecastHour> = {
-  name: "forecastHours",
-  columns: [
-    "siteId",
-    "time",
-    "cloudTotal",
-    "cloudLow",
-    "cloudMid",
-    "cloudHigh",
-    "precipProb",
-    "tempC",
-    "dewPointC",
-    "humidityPct",
-    "gustKmh",
-    "visibilityM",
-    "fetchedAt",
-  ],
-};
+/** Takes all hours as one JSON array: a statement per hour would cost hundreds of native calls. */
+const REPLACE_HOURS_SQL = `
+  REPLACE INTO forecastHours (${COLUMNS.join()})
+  SELECT ${COLUMNS.map((column) => `value ->> '${column}'`).join()} FROM json_each(?)`;
 
 export function listForecastHours(executor: SqlExecutor, siteId: string): Promise<ForecastHour[]> {
   return executor.queryRows("SELECT * FROM forecastHours WHERE siteId = ? ORDER BY time", [siteId]);
@@ -47,6 +47,6 @@ export function saveForecastHours(
       site.id,
       hours[0].time,
     ]);
-    for (const hour of hours) await upsertRow(transaction, FORECAST_HOURS_TABLE, hour);
+    await transaction.runStatement(REPLACE_HOURS_SQL, [JSON.stringify(hours)]);
   });
 }
