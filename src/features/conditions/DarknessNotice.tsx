@@ -1,0 +1,22 @@
+import { useMemo, type ReactNode } from "react";
+
+import { findNextDarkDate } from "@/astronomy/night";
+import { Notice } from "@/components/Notice";
+import { formatDate } from "@/formats/time";
+import { useActiveSite, useNight } from "@/state/NightContext";
+
+/** Explains a night without full darkness. Renders nothing for any other. */
+export function DarknessNotice(): ReactNode {
+  const { site } = useActiveSite();
+  const { night } = useNight();
+  const nextDarkDate = useMemo(
+    () => (night.window ? null : findNextDarkDate(site, night.date)),
+    [site, night],
+  );
+
+  if (night.window?.kind === "astronomical") return null;
+  const message = nextDarkDate
+    ? `The next night dark enough for deep-sky imaging is ${formatDate(nextDarkDate)}.`
+    : "The sky never gets fully dark, so the window runs from nautical dusk to dawn.";
+  return <Notice icon="sunny-outline" message={message} />;
+}

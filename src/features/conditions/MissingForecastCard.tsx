@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { LoadingState } from "@/components/EmptyState";
+import { useForecast } from "@/state/ForecastContext";
+import { useNight } from "@/state/NightContext";
+import type { MissingForecastKind } from "@/state/useForecastStatus";
+
+import { LeadCard } from "./LeadCard";
+
+/** Takes the place of the clear window when the cache has no hours for the selected night. */
+export function MissingForecastCard({ kind }: { kind: MissingForecastKind }): ReactNode {
+  const { refreshForecast } = useForecast();
+  const { tonightDate, selectDate } = useNight();
+
+  if (kind === "loading") {
+    return (
+      <Card isLead>
+        <LoadingState message="Loading the forecast" />
+      </Card>
+    );
+  }
+
+  if (kind === "unavailable") {
+    return (
+      <LeadCard
+        label="No forecast"
+        labelColor="caution"
+        headline="The forecast did not load"
+        detail="Check your connection. The Moon and twilight times below need none."
+      >
+        <Button label="Retry" icon="refresh" variant="secondary" onPress={refreshForecast} />
+      </LeadCard>
+    );
+  }
+
+  return (
+    <LeadCard
+      label="No forecast"
+      headline={kind === "past" ? "This night has passed" : "Too far ahead"}
+      detail="The forecast covers the next seven nights. The Moon and twilight times below hold for any date."
+    >
+      <Button label="Show tonight" variant="secondary" onPress={() => selectDate(tonightDate)} />
+    </LeadCard>
+  );
+}

@@ -1,0 +1,106 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, type ReactNode } from "react";
+
+import { computeNight } from "@/astronomy/night";
+import { AppText } from "@/components/AppText";
+import { MoonDisc } from "@/components/MoonDisc";
+import { Row } from "@/components/Stack";
+import { Touchable } from "@/components/Touchable";
+import { formatDate, formatWeekday } from "@/formats/time";
+import { FORECAST_NIGHT_COUNT } from "@/planning/forecastCoverage";
+import { computeNightOutlook } from "@/planning/nightOutlook";
+import { useForecast } from "@/state/ForecastContext";
+import { useActiveSite, useNight } from "@/state/NightContext";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/usePalette";
+import { addDays } from "@/utils/civilDate";
+
+import { OUTLOOK_COLORS } from "./outlookColors";
+import { describeClearHours } from "./outlookText";
+
+/** Seven cells share the narrowest phone's width, so their text cannot grow as far as the rest. */
+const MAX_CELL_FONT_SCALE = 1.15;
+/** Extends each cell's touch area across the gaps. */
+const CELL_HIT_SLOP = SPACING.xs;
+
+function NightCell({ date }: { date: string }): ReactNode {
+  const styles = useStyles();
+  const { site } = useActiveSite();
+  const { night: selectedNight, selectDate } = useNight();
+  const { hours } = useForecast();
+  const night = useMemo(() => computeNight(site, date), [site, date]);
+  const outlook = useMemo(
+    () => night.window && computeNightOutlook(night.window, hours),
+    [night, hours],
+  );
+  const { shortText, spokenText } = describeClearHours(outlook);
+  const isSelected = date === selectedNight.date;
+
+  return (
+    <Touchable
+      aria-label={`${formatDate(date)}: ${spokenText}`}
+      aria-selected={isSelected}
+      hasHaptic
+      hitSlop={CELL_HIT_SLOP}
+      onPress={() => selectDate(date)}
+      style={[styles.cell, isSelected && styles.selectedCell]}
+    >
+      <AppText
+        variant="captionStrong"
+        color={isSelected ? "value" : "secondary"}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      >
+        {formatWeekday(date)}
+      </AppText>
+      <MoonDisc moon={night} size={14} />
+      <AppText
+        variant="detailStrong"
+        color={OUTLOOK_COLORS[outlook?.rating ?? "unknown"]}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {shortText}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The clear dark hours of each coming night. Pressing one selects it for the whole app. */
+export function WeekStrip(): ReactNode {
+  const { tonightDate } = useNight();
+  const { setIsWeekShown } = useForecast();
+
+  useFocusEffect(
+    useCallback(() => {
+      setIsWeekShown(true);
+      return () => setIsWeekShown(false);
+    }, [setIsWeekShown]),
+  );
+
+  const dates = Array.from({ length: FORECAST_NIGHT_COUNT }, (_, index) =>
+    addDays(tonightDate, index),
+  );
+  return (
+    <Row gap="xs">
+      {dates.map((date) => (
+        <NightCell key={date} date={date} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: "center",
+    gap: 3,
+    paddingVertical: 7,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  selectedCell: { borderColor: palette.accent, backgroundColor: palette.accentFill },
+}));
