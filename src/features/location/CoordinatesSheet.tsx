@@ -1,0 +1,77 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useCallback, type ReactNode } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { coordinateFormSchema, createCoordinateFormInput } from "@/formats/coordinateForm";
+import type { GeographicPosition } from "@/models/coordinates";
+import { useDatabases } from "@/state/DatabasesContext";
+import { useAsyncResult } from "@/state/useAsyncResult";
+import { findNearestPlace } from "@/storage/placeRepository";
+
+import { CoordinateField } from "./CoordinateField";
+import { formatPlaceRegion } from "./placeText";
+
+const AXES = ["lat", "lon"] as const;
+
+interface CoordinatesSheetProps {
+  initialPosition?: GeographicPosition;
+  onSubmit(position: GeographicPosition): Promise<void>;
+  onClose(): void;
+}
+
+export function CoordinatesSheet({
+  initialPosition,
+  onSubmit,
+  onClose,
+}: CoordinatesSheetProps): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(coordinateFormSchema),
+    defaultValues: createCoordinateFormInput(initialPosition),
+  });
+  const position = coordinateFormSchema.safeParse(useWatch({ control })).data;
+
+  return (
+    <Sheet
+      title="Coordinates"
+      onClose={onClose}
+      footer={
+        <Button label="Continue" isBusy={formState.isSubmitting} onPress={handleSubmit(onSubmit)} />
+      }
+    >
+      {AXES.map((axis) => (
+        <Controller
+          key={axis}
+          control={control}
+          name={axis}
+          render={({ field, fieldState }) => (
+            <CoordinateField
+              ref={field.ref}
+              axis={axis}
+              input={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+              autoFocus={axis === "lat"}
+            />
+          )}
+        />
+      ))}
+      <AppText variant="detail" color={position ? "value" : "secondary"} numberOfLines={1}>
+        {position ? <NearestPlaceText {...position} /> : "In the Americas, longitude is W."}
+      </AppText>
+    </Sheet>
+  );
+}
+
+/** Names the place at the typed position, which reveals a wrong hemisphere at once. */
+function NearestPlaceText({ lat, lon }: GeographicPosition): string {
+  const { placesDatabase } = useDatabases();
+  const { latestValue: place, error } = useAsyncResult(
+    useCallback(() => findNearestPlace(placesDatabase, { lat, lon }), [placesDatabase, lat, lon]),
+  );
+  if (error) return "The nearest town could not be looked up.";
+  if (place === undefined) return "Finding the nearest town…";
+  return place ? `Near ${place.name}, ${formatPlaceRegion(place)}` : "Far from any town.";
+}

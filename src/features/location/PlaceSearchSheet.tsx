@@ -1,0 +1,96 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyState, LoadingState } from "@/components/EmptyState";
+import { ListRow } from "@/components/ListRow";
+import { SearchListSheet } from "@/components/SearchListSheet";
+import { formatGeographicPosition, parseCoordinatePair } from "@/formats/geographicCoordinates";
+import type { GeographicPosition } from "@/models/coordinates";
+import type { Place } from "@/models/place";
+import { useDatabases } from "@/state/DatabasesContext";
+import { useAsyncResult } from "@/state/useAsyncResult";
+import { searchPlaces } from "@/storage/placeRepository";
+
+import { formatPlaceRegion } from "./placeText";
+
+interface PlaceSearchSheetProps {
+  onSelectPlace(place: Place): void;
+  onSelectPosition(position: GeographicPosition): void;
+  onEnterCoordinates(): void;
+  onClose(): void;
+}
+
+export function PlaceSearchSheet({
+  onSelectPlace,
+  onSelectPosition,
+  onEnterCoordinates,
+  onClose,
+}: PlaceSearchSheetProps): ReactNode {
+  const { placesDatabase } = useDatabases();
+  const [query, setQuery] = useState("");
+  const search = useAsyncResult(
+    useCallback(() => searchPlaces(placesDatabase, query), [placesDatabase, query]),
+  );
+  const pastedPosition = parseCoordinatePair(query);
+
+  function renderEmptyContent(): ReactElement {
+    if (pastedPosition) {
+      return (
+        <ListRow
+          icon="locate-outline"
+          title={formatGeographicPosition(pastedPosition)}
+          detail="Use these coordinates"
+          onPress={() => onSelectPosition(pastedPosition)}
+        />
+      );
+    }
+    if (query.trim() === "") {
+      return (
+        <ListRow
+          icon="cloud-offline-outline"
+          title="Works without a signal"
+          detail="The nearest town or village is close enough. You can also paste coordinates from a map."
+        />
+      );
+    }
+    if (search.isPending) return <LoadingState message="Searching…" />;
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={search.error ? "Search is unavailable" : "No place found"}
+        message={
+          search.error
+            ? "The list of places could not be opened. Check that your phone has free space."
+            : "Check the spelling, or try a larger town nearby."
+        }
+      >
+        <Button
+          label="Enter coordinates instead"
+          variant="secondary"
+          onPress={onEnterCoordinates}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <SearchListSheet
+      title="Find your place"
+      placeholder="Town, city or coordinates"
+      query={query}
+      onChangeQuery={setQuery}
+      autoFocus
+      items={pastedPosition ? [] : (search.latestValue ?? [])}
+      renderRow={(place) => (
+        <ListRow
+          icon="location-outline"
+          title={place.name}
+          detail={formatPlaceRegion(place)}
+          onPress={() => onSelectPlace(place)}
+        />
+      )}
+      emptyContent={renderEmptyContent()}
+      onClose={onClose}
+    />
+  );
+}
