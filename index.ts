@@ -12,6 +12,7 @@ import { createOpenMeteoSource } from "@/services/openMeteo";
 import { OPEN_METEO_SETTINGS } from "@/services/openMeteoSettings";
 import type { Services } from "@/services/services";
 import { createStoreBilling } from "@/services/storeBilling";
+import { createDeviceTextureImageSource } from "@/services/textureImages";
 
 const services: Services = {
   billing: createStoreBilling(),
@@ -22,6 +23,7 @@ const services: Services = {
   forecast: createOpenMeteoSource(OPEN_METEO_SETTINGS),
   location: createDeviceLocationSource(),
   motion: createDeviceMotionSource(),
+  textureImages: createDeviceTextureImageSource(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

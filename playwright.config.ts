@@ -38,6 +38,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: "browser", testMatch: "*.spec.ts" },
+    { name: "timing", testMatch: "timing/*.ts" },
     {
       name: "screenshots-large",
       ...screenshotProject,

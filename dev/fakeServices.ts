@@ -5,6 +5,7 @@ import { createDeviceLocationSource } from "@/services/location";
 import { createOpenMeteoSource } from "@/services/openMeteo";
 import { OPEN_METEO_SETTINGS } from "@/services/openMeteoSettings";
 import type { Services } from "@/services/services";
+import { createDeviceTextureImageSource, type TextureImageSource } from "@/services/textureImages";
 
 import { createFakeBilling, type FakeBilling } from "./fakeBilling";
 import { createFakeCameraAccess, type FakeCameraAccess } from "./fakeCameraAccess";
@@ -31,6 +32,7 @@ export interface FakeServices extends Services {
 export function createFakeServices(
   databaseFiles: DatabaseFiles,
   fileExchange?: FileExchange,
+  textureImages: TextureImageSource = createDeviceTextureImageSource(),
 ): FakeServices {
   const clock = createFakeClock(createDeviceClock());
   return {
@@ -42,5 +44,6 @@ export function createFakeServices(
     forecast: createFakeForecastSource(clock, createOpenMeteoSource(OPEN_METEO_SETTINGS)),
     location: createFakeLocationSource(createDeviceLocationSource()),
     motion: createFakeMotionSource(),
+    textureImages,
   };
 }

@@ -4,8 +4,8 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 
-
 import { createBrowserDatabaseFiles, createBrowserFileExchange } from "./browserServices";
+import { createBrowserTextureImageSource } from "./browserTextureImages";
 import { DevApp } from "./DevApp";
 import { createFakeServices, type FakeServices } from "./fakeServices";
 import type { Scenario } from "./scenario";
@@ -19,7 +19,11 @@ declare global {
 
 const services =
   Platform.OS === "web"
-    ? createFakeServices(createBrowserDatabaseFiles(), createBrowserFileExchange())
+    ? createFakeServices(
+        createBrowserDatabaseFiles(),
+        createBrowserFileExchange(),
+        createBrowserTextureImageSource(),
+      )
     : createFakeServices(createDeviceDatabaseFiles(), createDeviceFileExchange());
 globalThis.devServices = services;
 

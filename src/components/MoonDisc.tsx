@@ -31,8 +31,13 @@ function createLitPath(illuminatedFraction: number): string {
   return `M0 ${-RADIUS}A${RADIUS} ${RADIUS} 0 0 1 0 ${RADIUS}A${terminatorRadius.toFixed(2)} ${RADIUS} 0 0 ${sweepFlag} 0 ${-RADIUS}Z`;
 }
 
+interface MoonDiscProps {
+  moon: Pick<MoonState, "moonIlluminatedFraction" | "isMoonWaxing">;
+  size: number;
+}
+
 /** The Moon's phase, upside down for a site in the southern hemisphere. */
-export function MoonDisc({ moon, size }: { moon: MoonState; size: number }): ReactNode {
+export function MoonDisc({ moon, size }: MoonDiscProps): ReactNode {
   const palette = usePalette();
   const gradientId = useSvgId();
   const isSouthern = useActiveSite().site.lat < 0;

@@ -12,10 +12,14 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
 import { Touchable } from "./Touchable";
 
-/** Selects the night: one step back or forward, or any date from the picker. */
-export function NightStepper(): ReactNode {
+interface DateStepperProps {
+  date: string;
+  onChange(date: string): void;
+}
+
+/** Selects a night: one step back or forward, or any date from the picker. */
+export function DateStepper({ date, onChange }: DateStepperProps): ReactNode {
   const styles = useStyles();
-  const { night, selectDate } = useNight();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Row style={styles.stepper}>
@@ -24,14 +28,14 @@ export function NightStepper(): ReactNode {
         label="Previous night"
         variant="plain"
         hasHaptic
-        onPress={() => selectDate(addDays(night.date, -1))}
+        onPress={() => onChange(addDays(date, -1))}
       />
       <Touchable
-        aria-label={`Choose a date, ${formatDateWithYear(night.date)}`}
+        aria-label={`Choose a date, ${formatDateWithYear(date)}`}
         onPress={() => setIsPickerOpen(true)}
       >
         <AppText variant="detailStrong" color="body">
-          {formatDate(night.date)}
+          {formatDate(date)}
         </AppText>
       </Touchable>
       <IconButton
@@ -39,16 +43,22 @@ export function NightStepper(): ReactNode {
         label="Next night"
         variant="plain"
         hasHaptic
-        onPress={() => selectDate(addDays(night.date, 1))}
+        onPress={() => onChange(addDays(date, 1))}
       />
       <DatePicker
         isOpen={isPickerOpen}
-        date={night.date}
-        onSelect={selectDate}
+        date={date}
+        onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}
       />
     </Row>
   );
+}
+
+/** A `DateStepper` for the app's selected night. */
+export function NightStepper(): ReactNode {
+  const { night, selectDate } = useNight();
+  return <DateStepper date={night.date} onChange={selectDate} />;
 }
 
 const useStyles = createStylesHook((palette) => ({

@@ -1,11 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import Animated, {
+  FadeIn,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GUTTER, RADIUS, SPACING } from "@/theme/metrics";
+import { FADE_DURATION_MS, GUTTER, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
@@ -15,6 +20,7 @@ import { ToastHost } from "./Toast";
 
 const ENTRY_OFFSET = 80;
 const CLOSE_DRAG_DISTANCE = 80;
+const DISMISSAL_DELAY_MS = 100;
 const SPRING = { overshootClamping: true };
 
 interface SheetProps extends PropsWithChildren {
@@ -26,21 +32,47 @@ interface SheetProps extends PropsWithChildren {
   isFullHeight?: boolean;
 }
 
+let mountedSheetCount = 0;
+
+/**
+ * Returns false for a moment when this sheet replaces another: iOS refuses to present a modal
+ * while one is being dismissed, and React Native does not retry.
+ */
+function useCanPresent(): boolean {
+  const [canPresent, setCanPresent] = useState(() => mountedSheetCount === 0);
+  useEffect(() => {
+    mountedSheetCount += 1;
+    const timer = canPresent
+      ? undefined
+      : setTimeout(() => setCanPresent(true), DISMISSAL_DELAY_MS);
+    return () => {
+      mountedSheetCount -= 1;
+      clearTimeout(timer);
+    };
+  }, [canPresent]);
+  return canPresent;
+}
+
 /** A modal bottom sheet, open while it is mounted and its screen has focus. */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const canPresent = useCanPresent();
   return (
     <Modal
-      visible={useIsFocused()}
+      visible={isFocused && canPresent}
       transparent
-      animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={props.onClose}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureHandlerRootView>
+        <Animated.View
+          entering={FadeIn.duration(FADE_DURATION_MS)}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
         <Pressable accessible={false} onPress={props.onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView
           behavior="padding"
@@ -109,7 +141,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
 
 const useStyles = createStylesHook((palette) => ({
   fill: { flex: 1 },
-  scrim: { flex: 1, backgroundColor: palette.scrim },
+  scrim: { backgroundColor: palette.scrim },
   layout: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: {
     flexShrink: 1,

@@ -6,6 +6,7 @@ import type { FileExchange } from "./fileExchange";
 import type { ForecastSource } from "./forecastSource";
 import type { LocationSource } from "./location";
 import type { MotionSource } from "./motion";
+import type { TextureImageSource } from "./textureImages";
 
 /** Everything outside the app that an entry point supplies. */
 export interface Services {
@@ -17,4 +18,5 @@ export interface Services {
   forecast: ForecastSource;
   location: LocationSource;
   motion: MotionSource;
+  textureImages: TextureImageSource;
 }
