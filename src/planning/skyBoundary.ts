@@ -7,7 +7,7 @@ import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 const MAX_AZIMUTH_STEP_DEG = 2.5;
 /** Ends the subdivision at a celestial pole, where the hour angle is discontinuous. */
 const MIN_AZIMUTH_STEP_DEG = 0.0005;
-const BANDS_PER_DEGREE = 4;
+const BANDS_PER_DEGREE = 10;
 
 /** The east half of the sky has hour angles from -180 to 0, the west half from 0 to 180. */
 interface Vertex {

@@ -5,7 +5,12 @@ import type { Dso } from "@/models/dso";
 import type { ForecastHour } from "@/models/forecast";
 import type { Interval } from "@/models/interval";
 import type { TargetScore, TargetStatus } from "@/models/targetScore";
-import { intersectIntervals, sumDurationHours, sumOverlapHours } from "@/utils/intervals";
+import {
+  intersectIntervals,
+  sumDurationHours,
+  sumOverlapHours,
+  touchesInstant,
+} from "@/utils/intervals";
 
 import { findForecastIntervals } from "./clearSky";
 import { type Horizon, MIN_USABLE_ALT_DEG } from "./horizon";
@@ -53,7 +58,8 @@ export function createTargetScorer(
 
   return (dso) => {
     const path = computePath(dso);
-    const peakAltDeg = getPathAltitudeDeg(path, findPeakMs(path, range));
+    const peakMs = findPeakMs(path, range);
+    const peakAltDeg = getPathAltitudeDeg(path, peakMs);
     const usableIntervals =
       peakAltDeg > MIN_USABLE_ALT_DEG
         ? findIntervalsAboveBoundary(usableBoundary, path, range)
@@ -68,7 +74,9 @@ export function createTargetScorer(
     }
 
     const { transitMs } = path;
-    const usablePeakAltDeg = findPeakAltitudeDeg(path, usableIntervals);
+    const usablePeakAltDeg = touchesInstant(usableIntervals, peakMs)
+      ? peakAltDeg
+      : findPeakAltitudeDeg(path, usableIntervals);
     const hoursInWindow = sumDurationHours(usableIntervals);
     const clearHours = hoursInWindow - sumOverlapHours(notClearIntervals, usableIntervals);
     const moonUpFraction =

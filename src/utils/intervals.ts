@@ -66,3 +66,11 @@ export function sumOverlapHours(a: readonly Interval[], b: readonly Interval[]):
   }
   return durationMs / MS_PER_HOUR;
 }
+
+/** Returns whether `timeMs` is within, or at either end of, one of `intervals`. */
+export function touchesInstant(intervals: readonly Interval[], timeMs: number): boolean {
+  for (let index = 0; index < intervals.length; index++) {
+    if (timeMs <= intervals[index].endMs) return timeMs >= intervals[index].startMs;
+  }
+  return false;
+}

@@ -4,6 +4,7 @@ import {
   subtractIntervals,
   sumDurationHours,
   sumOverlapHours,
+  touchesInstant,
 } from "@/utils/intervals";
 import { MS_PER_HOUR } from "@/utils/time";
 
@@ -38,5 +39,10 @@ describe("intervals", () => {
 
   it("sums the overlap of two lists", () => {
     expect(sumOverlapHours(A, B)).toBe(3);
+  });
+
+  it("touches the instants within and at the ends of each interval", () => {
+    const hours = [-1, 0, 4, 5, 8, 10, 11].filter((hour) => touchesInstant(A, hour * MS_PER_HOUR));
+    expect(hours).toEqual([0, 4, 8, 10]);
   });
 });
