@@ -8,7 +8,7 @@ const NAKED_EYE_LIMITING_MAG = 6.9;
 const MAGS_PER_ZOOM_DECADE = 3.3;
 const MAX_LIMITING_MAG = 13;
 /** Less than the real loss, so that the constellations stay recognisable for planning by day. */
-const DAYLIGHT_LOSS_MAG = 3;
+const DAYLIGHT_LOSS_MAG = 2.6;
 const UNKNOWN_DSO_MAG = 12;
 const MESSIER_OR_CALDWELL_PATTERN = /^[MC] /;
 
@@ -18,9 +18,16 @@ export function computeDarkness(sunAltDeg: number): number {
 }
 
 /** Returns the magnitude at which a star has faded out completely. */
-export function computeLimitingMag(fovDeg: number, darkness: number): number {
+export function computeLimitingMag(
+  fovDeg: number,
+  darkness: number,
+  extraDepthMag: number,
+): number {
   const zoomGainMag = MAGS_PER_ZOOM_DECADE * Math.log10(NAKED_EYE_FOV_DEG / fovDeg);
-  const darkSkyMag = Math.min(NAKED_EYE_LIMITING_MAG + zoomGainMag, MAX_LIMITING_MAG);
+  const darkSkyMag = Math.min(
+    NAKED_EYE_LIMITING_MAG + zoomGainMag + extraDepthMag,
+    MAX_LIMITING_MAG,
+  );
   return darkSkyMag - DAYLIGHT_LOSS_MAG * (1 - darkness);
 }
 

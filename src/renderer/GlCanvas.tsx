@@ -1,7 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { GLView, type ExpoWebGLRenderingContext } from "expo-gl";
-import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   type ComposedGesture,
@@ -11,22 +10,19 @@ import {
 import type { Viewport } from "@/astronomy/projection";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { useServices } from "@/state/ServicesContext";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook, useIsRedMode } from "@/theme/usePalette";
 
 import type { GlScene } from "./glScene";
 import { createRenderLoop, type RenderLoop } from "./renderLoop";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 interface GlCanvasProps {
   scene: GlScene;
   /** What a screen reader says in place of the drawing. */
   label: string;
   gesture: ComposedGesture | GestureType;
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
 }
 
 /** Fills its parent with `scene`. It draws only while its screen is focused and in the foreground. */
@@ -54,8 +50,8 @@ function GlSurface({
   setHasFailed,
 }: GlCanvasProps & { setHasFailed(hasFailed: boolean): void }): ReactNode {
   const isRedMode = useIsRedMode();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const isVisible = useIsFocused() && appState !== "background";
+  const { textureImages } = useServices();
+  const isVisible = useIsScreenVisible();
   // Android destroys the context when the screen is detached and supplies a new one on return.
   const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
   const [{ width, height }, setViewport] = useState<Viewport>({ width: 0, height: 0 });
@@ -63,18 +59,18 @@ function GlSurface({
 
   useEffect(() => {
     if (!gl) return;
-    loopRef.current = createRenderLoop(gl, scene, (error) => {
+    loopRef.current = createRenderLoop(gl, scene, textureImages, (error) => {
       console.warn("Rendering failed", error);
       setHasFailed(true);
     });
     return loopRef.current.dispose;
-  }, [gl, scene, setHasFailed]);
+  }, [gl, scene, textureImages, setHasFailed]);
 
   useEffect(() => {
     if (!isVisible || width === 0 || height === 0) return;
     loopRef.current?.resume({ viewport: { width, height }, isRedMode });
     return loopRef.current?.pause;
-  }, [gl, scene, isVisible, width, height, isRedMode]);
+  }, [gl, scene, textureImages, isVisible, width, height, isRedMode]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -9,7 +9,7 @@ import { usePalette } from "@/theme/usePalette";
 
 import { GlCanvas } from "./GlCanvas";
 import type { SkyCamera } from "./skyCamera";
-import { createPanGesture, createPinchGesture } from "./skyGestures";
+import { createPanGesture, createPinchGesture, TOUCH_SLOP } from "./skyGestures";
 import { SkyScene } from "./skyScene";
 import { SkySceneContext } from "./useSkyLayer";
 
@@ -21,6 +21,8 @@ interface SkyViewProps {
   snapshot?: SkySnapshot;
   /** Whether the snapshot's Sun colours the sky and dims the stars. True by default. */
   hasDaylight?: boolean;
+  /** Shows stars this many magnitudes fainter than the zoom alone would. */
+  extraDepthMag?: number;
   /** Shows the views behind wherever no layer draws. */
   isTransparent?: boolean;
   /** The controls that labels avoid, from `useObstacles`. */
@@ -39,6 +41,7 @@ export function SkyView({
   label,
   snapshot,
   hasDaylight = true,
+  extraDepthMag = 0,
   isTransparent,
   obstacles = NO_OBSTACLES,
   gesture,
@@ -50,8 +53,8 @@ export function SkyView({
 
   useEffect(() => camera.subscribe(scene.requestRender), [camera, scene]);
   useEffect(
-    () => scene.setSettings({ snapshot: snapshot ?? null, hasDaylight, obstacles }),
-    [scene, snapshot, hasDaylight, obstacles],
+    () => scene.setSettings({ snapshot: snapshot ?? null, hasDaylight, extraDepthMag, obstacles }),
+    [scene, snapshot, hasDaylight, extraDepthMag, obstacles],
   );
 
   const combinedGesture = useMemo(
@@ -60,6 +63,7 @@ export function SkyView({
         gesture ?? Gesture.Simultaneous(createPanGesture(camera), createPinchGesture(camera)),
         Gesture.Tap()
           .runOnJS(true)
+          .maxDistance(TOUCH_SLOP)
           .enabled(onSelectTarget !== undefined)
           .onStart((point) => onSelectTarget?.(scene.findTarget(point))),
       ),

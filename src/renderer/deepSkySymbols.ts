@@ -46,8 +46,9 @@ export const SYMBOL_FRAGMENT_SHADER = /* glsl */ `
     return level * (level - 1.0) / length(point / (radii * radii));
   }
 
+  // The corners round off as the box grows, since no nebula fills them.
   float getBoxDistance(vec2 point, vec2 radii) {
-    float cornerRadius = 0.45 * radii.y;
+    float cornerRadius = mix(0.4, 0.9, smoothstep(8.0, 40.0, radii.x)) * radii.y;
     return length(max(point - 0.9 * radii + cornerRadius, 0.0)) - cornerRadius;
   }
 
@@ -93,7 +94,10 @@ export function createSymbolSprite(
     angleRad: northAngleRad + (dso.paDeg ?? 0) * RADIANS_PER_DEGREE,
     color: COLOR,
     // A large outline is fainter, so that it does not compete with the picture inside it.
-    opacity: 0.62 - 0.44 * MathUtils.smoothstep(radius, 6, 40),
+    opacity:
+      0.62 -
+      0.42 * MathUtils.smoothstep(radius, 6, 36) -
+      0.11 * MathUtils.smoothstep(radius, 36, 110),
     parameters: [radius, minorRadius, SYMBOL_BY_TYPE[dso.type]],
   };
 }

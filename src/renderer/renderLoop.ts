@@ -3,6 +3,7 @@ import { PixelRatio } from "react-native";
 import { WebGLRenderer } from "three";
 
 import type { Viewport } from "@/astronomy/projection";
+import type { TextureImageSource } from "@/services/textureImages";
 
 import type { GlScene } from "./glScene";
 import { disposeResources } from "./materials";
@@ -46,6 +47,7 @@ function createRenderer(gl: ExpoWebGLRenderingContext): WebGLRenderer {
 export function createRenderLoop(
   gl: ExpoWebGLRenderingContext,
   scene: GlScene,
+  textureImages: TextureImageSource,
   onError: (error: unknown) => void,
 ): RenderLoop {
   let renderer: WebGLRenderer | null = null;
@@ -85,7 +87,7 @@ export function createRenderLoop(
     settings = null;
   }
 
-  scene.setListener({ onRenderRequest: scheduleFrame, onError });
+  scene.setHost({ textureImages, onRenderRequest: scheduleFrame, onError });
   return {
     resume(nextSettings) {
       settings = nextSettings;
@@ -94,7 +96,7 @@ export function createRenderLoop(
     pause,
     dispose() {
       pause();
-      scene.setListener(null);
+      scene.setHost(null);
       disposeResources(scene.root);
       renderer?.dispose();
     },

@@ -2,6 +2,8 @@ import { convertEquatorialToVector, convertVectorToEquatorial } from "@/astronom
 import {
   createProjection,
   createUprightOrientation,
+  projectDirection,
+  unprojectPoint,
   type Projection,
   type ScreenPoint,
   type Viewport,
@@ -139,12 +141,15 @@ export class SkyCamera {
 
   /** Magnifies by `factor` around `focus`, or around the centre while a direction is tracked. */
   zoomBy(factor: number, focus?: ScreenPoint): void {
-    const previousScale = this.getProjection().scale;
+    const previousProjection = this.getProjection();
     this.setFieldOfView(this.fovDeg / factor);
     if (!focus || this.trackedDirection) return;
-    const { scale, width, height } = this.getProjection();
-    const shift = 1 - scale / previousScale;
-    this.panBy((focus.x - width / 2) * shift, (focus.y - height / 2) * shift);
+    const focusDirection = unprojectPoint(previousProjection, focus);
+    // A pan also turns the view slightly to keep it upright; the second pass removes that error.
+    for (let pass = 0; pass < 2; pass++) {
+      const { x, y } = projectDirection(this.getProjection(), focusDirection);
+      this.panBy(focus.x - x, focus.y - y);
+    }
   }
 
   /** Continues a drag that ended with a velocity in points per second, slowing exponentially. */

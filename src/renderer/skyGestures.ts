@@ -2,13 +2,16 @@ import { Gesture, type PanGesture, type PinchGesture } from "react-native-gestur
 
 import type { SkyCamera } from "./skyCamera";
 
+/** The distance in points at which a touch stops being a tap and becomes a drag. */
+export const TOUCH_SLOP = 8;
+
 // The callbacks run on the JavaScript thread, where the camera and the GL context live.
 
 export function createPanGesture(camera: SkyCamera): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .minDistance(4)
+    .minDistance(TOUCH_SLOP)
     .onBegin(() => camera.stopAnimation())
     .onChange(({ changeX, changeY }) => camera.panBy(changeX, changeY))
     .onEnd(({ velocityX, velocityY }, isSuccessful) => {

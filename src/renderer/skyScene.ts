@@ -20,9 +20,10 @@ import type { SkyCamera } from "./skyCamera";
 import { LAYER_ORDER, type SkyFrame, type SkyLabel, type SkyLayer } from "./skyLayer";
 import { copyRotation, createSkyUniforms, type SkyUniforms } from "./skyMaterials";
 
-export interface SkySettings {
+interface SkySettings {
   snapshot: SkySnapshot | null;
   hasDaylight: boolean;
+  extraDepthMag: number;
   obstacles: readonly ScreenRect[];
 }
 
@@ -40,7 +41,12 @@ export class SkyScene extends GlScene {
   readonly renderCamera: Camera = new Camera();
   readonly uniforms: SkyUniforms = createSkyUniforms(this.screenUniforms);
   private readonly labelBatch = new LabelBatch(this);
-  private settings: SkySettings = { snapshot: null, hasDaylight: false, obstacles: [] };
+  private settings: SkySettings = {
+    snapshot: null,
+    hasDaylight: false,
+    extraDepthMag: 0,
+    obstacles: [],
+  };
   private layers: SkyLayer[] = [];
   private labels: SkyLabel[] = [];
   /** Hidden objects of removed layers, freed after the next frame has been drawn. */
@@ -111,7 +117,7 @@ export class SkyScene extends GlScene {
   }
 
   private createFrame(frameTimeMs: number): SkyFrame {
-    const { snapshot, hasDaylight } = this.settings;
+    const { snapshot, hasDaylight, extraDepthMag } = this.settings;
     const cameraProjection = this.camera.getProjection();
     const orientation = snapshot
       ? combineRotations(snapshot.j2000ToHorizontal, cameraProjection.orientation)
@@ -130,7 +136,7 @@ export class SkyScene extends GlScene {
       view: { direction: orientation[2], radiusDeg: computeViewRadiusDeg(cameraProjection) },
       sunAltDeg,
       darkness,
-      limitingMag: computeLimitingMag(fovDeg, darkness),
+      limitingMag: computeLimitingMag(fovDeg, darkness, extraDepthMag),
       frameTimeMs,
     };
   }

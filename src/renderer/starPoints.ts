@@ -23,8 +23,8 @@ const VERTEX_SHADER = /* glsl */ `
 
   void main() {
     float excess = clamp(uLimitingMag - mag, 0.0, 10.5);
-    float coreRadius = 0.5 + 0.1 * excess + 0.034 * excess * excess;
-    float halo = smoothstep(2.5, 7.5, excess);
+    float coreRadius = 0.5 + 0.1 * excess + 0.04 * excess * excess;
+    float halo = smoothstep(2.5, 7.0, excess);
     vShape = vec3(coreRadius, coreRadius * (1.6 + 4.4 * halo) + 0.5, halo);
     vColor = getStarColor() * min(0.36 * excess, 1.0);
     gl_PointSize = 2.0 * vShape.y * uPixelRatio;

@@ -9,7 +9,7 @@ import { useAsyncAction } from "@/components/useAsyncAction";
 import { DomeLayers } from "@/features/sky/DomeLayers";
 import { LAYER_SETTINGS_RECORD } from "@/features/sky/layerSettings";
 import { LayersSheet } from "@/features/sky/LayersSheet";
-import { SearchSheet } from "@/features/sky/SearchSheet";
+import { TargetSearchSheet } from "@/features/sky/TargetSearchSheet";
 import { SelectionCard } from "@/features/sky/SelectionCard";
 import { SkyTopBar } from "@/features/sky/SkyTopBar";
 import { TimePanel } from "@/features/sky/TimePanel";
@@ -98,7 +98,7 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
       </Column>
 
       {openSheet === "search" && (
-        <SearchSheet
+        <TargetSearchSheet
           snapshot={snapshot}
           onSelect={(target) => {
             setOpenSheet(null);

@@ -26,9 +26,9 @@ interface SkySelectionState {
 }
 
 const CONSTELLATION_FOV_DEG = 45;
-const MOON_FOV_DEG = 1.5;
-const MIN_OBJECT_FOV_DEG = 1.2;
-const FOV_PER_OBJECT_SIZE = 2.5;
+const MOON_FOV_DEG = 1.1;
+const MIN_OBJECT_FOV_DEG = 0.7;
+const FOV_PER_OBJECT_SIZE = 1.9;
 
 function selectFieldOfView(target: SkyTarget): number {
   if (target.kind === "dso") {

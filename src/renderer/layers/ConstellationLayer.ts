@@ -22,8 +22,8 @@ const LABEL_STYLE: LabelStyle = {
   color: parseColor(skyColors.constellationLabel),
 };
 const LINE_OPACITY = 0.46;
-const LINE_FADE_FOV_DEG = [4, 25] as const;
-const STAR_GAP_DEG = 0.6;
+const LINE_FADE_FOV_DEG = [3, 16] as const;
+const STAR_GAP_DEG = 0.4;
 /** The widest field that names a constellation of rank 1, 2 and 3. */
 const MAX_LABEL_FOV_DEG = [Infinity, 100, 42];
 

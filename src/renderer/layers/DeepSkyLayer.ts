@@ -9,7 +9,7 @@ import {
   type ScreenPoint,
 } from "@/astronomy/projection";
 import { createViewCuller, type Cullable } from "@/astronomy/viewCuller";
-import { getObjectShortName } from "@/formats/objectText";
+import { getObjectShortName, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { skyColors } from "@/theme/skyColors";
@@ -41,9 +41,10 @@ const MIN_SYMBOL_SPACING = 20;
 const FADE_FRACTION = 0.1;
 
 function createEntry(dso: Dso): DeepSkyEntry {
+  const shortName = getObjectShortName(dso);
   return {
     dso,
-    text: getObjectShortName(dso),
+    text: shortName === dso.constellation ? getObjectTitle(dso) : shortName,
     direction: convertEquatorialToVector(dso),
     maxFovDeg: computeMaxFovDeg(dso),
     radiusDeg: dso.majArcmin / 120,

@@ -10,7 +10,6 @@ import { disposeResources } from "../materials";
 import { createPictureMesh } from "../pictureMesh";
 import type { SkyFrame, SkyLayer } from "../skyLayer";
 import type { SkyScene } from "../skyScene";
-import { loadTexture } from "../textures";
 import { useSkyLayer } from "../useSkyLayer";
 
 import { listRegisteredPictures } from "@/storage/pictureLibrary";
@@ -23,6 +22,9 @@ const MAX_VISIBLE_COUNT = 16;
 /** A picture fades in as its radius on screen grows through this range, in points. */
 const FADE_RADIUS = [9, 24] as const;
 const FADE_MS = 400;
+/** A wide-field picture is a coarse blur in a close view, so it dims through this range of radius. */
+const WIDE_FIELD_RADIUS_DEG = 4;
+const WIDE_FIELD_DIM_RADIUS = [600, 1500] as const;
 
 function countBytes(pictures: Iterable<Picture>): number {
   let pixelCount = 0;
@@ -32,6 +34,18 @@ function countBytes(pictures: Iterable<Picture>): number {
 
 function computeScreenRadius(picture: Picture, frame: SkyFrame): number {
   return picture.radiusDeg * RADIANS_PER_DEGREE * frame.projection.scale;
+}
+
+function computeBrightness(picture: Picture, frame: SkyFrame): number {
+  const radius = computeScreenRadius(picture, frame);
+  const blur =
+    picture.radiusDeg > WIDE_FIELD_RADIUS_DEG
+      ? MathUtils.smoothstep(radius, ...WIDE_FIELD_DIM_RADIUS)
+      : 0;
+  const daylightFactor = MathUtils.lerp(0.4, 1, frame.darkness);
+  return (
+    MathUtils.smoothstep(radius, ...FADE_RADIUS) * MathUtils.lerp(1, 0.3, blur) * daylightFactor
+  );
 }
 
 /** Returns a function that lists the largest pictures in view that fit the budget together. */
@@ -78,8 +92,7 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
         firstFrameTimeMs ??= frame.frameTimeMs;
         const timeFade = Math.min((frame.frameTimeMs - firstFrameTimeMs) / FADE_MS, 1);
         if (timeFade < 1) scene.requestRender();
-        const sizeFade = MathUtils.smoothstep(computeScreenRadius(picture, frame), ...FADE_RADIUS);
-        brightness.value = timeFade * sizeFade * MathUtils.lerp(0.4, 1, frame.darkness);
+        brightness.value = timeFade * computeBrightness(picture, frame);
         mesh.visible = visiblePictures.includes(picture);
       },
     };
@@ -99,7 +112,7 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
   // expo-gl decodes an image on the JavaScript thread, so at most one is uploaded per frame.
   async function loadPicture(picture: Picture): Promise<void> {
     isLoading = true;
-    const texture = await loadTexture(picture.source).finally(() => (isLoading = false));
+    const texture = await scene.loadTexture(picture.source).finally(() => (isLoading = false));
     scene.requestRender();
     if (!visiblePictures.includes(picture)) return;
     const layer = createSinglePictureLayer(picture, texture);

@@ -24,6 +24,8 @@ const BODIES = BODY_NAMES.map((name) => {
 });
 const HALO_RADIUS_FACTOR = 7;
 const HALO_MARGIN_DEG = 10;
+/** Magnitudes above the limit at which a body is drawn: Uranus and Neptune need a zoom. */
+const MIN_EXCESS_MAG = 1.8;
 
 // vParameters: radius of the disc, brightness of the disc, brightness of the halo.
 const GLOW_FRAGMENT_SHADER = /* glsl */ `
@@ -36,7 +38,7 @@ const GLOW_FRAGMENT_SHADER = /* glsl */ `
 `;
 
 function getHaloBrightness({ name, illuminatedFraction }: BodyState): number {
-  if (name === "Moon") return 0.55 * illuminatedFraction;
+  if (name === "Moon") return 0.45 * illuminatedFraction;
   return name === "Sun" ? 1.8 : 1;
 }
 
@@ -60,7 +62,7 @@ function createSolarSystemLayer(scene: SkyScene): SkyLayer {
         const body = snapshot.bodies[name];
         const direction = convertEquatorialToVector(body);
         const isInView = intersectsCircle(frame.view, { direction, radiusDeg: HALO_MARGIN_DEG });
-        if (body.mag > limitingMag || !isInView) return [];
+        if (body.mag > limitingMag - MIN_EXCESS_MAG || !isInView) return [];
         const anchor = projectDirection(projection, direction);
         const markRadius = computeBodyRadius(body, computePointsPerDegree(projection, anchor));
         const halfSize = markRadius * HALO_RADIUS_FACTOR;

@@ -21,9 +21,11 @@ const LABEL_STYLE: LabelStyle = {
 };
 /** Magnitudes above the limit at which a named star can be tapped, and at which it is labelled. */
 const SELECTABLE_EXCESS_MAG = 3;
-const LABELLED_EXCESS_MAG = 5.2;
+const LABELLED_EXCESS_MAG = 5.5;
 /** Stars of the first magnitude are always labelled, and before deep-sky objects. */
 const BRIGHT_STAR_MAG = 1.5;
+/** The names of fainter stars are too obscure to help in finding a target. */
+const FAINTEST_LABELLED_MAG = 4.4;
 
 function createStarLayer(scene: SkyScene, chart: StarChart): SkyLayer {
   const entries = chart.namedStars.map((star) => {
@@ -49,7 +51,8 @@ function createStarLayer(scene: SkyScene, chart: StarChart): SkyLayer {
           style: LABEL_STYLE,
           markRadius: 1 + excessMag / 2,
           priority: LABEL_PRIORITIES[isBright ? "brightStar" : "faintStar"] + excessMag,
-          isTextHidden: excessMag < LABELLED_EXCESS_MAG && !isBright,
+          isTextHidden:
+            !isBright && (excessMag < LABELLED_EXCESS_MAG || star.mag > FAINTEST_LABELLED_MAG),
         });
       }
       return labels;

@@ -1,0 +1,148 @@
+import type { Page } from "@playwright/test";
+
+import type { AppDriver } from "./fixtures";
+import { performGesture } from "./touch";
+import type { Scenario } from "../../dev/scenario";
+
+export interface GlCounters {
+  frameCount: number;
+  maxDrawCallCount: number;
+  /** Storage of the textures that have not been deleted, with mipmaps. */
+  textureBytes: number;
+  maxTextureBytes: number;
+  uploadedBytes: number;
+  reactCommitCount: number;
+  /** Script time of each animation frame callback that drew the sky. */
+  frameDurationsMs: number[];
+}
+
+/** Runs in the page before the app, and counts its WebGL calls and React commits. */
+export function installCounters() {
+  const counters = {
+    frameCount: 0,
+    maxDrawCallCount: 0,
+    textureBytes: 0,
+    maxTextureBytes: 0,
+    uploadedBytes: 0,
+    reactCommitCount: 0,
+    frameDurationsMs: [],
+  };
+  const bytesByTexture = new Map();
+  let boundTexture;
+  let drawCallCount = 0;
+
+  const countDrawCall = () => {
+    counters.maxDrawCallCount = Math.max(counters.maxDrawCallCount, ++drawCallCount);
+  };
+  const observers = {
+    clear() {
+      counters.frameCount++;
+      drawCallCount = 0;
+    },
+    drawArrays: countDrawCall,
+    drawElements: countDrawCall,
+    drawArraysInstanced: countDrawCall,
+    drawElementsInstanced: countDrawCall,
+    bindTexture: (_target, texture) => (boundTexture = texture),
+    texStorage2D(_target, _levels, _format, width, height) {
+      bytesByTexture.set(boundTexture, Math.round((width * height * 16) / 3));
+      counters.textureBytes += bytesByTexture.get(boundTexture);
+      counters.uploadedBytes += bytesByTexture.get(boundTexture);
+      counters.maxTextureBytes = Math.max(counters.maxTextureBytes, counters.textureBytes);
+    },
+    deleteTexture: (texture) => (counters.textureBytes -= bytesByTexture.get(texture) ?? 0),
+  };
+  for (const [name, observe] of Object.entries(observers)) {
+    const method = WebGL2RenderingContext.prototype[name];
+    WebGL2RenderingContext.prototype[name] = function (...values) {
+      observe(...values);
+      return method.apply(this, values);
+    };
+  }
+
+  const requestFrame = window.requestAnimationFrame;
+  window.requestAnimationFrame = (callback) =>
+    requestFrame((timeMs) => {
+      const { frameCount } = counters;
+      const startMs = performance.now();
+      callback(timeMs);
+      if (counters.frameCount > frameCount)
+        counters.frameDurationsMs.push(performance.now() - startMs);
+    });
+
+  globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    renderers: new Map(),
+    inject: () => 1,
+    onCommitFiberRoot: () => counters.reactCommitCount++,
+  };
+  globalThis.glCounters = counters;
+}
+
+export function readCounters(page: Page): Promise<GlCounters> {
+  return page.evaluate(() => globalThis.glCounters);
+}
+
+/** Waits until the sky has been drawn and 45 animation frames have then passed without a redraw. */
+export async function waitUntilIdle(page: Page) {
+  await page.evaluate(async () => {
+    for (let idleFrameCount = 0; idleFrameCount < 45; idleFrameCount++) {
+      const { frameCount } = globalThis.glCounters;
+      await new Promise(requestAnimationFrame);
+      if (frameCount === 0 || globalThis.glCounters.frameCount > frameCount) idleFrameCount = 0;
+    }
+  });
+}
+
+export async function openSky(app: AppDriver, scenario: Scenario) {
+  await app.page.addInitScript(installCounters);
+  await app.launch(scenario);
+  await app.openTab("Sky");
+  await waitUntilIdle(app.page);
+}
+
+/** Searches for `query`, picks the result titled `title` and waits for the flight to end. */
+export async function flyToResult(app: AppDriver, query: string, title: string = query) {
+  await app.pressButton("Search the sky");
+  await app.typeText("Name or catalogue number", query);
+  // A tap at coordinates could miss: the row moves when the results replace the suggestions.
+  await app.page
+    .getByRole("dialog")
+    .getByText(title, { exact: true })
+    .first()
+    .dispatchEvent("click");
+  await app.page.getByRole("heading", { name: title, exact: true }).last().waitFor();
+  await waitUntilIdle(app.page);
+}
+
+export async function setClock(page: Page, isoTime: string) {
+  await page.evaluate((time) => globalThis.devServices.clock.setNow(time), isoTime);
+  await waitUntilIdle(page);
+}
+
+export async function getSkyCenter(page: Page) {
+  const { width, height } = await page.getByRole("img", { name: /^The sky above/ }).boundingBox();
+  return { x: width / 2, y: height / 2 };
+}
+
+/** Pinches about the centre of the sky, from one distance between the fingers to another. */
+export async function pinchSky(page: Page, startSpan: number, endSpan: number) {
+  const { x, y } = await getSkyCenter(page);
+  await performGesture(page, (fraction) =>
+    [-0.5, 0.5].map((side) => ({
+      x: x + side * (startSpan + (endSpan - startSpan) * fraction),
+      y,
+    })),
+  );
+  await waitUntilIdle(page);
+}
+
+export function loseContext(page: Page) {
+  return page.evaluate(() =>
+    document
+      .querySelector("canvas")
+      .getContext("webgl2")
+      .getExtension("WEBGL_lose_context")
+      .loseContext(),
+  );
+}
