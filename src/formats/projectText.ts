@@ -1,5 +1,5 @@
 import type { SavedFrame } from "@/models/frame";
-import type { ProjectWithLog } from "@/models/project";
+import type { LogEntry, ProjectWithLog } from "@/models/project";
 import { computeProjectProgress, countGridPanels } from "@/planning/projectProgress";
 
 import { formatPositionAngle } from "./coordinates";
@@ -25,10 +25,16 @@ export function formatProjectStatus(project: ProjectWithLog): string {
 /** Formats as "FRA400 · PA 125°" or "FRA400 · 2 × 2 · PA 125°". */
 export function formatFrameSummary(frame: SavedFrame): string {
   const gridTexts = countGridPanels(frame) > 1 ? [formatMosaicGrid(frame)] : [];
-  return [frame.rigName, ...gridTexts, `PA ${formatPositionAngle(frame.paDeg)}°`].join(" · ");
+  return [frame.rigName, ...gridTexts, `PA ${formatPositionAngle(frame.paDeg)}`].join(" · ");
 }
 
 /** Returns "Project" or "Project · 2 × 2 mosaic". */
 export function formatProjectKind(project: ProjectWithLog): string {
   return countGridPanels(project) > 1 ? `Project · ${formatMosaicGrid(project)} mosaic` : "Project";
+}
+
+/** Formats as "Panel 2" or "Panels 1, 2, 4". */
+export function formatImagedPanels({ panelHours }: LogEntry): string {
+  const panelNumbers = panelHours.flatMap((hours, index) => (hours > 0 ? index + 1 : []));
+  return `${panelNumbers.length > 1 ? "Panels" : "Panel"} ${panelNumbers.join(", ")}`;
 }

@@ -1,5 +1,5 @@
 import type { Night } from "@/astronomy/night";
-import { computeTargetPath } from "@/astronomy/targetPath";
+import { computeTargetPath, findPeakMs } from "@/astronomy/targetPath";
 import type { EquatorialPosition } from "@/models/coordinates";
 import type { Interval } from "@/models/interval";
 import type { ScheduleBlock, ScheduleLimits } from "@/models/schedule";
@@ -17,8 +17,6 @@ import {
   type ScheduleCandidate,
 } from "./schedule";
 import { computeVisibility } from "./visibility";
-
-export const MIN_BLOCK_MS = MIN_BLOCK_SLOT_COUNT * SLOT_MS;
 
 export interface ScheduleTarget extends EquatorialPosition {
   dsoId: string;
@@ -43,11 +41,17 @@ export function roundUpToSlot(timeMs: number): number {
 }
 
 /** Shrinks `interval` to quarter-hours of UTC, which are quarter-hours in every zone. */
-export function alignToSlots({ startMs, endMs }: Interval): Interval {
+function alignToSlots({ startMs, endMs }: Interval): Interval {
   return { startMs: roundUpToSlot(startMs), endMs: Math.floor(endMs / SLOT_MS) * SLOT_MS };
 }
 
-function getSlotRange({ window }: Night): Interval {
+export function canHoldBlock(interval: Interval): boolean {
+  const { startMs, endMs } = alignToSlots(interval);
+  return endMs - startMs >= MIN_BLOCK_SLOT_COUNT * SLOT_MS;
+}
+
+/** Returns the whole slots of the night's window, or an empty range without a window. */
+export function getSlotRange({ window }: Night): Interval {
   return window ? alignToSlots(window) : { startMs: 0, endMs: 0 };
 }
 
@@ -70,7 +74,7 @@ function applyConstraints(
 }
 
 /** Returns the usable, clear time of `target` that is still to come and within the user's limits. */
-export function findAvailableIntervals(
+function findAvailableIntervals(
   conditions: ScheduleConditions,
   target: EquatorialPosition,
 ): Interval[] {
@@ -83,10 +87,8 @@ export function findBlockingConstraint(
   target?: EquatorialPosition,
 ): ScheduleConstraint | undefined {
   const intervalsByConstraint = applyConstraints(conditions, target);
-  return SCHEDULE_CONSTRAINTS.find((constraint) =>
-    intervalsByConstraint[constraint]
-      .map(alignToSlots)
-      .every(({ startMs, endMs }) => endMs - startMs < MIN_BLOCK_MS),
+  return SCHEDULE_CONSTRAINTS.find(
+    (constraint) => !intervalsByConstraint[constraint].some(canHoldBlock),
   );
 }
 
@@ -136,10 +138,46 @@ export function reviseBlocks(
 
 /** True when part of `block` that is still to come is no longer usable or clear. */
 export function isBlockOutdated(
-  block: ScheduleBlock,
-  target: EquatorialPosition,
+  block: Interval & EquatorialPosition,
   conditions: ScheduleConditions,
 ): boolean {
   const remainder = intersectIntervals([block], [{ startMs: conditions.nowMs, endMs: Infinity }]);
-  return subtractIntervals(remainder, findAvailableIntervals(conditions, target)).length > 0;
+  return subtractIntervals(remainder, findAvailableIntervals(conditions, block)).length > 0;
+}
+
+/** Returns the instant within `block` at which its target crosses the meridian, or `null`. */
+export function findMeridianCrossingMs(
+  block: Interval & EquatorialPosition,
+  night: Night,
+): number | null {
+  const peakMs = findPeakMs(computeTargetPath(block, night), block);
+  return peakMs > block.startMs && peakMs < block.endMs ? peakMs : null;
+}
+
+/**
+ * Moves the change from `blocks[index - 1]` to `blocks[index]` by `offsetMs`. Returns `null` if
+ * either block would become too short or gain time in which its target is unavailable.
+ */
+export function moveTargetChange<Block extends Interval & EquatorialPosition>(
+  blocks: readonly Block[],
+  index: number,
+  offsetMs: number,
+  conditions: ScheduleConditions,
+): Block[] | null {
+  const previousMs = blocks[index].startMs;
+  const changeMs = previousMs + offsetMs;
+  const before = { ...blocks[index - 1], endMs: changeMs };
+  const after = { ...blocks[index], startMs: changeMs };
+  const gainedTime = {
+    startMs: Math.min(previousMs, changeMs),
+    endMs: Math.max(previousMs, changeMs),
+  };
+  const availableIntervals = findAvailableIntervals(conditions, offsetMs > 0 ? before : after);
+  const isValid =
+    canHoldBlock(before) &&
+    canHoldBlock(after) &&
+    subtractIntervals([gainedTime], availableIntervals).length === 0;
+  return isValid
+    ? [...blocks.slice(0, index - 1), before, after, ...blocks.slice(index + 1)]
+    : null;
 }

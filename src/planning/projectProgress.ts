@@ -37,8 +37,11 @@ function sumPanelHours(rows: readonly LoggedHours[], grid: MosaicGrid): number[]
 
 export function computeProjectProgress(project: ProjectWithLog): ProjectProgress {
   const panelHours = sumPanelHours(project.log, project);
-  const panelGoalHours = project.goalHours / panelHours.length;
-  const remainingHours = sumHours(panelHours.map((hours) => Math.max(0, panelGoalHours - hours)));
+  const exactShareHours = project.goalHours / panelHours.length;
+  const panelGoalHours = roundHours(exactShareHours);
+  const remainingHours = sumHours(
+    panelHours.map((hours) => (hours < panelGoalHours ? exactShareHours - hours : 0)),
+  );
   return {
     loggedHours: sumHours(panelHours),
     panelHours,
@@ -63,10 +66,14 @@ export function isNightLogged(project: ProjectWithLog, date: string): boolean {
 /** Shares `hours` equally among the panels that are short of their goal, or among all if none is. */
 export function distributeHours(project: ProjectWithLog, hours: number): number[] {
   const { panelHours, panelGoalHours, remainingHours } = computeProjectProgress(project);
-  const weights = panelHours.map((logged) =>
-    Number(remainingHours === 0 || logged < panelGoalHours),
-  );
-  return weights.map((weight) => roundHours((hours * weight) / sumHours(weights)));
+  const isIncluded = panelHours.map((logged) => remainingHours === 0 || logged < panelGoalHours);
+  let unassignedHours = hours;
+  let unassignedCount = isIncluded.filter(Boolean).length;
+  return isIncluded.map((isPanelIncluded) => {
+    const shareHours = isPanelIncluded ? roundHours(unassignedHours / unassignedCount--) : 0;
+    unassignedHours -= shareHours;
+    return shareHours;
+  });
 }
 
 /** Returns the blocks of `dsoId` on the night of `date`, from the first schedule that has any. */

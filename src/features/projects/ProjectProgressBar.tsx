@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "@/components/AppText";
+import { AppText, Strong } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { formatProjectProgress, formatProjectStatus } from "@/formats/projectText";
 import type { ProjectWithLog } from "@/models/project";
 import { computeProjectProgress } from "@/planning/projectProgress";
@@ -14,12 +14,9 @@ export function ProjectProgressBar({ project }: { project: ProjectWithLog }): Re
   return (
     <Column gap="xs">
       <ProgressBar fraction={fraction} color={isComplete ? "good" : "accent"} />
-      <Row justify="space-between" canWrap>
-        <AppText variant="captionStrong">{formatProjectProgress(project)} </AppText>
-        <AppText variant="caption" color={isComplete ? "good" : "secondary"}>
-          {formatProjectStatus(project)}
-        </AppText>
-      </Row>
+      <AppText variant="caption" color={isComplete ? "good" : "secondary"}>
+        <Strong>{formatProjectProgress(project)}</Strong> · {formatProjectStatus(project)}
+      </AppText>
     </Column>
   );
 }

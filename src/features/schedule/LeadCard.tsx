@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Column } from "@/components/Stack";
+import type { ColorName } from "@/theme/palettes";
+
+/** A longer title is set one size smaller. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
+interface LeadCardProps extends PropsWithChildren {
+  label: string;
+  labelColor?: ColorName;
+  title: string;
+  message?: string;
+}
+
+export function LeadCard({
+  label,
+  labelColor,
+  title,
+  message,
+  children,
+}: LeadCardProps): ReactNode {
+  return (
+    <Card isLead>
+      <Column gap="xs">
+        <AppText variant="label" color={labelColor}>
+          {label}
+        </AppText>
+        <AppText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+          role="heading"
+          aria-live="polite"
+        >
+          {title}
+        </AppText>
+        {message ? <AppText variant="detail">{message}</AppText> : null}
+      </Column>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, type ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { useAsyncAction } from "@/components/useAsyncAction";
+import { formatScheduleSummary } from "@/formats/scheduleText";
+import { createBlocks, type ScheduleConditions } from "@/planning/nightSchedule";
+import { useActiveSite, useNight } from "@/state/NightContext";
+import { useRigs } from "@/state/RigsContext";
+import { useSchedules } from "@/state/SchedulesContext";
+import { useRequiredAsyncResult } from "@/state/useAsyncResult";
+import { useTimeFormat } from "@/state/useTimeFormat";
+
+import { LeadCard } from "./LeadCard";
+import { createPlannedBlocks } from "./plannedTarget";
+import { ScheduleFootnote } from "./ScheduleFootnote";
+import { ScheduleTimeline } from "./ScheduleTimeline";
+import { NO_LIMITS } from "./useScheduleConditions";
+import { useTargetSources } from "./useTargetSources";
+
+/** The scheduler weighs only altitude, so it is offered no more than the best few by score. */
+const TOP_TARGET_COUNT = 12;
+
+/** Previews the best schedule for a night that has none, and stores it in one tap. */
+export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions }): ReactNode {
+  const navigation = useNavigation();
+  const { site } = useActiveSite();
+  const { night, isTonight } = useNight();
+  const { activeRig } = useRigs();
+  const { formatTime } = useTimeFormat();
+  const { saveSchedule } = useSchedules();
+  const { hasOwnTargets, listOwnTargets, listTopTargets } = useTargetSources(conditions);
+
+  const createProposal = useCallback(async () => {
+    const ownTargets = await listOwnTargets();
+    const usesOwnTargets = ownTargets.length > 0;
+    const targets = usesOwnTargets
+      ? ownTargets
+      : (await listTopTargets()).slice(0, TOP_TARGET_COUNT);
+    return {
+      usesOwnTargets,
+      blocks: createPlannedBlocks(await createBlocks(targets, conditions), targets),
+    };
+  }, [listOwnTargets, listTopTargets, conditions]);
+  const { latestValue: proposal, isPending } = useRequiredAsyncResult(createProposal);
+  const { blocks = [], usesOwnTargets = hasOwnTargets } = proposal ?? {};
+  const [storeProposal, isSaving] = useAsyncAction(() =>
+    saveSchedule({ siteId: site.id, date: night.date, ...NO_LIMITS, blocks }),
+  );
+
+  function describeSource(): string {
+    if (usesOwnTargets) return "Your favourites and open projects, each at its highest.";
+    const topText = activeRig ? `top targets for your ${activeRig.name}` : "top targets";
+    return hasOwnTargets
+      ? `None of your favourites or projects has a usable hour, so this uses the ${topText}.`
+      : `The ${topText}, each at its highest. Add favourites to plan around your own.`;
+  }
+
+  if (!isPending && blocks.length === 0) {
+    return (
+      <LeadCard
+        label="Nothing to schedule"
+        labelColor="caution"
+        title="No target is up for long enough"
+        message="A block needs a full clear hour above your horizon."
+      >
+        <Button
+          label="Edit horizon"
+          variant="secondary"
+          onPress={() => navigation.navigate("HorizonEditor")}
+        />
+      </LeadCard>
+    );
+  }
+
+  return (
+    <LeadCard
+      label="Suggested schedule"
+      title={formatScheduleSummary(blocks, formatTime) || "Choosing targets…"}
+      message={describeSource()}
+    >
+      <ScheduleTimeline blocks={blocks} conditions={conditions} isProposal />
+      <Button
+        label={isTonight ? "Schedule tonight" : "Schedule this night"}
+        icon="checkmark"
+        isBusy={isPending || isSaving}
+        hasHaptic
+        onPress={storeProposal}
+      />
+      <ScheduleFootnote />
+    </LeadCard>
+  );
+}

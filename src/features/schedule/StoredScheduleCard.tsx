@@ -1,0 +1,97 @@
+import { Fragment, useState, type ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { SendSheet } from "@/components/SendSheet";
+import { Column, Row } from "@/components/Stack";
+import { formatExactHours } from "@/formats/projectText";
+import { formatScheduleSummary } from "@/formats/scheduleText";
+import type { Schedule } from "@/models/schedule";
+import { isBlockOutdated } from "@/planning/nightSchedule";
+import { useNight } from "@/state/NightContext";
+import { useRigs } from "@/state/RigsContext";
+import { useTimeFormat } from "@/state/useTimeFormat";
+import { sumDurationHours } from "@/utils/intervals";
+
+import { BlockRow } from "./BlockRow";
+import { LeadCard } from "./LeadCard";
+import { createExportTarget } from "./plannedTarget";
+import { ScheduleEditPanel } from "./ScheduleEditPanel";
+import { ScheduleFootnote } from "./ScheduleFootnote";
+import { ScheduleTimeline } from "./ScheduleTimeline";
+import { useScheduleConditions } from "./useScheduleConditions";
+import { useScheduleEditor } from "./useScheduleEditor";
+
+export function StoredScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
+  const { tonightDate } = useNight();
+  const { activeRig } = useRigs();
+  const { formatTime, formatInterval } = useTimeFormat();
+  const conditions = useScheduleConditions(schedule);
+  const editor = useScheduleEditor(schedule, conditions);
+  const [isEditing, setIsEditing] = useState(false);
+  const [isSending, setIsSending] = useState(false);
+  const { blocks } = editor;
+
+  return (
+    <LeadCard
+      label={`Night schedule · ${formatExactHours(sumDurationHours(blocks))}`}
+      title={formatScheduleSummary(blocks, formatTime)}
+    >
+      <ScheduleTimeline blocks={blocks} conditions={conditions} />
+      {blocks.some((block) => isBlockOutdated(block, conditions)) && (
+        <Notice
+          icon="alert-circle-outline"
+          color="caution"
+          message="Part of this schedule is no longer clear or above your horizon."
+          action={{ label: "Update", onPress: editor.updateBlocks }}
+        />
+      )}
+      {isEditing ? (
+        <ScheduleEditPanel
+          editor={editor}
+          conditions={conditions}
+          onDone={() => setIsEditing(false)}
+        />
+      ) : (
+        <>
+          <Column>
+            {blocks.map((block) => (
+              <Fragment key={block.startMs}>
+                <Divider />
+                <BlockRow block={block} />
+              </Fragment>
+            ))}
+          </Column>
+          <Row gap="sm" align="stretch">
+            {schedule.date >= tonightDate && (
+              <Button
+                label="Edit"
+                icon="create-outline"
+                variant="secondary"
+                isFlexible
+                onPress={() => setIsEditing(true)}
+              />
+            )}
+            <Button
+              label="Send"
+              icon="share-outline"
+              isFlexible
+              onPress={() => setIsSending(true)}
+            />
+          </Row>
+        </>
+      )}
+      <ScheduleFootnote />
+      {isSending && (
+        <SendSheet
+          title={`Schedule ${schedule.date}`}
+          targets={blocks.map((block) => ({
+            ...createExportTarget(block, activeRig),
+            timeRange: formatInterval(block),
+          }))}
+          onClose={() => setIsSending(false)}
+        />
+      )}
+    </LeadCard>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ExportTarget } from "@/formats/exports/target";
+import { getObjectTitle } from "@/formats/objectText";
+import type { Dso } from "@/models/dso";
+import type { SavedFrame } from "@/models/frame";
+import type { Project } from "@/models/project";
+import type { Rig } from "@/models/rig";
+import type { ScheduleBlock } from "@/models/schedule";
+import { DEFAULT_OVERLAP_PCT } from "@/planning/mosaic";
+import type { ScheduleTarget } from "@/planning/nightSchedule";
+import { computeFieldOfView } from "@/planning/optics";
+import type { ColorName } from "@/theme/palettes";
+
+const TARGET_COLORS: readonly ColorName[] = ["accent", "deepSky"];
+
+/** Its position is the centre of `frame` where there is one, because the telescope points there. */
+export interface PlannedTarget extends ScheduleTarget {
+  dso: Dso;
+  frame: SavedFrame | undefined;
+}
+
+export interface PlannedBlock extends PlannedTarget, ScheduleBlock {
+  color: ColorName;
+}
+
+/** Pairs `dso` with the frame of its open project, or else with its most recently saved frame. */
+export function createPlannedTarget(
+  dso: Dso,
+  frames: readonly SavedFrame[],
+  projects: readonly Project[],
+): PlannedTarget {
+  const ownFrames = frames.filter(({ dsoId }) => dsoId === dso.id);
+  const frame =
+    ownFrames.find(({ id }) =>
+      projects.some((project) => project.frameId === id && !project.finishedAt),
+    ) ?? ownFrames.at(0);
+  return {
+    dsoId: dso.id,
+    raDeg: frame?.centerRa ?? dso.raDeg,
+    decDeg: frame?.centerDec ?? dso.decDeg,
+    dso,
+    frame,
+  };
+}
+
+/** Joins each block to its target. A block whose target is not in `targets` is left out. */
+export function createPlannedBlocks(
+  blocks: readonly ScheduleBlock[],
+  targets: readonly PlannedTarget[],
+): PlannedBlock[] {
+  return blocks.flatMap((block) => {
+    const index = targets.findIndex(({ dsoId }) => dsoId === block.dsoId);
+    return index < 0
+      ? []
+      : { ...targets[index], ...block, color: TARGET_COLORS[index % TARGET_COLORS.length] };
+  });
+}
+
+/** A block without a saved frame is exported centred on its target, north up. */
+export function createExportTarget(
+  { dso, frame }: PlannedTarget,
+  rig: Rig | undefined,
+): ExportTarget {
+  const name = getObjectTitle(dso);
+  if (frame) return { name, frame, fieldOfView: frame, rigName: frame.rigName };
+  return {
+    name,
+    frame: {
+      centerRa: dso.raDeg,
+      centerDec: dso.decDeg,
+      paDeg: 0,
+      mosaicCols: 1,
+      mosaicRows: 1,
+      overlapPct: DEFAULT_OVERLAP_PCT,
+    },
+    fieldOfView: rig ? computeFieldOfView(rig) : { widthArcmin: 0, heightArcmin: 0 },
+    rigName: rig?.name,
+  };
+}

@@ -1,0 +1,112 @@
+import { useMemo, useState } from "react";
+
+import { useShowToast } from "@/components/Toast";
+import { useAsyncAction } from "@/components/useAsyncAction";
+import { formatDroppedTargets, formatRefusal } from "@/formats/scheduleText";
+import type { Dso } from "@/models/dso";
+import type { Schedule, ScheduleLimits } from "@/models/schedule";
+import {
+  findBlockingConstraint,
+  reviseBlocks,
+  type ScheduleConditions,
+} from "@/planning/nightSchedule";
+import { useCatalog } from "@/state/CatalogContext";
+import { useSchedules } from "@/state/SchedulesContext";
+
+import { createPlannedBlocks, type PlannedBlock, type PlannedTarget } from "./plannedTarget";
+import { useTargetSources } from "./useTargetSources";
+
+/** The outcome of an edit, before it is stored. */
+export interface Revision extends Schedule {
+  blocks: PlannedBlock[];
+  /** The targets that could not be given a block. */
+  droppedObjects: Dso[];
+}
+
+export interface ScheduleEditor {
+  targets: PlannedTarget[];
+  blocks: PlannedBlock[];
+  /** Why the latest `addTarget` changed nothing. */
+  refusalText: string | undefined;
+  previewLimits(limits: ScheduleLimits): Revision;
+  storeRevision(revision: Revision): Promise<void>;
+  /** Gives `dso` a block, in place of `replacedDsoId` if given. No other target loses its block. */
+  addTarget(dso: Dso, replacedDsoId?: string): void;
+  removeTarget(dsoId: string): void;
+  setBlocks(blocks: PlannedBlock[]): void;
+  /** Fits the same targets to the current forecast and horizon. */
+  updateBlocks(): void;
+  clearSchedule(): void;
+}
+
+export function useScheduleEditor(
+  schedule: Schedule,
+  conditions: ScheduleConditions,
+): ScheduleEditor {
+  const showToast = useShowToast();
+  const { findObject } = useCatalog();
+  const { saveSchedule, deleteSchedule } = useSchedules();
+  const { createTarget } = useTargetSources(conditions);
+  const [refusalText, setRefusalText] = useState<string>();
+
+  const { targets, blocks } = useMemo(() => {
+    const objects = new Set(schedule.blocks.flatMap(({ dsoId }) => findObject(dsoId) ?? []));
+    const storedTargets = [...objects].map(createTarget);
+    return { targets: storedTargets, blocks: createPlannedBlocks(schedule.blocks, storedTargets) };
+  }, [schedule, findObject, createTarget]);
+
+  function createRevision(nextTargets: PlannedTarget[], limits?: ScheduleLimits): Revision {
+    const nextBlocks = reviseBlocks(schedule.blocks, nextTargets, { ...conditions, ...limits });
+    const droppedObjects = nextTargets
+      .map(({ dso }) => dso)
+      .filter(({ id }) => !nextBlocks.some(({ dsoId }) => dsoId === id));
+    return {
+      ...schedule,
+      ...limits,
+      blocks: createPlannedBlocks(nextBlocks, nextTargets),
+      droppedObjects,
+    };
+  }
+
+  async function storeRevision(revision: Revision): Promise<void> {
+    await (revision.blocks.length > 0 ? saveSchedule(revision) : deleteSchedule(revision));
+    setRefusalText(undefined);
+    if (revision.droppedObjects.length > 0) {
+      showToast({
+        message: formatDroppedTargets(revision.droppedObjects),
+        icon: "information-circle-outline",
+        color: "caution",
+      });
+    }
+  }
+
+  const [applyRevision] = useAsyncAction(storeRevision);
+
+  function addTarget(dso: Dso, replacedDsoId?: string): void {
+    const target = createTarget(dso);
+    const keptTargets = targets.filter(({ dsoId }) => dsoId !== dso.id && dsoId !== replacedDsoId);
+    const revision = createRevision([...keptTargets, target]);
+    if (revision.droppedObjects.length > createRevision(keptTargets).droppedObjects.length) {
+      setRefusalText(
+        formatRefusal(dso, findBlockingConstraint(conditions, target) ?? "otherTargets"),
+      );
+    } else {
+      void applyRevision(revision);
+    }
+  }
+
+  return {
+    targets,
+    blocks,
+    refusalText,
+    previewLimits: (limits) => createRevision(targets, limits),
+    storeRevision,
+    addTarget,
+    removeTarget: (dsoId) =>
+      applyRevision(createRevision(targets.filter((target) => target.dsoId !== dsoId))),
+    setBlocks: (nextBlocks) =>
+      applyRevision({ ...schedule, blocks: nextBlocks, droppedObjects: [] }),
+    updateBlocks: () => applyRevision(createRevision(targets)),
+    clearSchedule: () => applyRevision(createRevision([])),
+  };
+}
