@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
+import { Divider } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { SendSheet } from "@/components/SendSheet";
 import { Column, Row } from "@/components/Stack";
