@@ -1,47 +1,62 @@
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { projectToTangentPlane } from "@/astronomy/tangentPlane";
+import { findNeighbors } from "@/catalog/neighbors";
+import type { EquatorialPosition } from "@/models/coordinates";
 import type { Dso } from "@/models/dso";
 import { FIELD_LIMITING_MAG, type Star } from "@/models/star";
+import { useCatalog } from "@/state/CatalogContext";
 import { useDatabases } from "@/state/DatabasesContext";
 import { useAsyncResult } from "@/state/useAsyncResult";
 import { loadFieldStars } from "@/storage/starRepository";
 import { usePalette } from "@/theme/usePalette";
 import { clamp } from "@/utils/math";
 
+import type { ChartPoint } from "./chartGeometry";
 import { ChartLabel } from "./ChartLabel";
 import { ObjectGlow } from "./ObjectGlow";
 
 /** Diameter of the graduated ring as a fraction of the chart's shorter side. */
 const RING_FRACTION = { thumbnail: 0.88, large: 0.62 };
+/** A smaller object gets a wider margin, which brings catalogue stars into its field. */
+const WIDE_OBJECT_ARCMIN = 20;
 const LARGE_CHART_MIN_SIZE = 200;
 /** Keeps the star density the same at every chart size. */
 const AREA_PER_STAR = 160;
+const MAX_NEIGHBOR_COUNT = 10;
 
 /** Returns the angular diameter of the ring on the finder chart of `dso`. */
 export function getFinderRingArcmin(dso: Dso): number {
-  return clamp(dso.majArcmin * 1.5, 2, 1800);
+  return clamp(dso.majArcmin * (dso.majArcmin < WIDE_OBJECT_ARCMIN ? 2 : 1.3), 2, 1800);
+}
+
+/** Returns the offset of `position` from `center` in points, north up and east left. */
+function getChartPoint(
+  center: EquatorialPosition,
+  position: EquatorialPosition,
+  pointsPerArcmin: number,
+): ChartPoint {
+  // No chart spans 90 degrees, so the projection always exists.
+  const { eastDeg = 0, northDeg = 0 } = projectToTangentPlane(center, position) ?? {};
+  return [-eastDeg * 60 * pointsPerArcmin, -northDeg * 60 * pointsPerArcmin];
 }
 
 /** Returns SVG path data with one dot per star, sized by magnitude. One path draws faster than many circles. */
 function createStarPath(
   stars: readonly Star[],
   dso: Dso,
-  pointsPerDeg: number,
+  pointsPerArcmin: number,
   dotScale: number,
 ): string {
   const faintestMag = stars.at(-1)?.mag ?? FIELD_LIMITING_MAG;
   return stars
     .map((star) => {
-      const offset = projectToTangentPlane(dso, star);
-      if (!offset) return "";
+      const [x, y] = getChartPoint(dso, star, pointsPerArcmin);
       const radius = Math.min(0.5 + 0.28 * (faintestMag - star.mag), 2) * dotScale;
-      const x = -offset.eastDeg * pointsPerDeg - radius;
-      const y = -offset.northDeg * pointsPerDeg;
       const arc = `a${radius.toFixed(2)} ${radius.toFixed(2)} 0 1 0`;
       const diameter = (2 * radius).toFixed(2);
-      return `M${x.toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} -${diameter} 0`;
+      return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} -${diameter} 0`;
     })
     .join("");
 }
@@ -58,6 +73,7 @@ export function FinderChart({
 }): ReactNode {
   const palette = usePalette();
   const { starsDatabase } = useDatabases();
+  const { objects } = useCatalog();
   const shorterSide = Math.min(width, height);
   const isLarge = shorterSide >= LARGE_CHART_MIN_SIZE;
   const ringRadius = (shorterSide * RING_FRACTION[isLarge ? "large" : "thumbnail"]) / 2;
@@ -72,6 +88,13 @@ export function FinderChart({
     }, [starsDatabase, dso, fieldRadiusDeg]),
   );
   const drawnStars = stars.slice(0, (width * height) / AREA_PER_STAR);
+  const neighbors = useMemo(
+    () =>
+      findNeighbors(objects, dso, fieldRadiusDeg)
+        .filter((other) => other.majArcmin < getFinderRingArcmin(dso))
+        .slice(0, MAX_NEIGHBOR_COUNT),
+    [objects, dso, fieldRadiusDeg],
+  );
   const ring = { fill: "none", stroke: palette.accent };
 
   return (
@@ -104,9 +127,18 @@ export function FinderChart({
             </ChartLabel>
           </>
         )}
-        <ObjectGlow dso={dso} pointsPerArcmin={pointsPerArcmin} />
+        {[dso, ...neighbors].map((drawnDso) => (
+          <G
+            key={drawnDso.id}
+            transform={`translate(${getChartPoint(dso, drawnDso, pointsPerArcmin)
+              .map((value) => value.toFixed(1))
+              .join(" ")})`}
+          >
+            <ObjectGlow dso={drawnDso} pointsPerArcmin={pointsPerArcmin} />
+          </G>
+        ))}
         <Path
-          d={createStarPath(drawnStars, dso, pointsPerArcmin * 60, isLarge ? 1.7 : 1)}
+          d={createStarPath(drawnStars, dso, pointsPerArcmin, isLarge ? 1.7 : 1)}
           fill={palette.value}
         />
       </G>

@@ -61,7 +61,7 @@ const SPARSE: BrightnessProfile = {
 
 const PROFILES_BY_TYPE: Record<DsoType, BrightnessProfile> = {
   galaxy: CONCENTRATED,
-  "galaxy group": DIFFUSE,
+  "galaxy group": SPARSE,
   "emission nebula": DIFFUSE,
   nebula: DIFFUSE,
   "reflection nebula": DIFFUSE,
@@ -76,6 +76,8 @@ const PROFILES_BY_TYPE: Record<DsoType, BrightnessProfile> = {
 
 /** The glow fades out beyond the catalogue outline. */
 const GLOW_SCALE = 1.25;
+/** Lines would hide a smaller glow. */
+const MIN_OUTLINED_RADIUS = 12;
 
 /** A soft SVG shape round the origin with the object's true size and angle, north up and east left. */
 export function ObjectGlow({
@@ -88,8 +90,8 @@ export function ObjectGlow({
   const colors = useObjectColors(dso.type);
   const gradientId = useSvgId();
   const { stops, contours } = PROFILES_BY_TYPE[dso.type];
-  const ry = Math.max(4, (dso.majArcmin / 2) * pointsPerArcmin);
-  const rx = Math.max(4, ((dso.minArcmin ?? dso.majArcmin) / 2) * pointsPerArcmin);
+  const ry = Math.max(2, (dso.majArcmin / 2) * pointsPerArcmin);
+  const rx = Math.max(2, ((dso.minArcmin ?? dso.majArcmin) / 2) * pointsPerArcmin);
   return (
     <G transform={`rotate(${-(dso.paDeg ?? 90)})`}>
       <Defs>
@@ -100,26 +102,30 @@ export function ObjectGlow({
         </RadialGradient>
       </Defs>
       <Ellipse rx={rx * GLOW_SCALE} ry={ry * GLOW_SCALE} fill={`url(#${gradientId})`} />
-      {contours.map((fraction) => (
-        <Ellipse
-          key={fraction}
-          rx={rx * fraction}
-          ry={ry * fraction}
-          fill="none"
-          stroke={colors.halo}
-          strokeOpacity={0.3}
-          strokeWidth={0.6}
-        />
-      ))}
-      <Ellipse
-        rx={rx}
-        ry={ry}
-        fill="none"
-        stroke={colors.halo}
-        strokeOpacity={0.75}
-        strokeWidth={0.8}
-        strokeDasharray="2 3"
-      />
+      {ry >= MIN_OUTLINED_RADIUS && (
+        <>
+          {contours.map((fraction) => (
+            <Ellipse
+              key={fraction}
+              rx={rx * fraction}
+              ry={ry * fraction}
+              fill="none"
+              stroke={colors.halo}
+              strokeOpacity={0.3}
+              strokeWidth={0.6}
+            />
+          ))}
+          <Ellipse
+            rx={rx}
+            ry={ry}
+            fill="none"
+            stroke={colors.halo}
+            strokeOpacity={0.75}
+            strokeWidth={0.8}
+            strokeDasharray="2 3"
+          />
+        </>
+      )}
     </G>
   );
 }

@@ -104,6 +104,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
 
   return (
     <Animated.View
+      testID="sheet"
       style={[
         styles.panel,
         isFullHeight && styles.fill,

@@ -130,6 +130,6 @@ export function formatScoreSummary(score: TargetScore): string {
   };
   const rating = selectPhrase(SCORE_PHRASES, score.score);
   const weakestName = findWeakestFactor(score.factors);
-  if (!weakestName) return `${rating}: high for hours, with little against it.`;
+  if (!weakestName) return `${rating}: high up for hours.`;
   return `${rating}${score.score >= 70 ? ", though" : ", mainly because"} ${drawbacks[weakestName]}.`;
 }

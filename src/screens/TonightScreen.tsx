@@ -45,7 +45,6 @@ export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactN
         testID="target-list"
         data={list?.targets}
         renderItem={renderTarget}
-        keyExtractor={({ dso }) => dso.id}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
             <TonightHeader onSearch={() => setOpenSheet("search")} />
