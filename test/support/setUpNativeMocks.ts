@@ -25,4 +25,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  // The app ranks and loads on timers, outside any act scope, and tests wait with `findBy` queries.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,159 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { RED_PALETTE } from "@/theme/palettes";
+
+import { pressButton, renderApp, restartApp, typeText } from "../support/renderApp";
+import { createRig } from "../support/rigs";
+import { createSite, FRANKFURT, TROMSO } from "../support/sites";
+import { findTargetCards } from "../support/tonight";
+
+const ROME_AT_0130 = {
+  now: "2026-08-26T01:30:00+02:00",
+  rows: { sites: [createSite({ lat: 41.9, lon: 12.5, tz: "Europe/Rome" })] },
+};
+
+async function expectFirstCard(expectedText: RegExp) {
+  await waitFor(() =>
+    expect(screen.getAllByTestId("target-card")[0]).toHaveTextContent(expectedText),
+  );
+}
+
+describe("night", () => {
+  test("shows the night in progress when opened after midnight", async () => {
+    await renderApp(ROME_AT_0130);
+
+    expect(await screen.findByText("Tue 25 Aug")).toBeOnTheScreen();
+    expect(screen.getByText(/^Dark .*–04:4[6-9]$/)).toBeOnTheScreen();
+  });
+
+  test("ranks the remaining time until Whole night is pressed", async () => {
+    await renderApp(ROME_AT_0130);
+    await expectFirstCard(/3\.3 h/);
+
+    await pressButton("Whole night");
+
+    await expectFirstCard(/7\.2 h/);
+  });
+
+  test("advances to the coming night when the window ends", async () => {
+    const { clock } = await renderApp(ROME_AT_0130);
+
+    await act(async () => clock.setNow("2026-08-26T05:00:00+02:00"));
+
+    expect(await screen.findByText("Wed 26 Aug")).toBeOnTheScreen();
+  });
+
+  test("ranks the date that the picker returns", async () => {
+    await renderApp();
+    await pressButton(/^Choose a date/);
+
+    fireEvent(
+      screen.UNSAFE_getByProps({ mode: "date", isVisible: true }),
+      "confirm",
+      new Date(2028, 3, 24, 23, 30),
+    );
+
+    expect(await screen.findByText("Night of Mon 24 Apr 2028")).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Andromeda Galaxy")).not.toBeOnTheScreen());
+  });
+
+  test("names the site's zone when the phone is in another", async () => {
+    await renderApp({ phoneTimeZone: "Europe/London" });
+
+    expect(await screen.findByText("Denver time (UTC−6)")).toBeOnTheScreen();
+  });
+
+  test("shows the nautical banner when the Sun stays above -18 degrees", async () => {
+    await renderApp({ now: "2020-06-16T18:00:00+02:00", rows: { sites: [createSite(FRANKFURT)] } });
+
+    expect(await screen.findByText(/uses nautical twilight/)).toBeOnTheScreen();
+  });
+
+  test("attributes an empty list to daylight under the midnight sun", async () => {
+    await renderApp({ now: "2021-07-16T18:00:00+02:00", rows: { sites: [createSite(TROMSO)] } });
+
+    expect(await screen.findByText("It stays too light")).toBeOnTheScreen();
+    expect(screen.queryByText(/horizon/)).not.toBeOnTheScreen();
+  });
+});
+
+describe("forecast", () => {
+  test("shows clear hours beside geometric hours when they differ", async () => {
+    await renderApp();
+
+    await expectFirstCard(/9\.5 h, 7 clear/);
+  });
+
+  test("reports a cloudy night", async () => {
+    await renderApp({ states: { forecast: "cloudy" } });
+
+    expect(await screen.findByText("Cloudy night")).toBeOnTheScreen();
+  });
+
+  test("ranks on geometry with a notice once the forecast is 24 hours old", async () => {
+    const { clock, forecast } = await renderApp({ states: { forecast: "cloudy" } });
+    await screen.findByText("Cloudy night");
+
+    forecast.setState("offline");
+    await act(async () => clock.setNow("2027-10-08T17:30:00-06:00"));
+
+    expect(await screen.findByText(/ranked on geometry/)).toBeOnTheScreen();
+    await expectFirstCard(/h usable/);
+  });
+});
+
+describe("filters", () => {
+  test("lists only the selected type", async () => {
+    await renderApp();
+
+    await pressButton("Filters");
+    await pressButton("Planetary nebulae");
+
+    await expectFirstCard(/Planetary nebula/);
+    for (const card of await findTargetCards()) expect(card).toHaveTextContent(/Planetary nebula/);
+  });
+
+  test("offers to clear filters that empty the list", async () => {
+    await renderApp();
+    await pressButton("Filters");
+    await pressButton("Planetary nebulae");
+    await pressButton("1°");
+    await pressButton("Show 0 targets");
+
+    await pressButton("Clear filters");
+
+    await expectFirstCard(/Andromeda Galaxy/);
+  });
+
+  test("excludes a target that overflows the active rig", async () => {
+    await renderApp({ rows: { rigs: [createRig({ focalMm: 2000 })] } });
+    await expectFirstCard(/Andromeda Galaxy/);
+
+    await pressButton("Fits my rig");
+
+    await expectFirstCard(/Pacman Nebula/);
+  });
+
+  test("suspends an advanced filter when the subscription lapses", async () => {
+    const { billing } = await renderApp({ states: { billing: "active" } });
+    await pressButton("Filters");
+    await typeText("Any constellation", "trian");
+    await pressButton("Triangulum");
+    await expectFirstCard(/Triangulum Galaxy/);
+
+    await act(async () => billing.setState("lapsed"));
+
+    await expectFirstCard(/Andromeda Galaxy/);
+  });
+});
+
+test("keeps red mode after a restart", async () => {
+  const services = await renderApp();
+  await pressButton("Red mode");
+
+  await restartApp(services);
+
+  expect(await screen.findByRole("heading", { name: "Tonight" })).toHaveStyle({
+    color: RED_PALETTE.title,
+  });
+});
