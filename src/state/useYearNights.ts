@@ -16,6 +16,7 @@ export interface YearNights {
 interface YearNightsStore {
   key: string;
   getSnapshot(): YearNights;
+  getProgress(): number;
   onChange(listener: () => void): () => void;
 }
 
@@ -25,6 +26,7 @@ let cachedStore: YearNightsStore | undefined;
 function createStore(key: string, site: Site, startDate: string): YearNightsStore {
   const listeners = new Set<() => void>();
   let snapshot: YearNights = {};
+  let progress = 0;
   let controller: AbortController | undefined;
 
   function publishSnapshot(nextSnapshot: YearNights): void {
@@ -32,9 +34,18 @@ function createStore(key: string, site: Site, startDate: string): YearNightsStor
     listeners.forEach((listener) => listener());
   }
 
+  function publishProgress(fraction: number): void {
+    progress = fraction;
+    listeners.forEach((listener) => listener());
+  }
+
   function startComputation(): void {
     controller = new AbortController();
-    computeYearNights(site, startDate, { signal: controller.signal }).then(
+    progress = 0;
+    computeYearNights(site, startDate, {
+      signal: controller.signal,
+      onProgress: publishProgress,
+    }).then(
       (nights) => publishSnapshot({ nights }),
       (error: unknown) => {
         if (!isAbortError(error)) publishSnapshot({ error });
@@ -45,6 +56,7 @@ function createStore(key: string, site: Site, startDate: string): YearNightsStor
   return {
     key,
     getSnapshot: () => snapshot,
+    getProgress: () => progress,
     onChange(listener) {
       if (listeners.size === 0 && !snapshot.nights) startComputation();
       listeners.add(listener);
@@ -62,10 +74,20 @@ function getStore(site: Site, startDate: string): YearNightsStore {
   return cachedStore;
 }
 
+function useStore(): YearNightsStore {
+  return getStore(useActiveSite().site, useNight().tonightDate);
+}
+
 /** Returns the active site's 365 nights from tonight. All callers share one chunked computation. */
 export function useYearNights(): YearNights {
-  const store = getStore(useActiveSite().site, useNight().tonightDate);
+  const store = useStore();
   const snapshot = useSyncExternalStore(store.onChange, store.getSnapshot);
   if (snapshot.error) throw snapshot.error;
   return snapshot;
+}
+
+/** Returns the computed fraction of the nights, 0 to 1. The caller renders after every chunk. */
+export function useYearNightsProgress(): number {
+  const store = useStore();
+  return useSyncExternalStore(store.onChange, store.getProgress);
 }

@@ -1,0 +1,94 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { getMoonPhaseName } from "@/astronomy/moon";
+import { AltitudeChart } from "@/components/AltitudeChart";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Fact } from "@/components/Fact";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
+import { MoonDisc } from "@/components/MoonDisc";
+import { Notice } from "@/components/Notice";
+import { Sheet } from "@/components/Sheet";
+import { Row } from "@/components/Stack";
+import { formatMoonTimes } from "@/formats/moonText";
+import { formatDegrees, formatPercent } from "@/formats/quantities";
+import { formatDateWithYear, formatHours } from "@/formats/time";
+import { computeVisibility } from "@/planning/visibility";
+import { useActiveSite, useNight } from "@/state/NightContext";
+import { useTimeFormat } from "@/state/useTimeFormat";
+
+import type { TargetYear } from "./useTargetYear";
+
+interface NightSheetProps {
+  year: TargetYear;
+  nightIndex: number;
+  onOpenNight(date: string): void;
+  onClose(): void;
+}
+
+export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const { horizon } = useActiveSite();
+  const { selectDate } = useNight();
+  const { formatTime, formatForeignZone } = useTimeFormat();
+  const { dso, nights } = year;
+  const night = nights[nightIndex];
+  const { usableHours, moonFreeHours, isNauticalOnly } = year.summary.nights[nightIndex];
+  const { transitMs, usablePeakAltDeg } = computeVisibility(dso, night, horizon);
+  const zoneName = formatForeignZone(night.solarMidnightMs);
+
+  function showOnTonight(): void {
+    selectDate(night.date);
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Tonight" }));
+  }
+
+  const footer = (
+    <Row gap="sm">
+      <IconButton
+        icon="chevron-back"
+        label="Night before"
+        hasHaptic
+        disabled={nightIndex === 0}
+        onPress={() => onOpenNight(nights[nightIndex - 1].date)}
+      />
+      <Button label="Show on Tonight" isFlexible onPress={showOnTonight} />
+      <IconButton
+        icon="chevron-forward"
+        label="Night after"
+        hasHaptic
+        disabled={nightIndex === nights.length - 1}
+        onPress={() => onOpenNight(nights[nightIndex + 1].date)}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet title={formatDateWithYear(night.date)} footer={footer} onClose={onClose}>
+      <Row justify="space-between" gap="md" canWrap>
+        <Fact label="Usable" value={formatHours(usableHours)} />
+        <Fact label="Moon-free" value={formatHours(moonFreeHours)} />
+        <Fact
+          label="Highest"
+          value={usablePeakAltDeg === null ? "–" : formatDegrees(usablePeakAltDeg)}
+        />
+        <Fact label="Transit" value={formatTime(transitMs)} />
+      </Row>
+      <AltitudeChart target={dso} night={night} />
+      {isNauticalOnly && (
+        <Notice
+          icon="partly-sunny-outline"
+          color="caution"
+          message="It never gets fully dark on this night, so the hours run from nautical dusk to dawn."
+        />
+      )}
+      <ListRow
+        leading={<MoonDisc moon={night} size={36} />}
+        title={getMoonPhaseName(night)}
+        detail={`${formatPercent(night.moonIlluminatedFraction)} lit, ${formatMoonTimes(night, formatTime)}`}
+      />
+      {zoneName && <AppText variant="caption">Times are in {zoneName}.</AppText>}
+    </Sheet>
+  );
+}
