@@ -31,7 +31,9 @@ export function ForecastNotice(): ReactNode {
     case "unavailable":
       return renderWarning(`No forecast could be loaded, so ${GEOMETRY_TEXT}.`);
     case "refreshFailed":
-      return renderWarning(`Could not update. This forecast is from ${formatAge(ageMs)}.`);
+      return renderWarning(
+        `Could not update. Showing the saved forecast from ${formatAge(ageMs)}.`,
+      );
     case "expired":
       return renderWarning(`The forecast is from ${formatAge(ageMs)}, so ${GEOMETRY_TEXT}.`);
   }

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Rect } from "react-native-svg";
 
 import { ChartLabel } from "@/components/ChartLabel";
+import { ChartLegend, type LegendEntry } from "@/components/ChartLegend";
+import { Column } from "@/components/Stack";
 import { findForecastIntervals } from "@/planning/clearSky";
 import type { HourSlot } from "@/planning/hourSlots";
 import { useTimeFormat } from "@/state/useTimeFormat";
@@ -15,6 +17,12 @@ const BASELINE_Y = 71;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 64;
 const CLEAR_LINE_HEIGHT = 4;
+
+const LEGEND_ENTRIES: readonly LegendEntry[] = [
+  { label: "Cloud cover", color: "cloud", mark: "area" },
+  { label: "Clear", color: "good", mark: "line" },
+  { label: "Twilight", color: "civilSky", mark: "area" },
+];
 
 function CloudBar({ slot, getX }: { slot: HourSlot; getX: GetX }): ReactNode {
   const palette = usePalette();
@@ -70,11 +78,14 @@ export function CloudStrip(): ReactNode {
   }
 
   return (
-    <NightChart
-      label={`Cloud by hour. Clear hours: ${clearIntervals.map(formatInterval).join(", ") || "none"}`}
-      range={range}
-      height={CHART_HEIGHT}
-      renderMarks={renderMarks}
-    />
+    <Column gap="xs">
+      <NightChart
+        label={`Cloud by hour. Clear hours: ${clearIntervals.map(formatInterval).join(", ") || "none"}`}
+        range={range}
+        height={CHART_HEIGHT}
+        renderMarks={renderMarks}
+      />
+      <ChartLegend entries={LEGEND_ENTRIES} />
+    </Column>
   );
 }

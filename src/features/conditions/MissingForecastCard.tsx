@@ -28,7 +28,7 @@ export function MissingForecastCard({ kind }: { kind: MissingForecastKind }): Re
         label="No forecast"
         labelColor="caution"
         headline="The forecast did not load"
-        detail="Check your connection. The Moon and twilight times below need none."
+        detail="Check your connection and try again. The Moon and twilight times below work offline."
       >
         <Button label="Retry" icon="refresh" variant="secondary" onPress={refreshForecast} />
       </LeadCard>

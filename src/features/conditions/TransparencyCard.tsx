@@ -28,6 +28,10 @@ interface Level {
   segmentCount: number;
 }
 
+interface LevelGroup extends Level {
+  slots: HourSlot[];
+}
+
 const LEVELS: readonly Level[] = [
   { transparency: "good", ...RATING_STYLES.good, segmentCount: 3 },
   { transparency: "fair", ...RATING_STYLES.fair, segmentCount: 2 },
@@ -37,7 +41,7 @@ const LEVELS: readonly Level[] = [
 ];
 
 /** Returns the levels that occur, best first, each with its hours. */
-function groupSlotsByLevel(slots: readonly HourSlot[]): (Level & { slots: HourSlot[] })[] {
+function groupSlotsByLevel(slots: readonly HourSlot[]): LevelGroup[] {
   const estimates = slots.map(({ hour }) => (hour ? estimateTransparency(hour) : "unknown"));
   return LEVELS.map((level) => ({
     ...level,
@@ -45,10 +49,28 @@ function groupSlotsByLevel(slots: readonly HourSlot[]): (Level & { slots: HourSl
   })).filter((group) => group.slots.length > 0);
 }
 
+function LevelRow({ label, color, slots }: LevelGroup): ReactNode {
+  const { formatHour } = useTimeFormat();
+  const timesText = mergeIntervals(slots)
+    .map(({ startMs, endMs }) => `${formatHour(startMs)}–${formatHour(endMs)}`)
+    .join(", ");
+  return (
+    <Row accessible aria-label={`${label}: ${timesText}`} align="flex-start" gap="lg">
+      <AppText variant="detailStrong" color={color}>
+        {label}
+      </AppText>
+      <Column isFlexible>
+        <AppText variant="detail" align="right">
+          {timesText}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
 export function TransparencyCard(): ReactNode {
   const palette = usePalette();
   const { range, slots } = useHourSlots();
-  const { formatHour } = useTimeFormat();
   const groups = groupSlotsByLevel(slots);
 
   function renderBars(getX: GetX): ReactNode {
@@ -78,18 +100,7 @@ export function TransparencyCard(): ReactNode {
       />
       <Column gap="xs">
         {groups.map((group) => (
-          <Row key={group.transparency} accessible align="flex-start" gap="lg">
-            <AppText variant="detailStrong" color={group.color}>
-              {group.label}
-            </AppText>
-            <Column isFlexible>
-              <AppText variant="detail" align="right">
-                {mergeIntervals(group.slots)
-                  .map(({ startMs, endMs }) => `${formatHour(startMs)}–${formatHour(endMs)}`)
-                  .join(", ")}
-              </AppText>
-            </Column>
-          </Row>
+          <LevelRow key={group.transparency} {...group} />
         ))}
       </Column>
       <AppText variant="caption">

@@ -24,45 +24,38 @@ export function describeClearHours(outlook: NightOutlook | null): {
     : { shortText: isUnderOneHour ? "<1 h" : `${Math.round(clearHours)} h`, spokenText };
 }
 
-function describeClearShare({ clearHours, clearIntervals }: NightOutlook, range: Interval): string {
-  const darkHours = sumDurationHours([range]);
-  if (clearHours === darkHours) return `Clear for all ${formatHours(darkHours)}`;
-  const spellText = clearIntervals.length > 1 ? `, in ${clearIntervals.length} spells,` : "";
-  return `Clear${spellText} for ${formatHours(clearHours)} of the ${formatHours(darkHours)}`;
-}
-
 /** Describes `outlook` over `range`: the imaging window, or what is left of it at `progressMs`. */
 export function describeOutlook(
-  outlook: NightOutlook,
+  { rating, clearWindow, clearIntervals, clearHours, unknownHours }: NightOutlook,
   range: Interval,
   progressMs: number | undefined,
   formatTime: (timeMs: number) => string,
 ): OutlookText {
-  const { rating, clearWindow, unknownHours } = outlook;
   const isInProgress = progressMs !== undefined;
-  const darknessText = isInProgress ? "of darkness left" : "of darkness";
+  const darkHours = sumDurationHours([range]);
+  const darkText = `${formatHours(darkHours)} of darkness${isInProgress ? " left" : ""}`;
   const unknownText = unknownHours > 0 ? ` No forecast for ${formatHours(unknownHours)}.` : "";
 
   if (clearWindow) {
     const startText = clearWindow.startMs === progressMs ? "Now" : formatTime(clearWindow.startMs);
+    const shareText = clearHours === darkHours ? "all" : `${formatHours(clearHours)} of the`;
+    const spellText = clearIntervals.length > 1 ? `, in ${clearIntervals.length} spells` : "";
     return {
-      label: rating === "good" ? "Clear window" : "Short clear window",
+      label: clearIntervals.length > 1 ? "Longest clear window" : "Clear window",
       headline: `${startText} – ${formatTime(clearWindow.endMs)}`,
-      detail: `${describeClearShare(outlook, range)} ${darknessText}.${unknownText}`,
+      detail: `Clear for ${shareText} ${darkText}${spellText}.${unknownText}`,
     };
   }
-
-  const darkHoursText = `${formatHours(sumDurationHours([range]))} ${darknessText}`;
   if (rating === "unknown") {
     return {
       label: "Incomplete forecast",
-      headline: "Too early to say",
-      detail: `No forecast for ${formatHours(unknownHours)} of the ${darkHoursText}.`,
+      headline: "Outlook uncertain",
+      detail: `No forecast for ${formatHours(unknownHours)} of the ${darkText}.`,
     };
   }
   return {
     label: "No clear window",
-    headline: isInProgress ? "Cloudy until dawn" : "Clouded out",
-    detail: `Cloud or a risk of rain through the ${darkHoursText}.${unknownText}`,
+    headline: "Clouded out",
+    detail: `Cloud or a risk of rain through the ${darkText}.${unknownText}`,
   };
 }
