@@ -33,6 +33,7 @@ async function scrollToSection(app: AppDriver, name: string) {
   await app.page
     .getByRole("heading", { name, exact: true })
     .evaluate((heading) => heading.scrollIntoView());
+  await app.page.evaluate(() => scrollTo(0, 0));
 }
 
 async function saveWholeScreen(app: AppDriver, name: string) {

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -38,8 +39,8 @@ interface ForecastState extends ForecastSnapshot {
   attribution: ForecastAttribution;
   /** Requests the forecast whatever its age. Never rejects: a failure sets `hasFailed`. */
   refreshForecast(): Promise<void>;
-  /** While true, requests cover seven nights; otherwise they reach only the selected night. */
-  setIsWeekShown(isWeekShown: boolean): void;
+  /** Extends requests from the selected night to seven nights. Returns the removal function. */
+  addWeekConsumer(): () => void;
 }
 
 /** Applies until the first site is saved. */
@@ -76,13 +77,19 @@ export function ForecastProvider({ children }: PropsWithChildren): ReactNode {
   const { activeSite } = useSites();
   const store = useActiveStore();
   const snapshot = useSyncExternalStore(store.onChange, store.getSnapshot);
-  const [isWeekShown, setIsWeekShown] = useState(false);
+  const [weekConsumerCount, setWeekConsumerCount] = useState(0);
   const [selectedDate, setSelectedDate] = useState<string>();
 
+  const addWeekConsumer = useCallback(() => {
+    setWeekConsumerCount((count) => count + 1);
+    return () => setWeekConsumerCount((count) => count - 1);
+  }, []);
+
   const todayDate = useClockValue((nowMs) => getCivilDate(nowMs, activeSite?.tz ?? "UTC"));
-  const dayCount = isWeekShown
-    ? MAX_FORECAST_DAY_COUNT
-    : getForecastDayCount(todayDate, selectedDate ?? todayDate);
+  const dayCount =
+    weekConsumerCount > 0
+      ? MAX_FORECAST_DAY_COUNT
+      : getForecastDayCount(todayDate, selectedDate ?? todayDate);
 
   useEffect(() => {
     const refreshStaleForecast = (): void => void store.refreshStaleForecast(dayCount);
@@ -107,9 +114,9 @@ export function ForecastProvider({ children }: PropsWithChildren): ReactNode {
       fetchedAtMs: fetchTimesMs.at(-1) ?? null,
       attribution: source.getAttribution(),
       refreshForecast: () => store.refreshForecast(dayCount),
-      setIsWeekShown,
+      addWeekConsumer,
     }),
-    [snapshot, scoringHours, fetchTimesMs, source, store, dayCount],
+    [snapshot, scoringHours, fetchTimesMs, source, store, dayCount, addWeekConsumer],
   );
 
   return (

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { ConditionsScreen } from "@/screens/ConditionsScreen";
 import type { ForecastReading } from "@/services/forecastSource";
 import { parseForecastResponse } from "@/services/openMeteoResponse";
 
@@ -14,6 +15,7 @@ import {
   pressButton,
   renderApp,
 } from "../support/renderApp";
+import { renderScreen } from "../support/renderScreen";
 import { createSite } from "../support/sites";
 
 const TROMSO = createSite({ lat: 69.66, lon: 18.82, tz: "Europe/Oslo" });
@@ -21,8 +23,7 @@ const TROMSO = createSite({ lat: 69.66, lon: 18.82, tz: "Europe/Oslo" });
 async function openConditions(scenario?: Scenario, fixedReadings: ForecastReading[] | null = null) {
   const services = await createTestServices(scenario);
   services.forecast.setFixedReadings(fixedReadings);
-  await launchApp(services);
-  await openTab("Conditions");
+  await renderScreen(ConditionsScreen, services);
   return services;
 }
 
@@ -59,7 +60,8 @@ describe("forecast", () => {
   });
 
   test("selects the night of the whole app from the week strip", async () => {
-    await openConditions();
+    await renderApp();
+    await openTab("Conditions");
 
     await pressButton("Sun 10 Oct: 0.0 h clear and dark");
 
@@ -72,9 +74,8 @@ describe("forecast", () => {
     const services = await createTestServices();
     const attribution = { prefix: "Weather data by", name: "Example", url: "https://example.com/" };
     jest.spyOn(services.forecast, "getAttribution").mockReturnValue(attribution);
-    await launchApp(services);
 
-    await openTab("Conditions");
+    await renderScreen(ConditionsScreen, services);
 
     expect(await screen.findByRole("link", { name: "Weather data by Example" })).toBeOnTheScreen();
   });
@@ -95,8 +96,7 @@ describe("refresh", () => {
     const { forecast } = await openConditions();
     forecast.setState("cloudy");
 
-    const [refreshControl] = screen.UNSAFE_getAllByType(RefreshControl).slice(-1);
-    await act(async () => fireEvent(refreshControl, "refresh"));
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
 
     expect(await screen.findByText("Clouded out")).toBeOnTheScreen();
   });
@@ -124,9 +124,8 @@ describe("missing and old forecasts", () => {
   test("shows the Moon while the request is pending", async () => {
     const services = await createTestServices();
     jest.spyOn(services.forecast, "fetchForecast").mockReturnValue(new Promise(() => undefined));
-    await launchApp(services);
 
-    await openTab("Conditions");
+    await renderScreen(ConditionsScreen, services);
 
     expect(screen.getByRole("progressbar", { name: "Loading the forecast" })).toBeOnTheScreen();
     expect(screen.getByText("58% lit, sets 00:12")).toBeOnTheScreen();
@@ -223,7 +222,7 @@ describe("Moon and twilight", () => {
     await openConditions({ now: "2021-07-16T17:00:00+02:00", rows: { sites: [TROMSO] } });
 
     expect(await screen.findByText("Too light all night")).toBeOnTheScreen();
-    expect(screen.getByText(/next night dark enough .* Sep\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/next night dark enough .* is Tue 31 Aug\.$/)).toBeOnTheScreen();
   });
 
   test("reports polar night", async () => {

@@ -8,7 +8,7 @@ import type {
 import { createSampleReadings, type SampleWeather } from "./sampleForecast";
 
 const SAMPLE_ATTRIBUTION: ForecastAttribution = {
-  prefix: "Sample data,",
+  prefix: "Sample weather,",
   name: "not a forecast",
   url: null,
 };

@@ -21,7 +21,6 @@ const CLEAR_LINE_HEIGHT = 4;
 const LEGEND_ENTRIES: readonly LegendEntry[] = [
   { label: "Cloud cover", color: "cloud", mark: "area" },
   { label: "Clear", color: "good", mark: "line" },
-  { label: "Twilight", color: "civilSky", mark: "area" },
 ];
 
 function CloudBar({ slot, getX }: { slot: HourSlot; getX: GetX }): ReactNode {

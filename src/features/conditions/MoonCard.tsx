@@ -29,7 +29,7 @@ const CHART_HEIGHT = 64;
 
 export function MoonCard(): ReactNode {
   const palette = usePalette();
-  const { tz } = useActiveSite().site;
+  const { site } = useActiveSite();
   const { night } = useNight();
   const { formatTime } = useTimeFormat();
   const samples = useMemo(() => sampleBodyAltitudes(night, "moon"), [night]);
@@ -37,10 +37,13 @@ export function MoonCard(): ReactNode {
   const moonFreeText = describeMoonFreeTime(night);
   const isAboveHorizon = peakAltDeg > 0;
 
-  function formatEventTime(timeMs: number | null): string {
-    if (timeMs === null) return "None";
-    return `${formatWeekday(getCivilDate(timeMs, tz))} ${formatTime(timeMs)}`;
-  }
+  const facts: { label: string; value: string }[] = listMoonEvents(site, night).map(
+    ({ name, timeMs }) => ({
+      label: name,
+      value: `${formatWeekday(getCivilDate(timeMs, site.tz))} ${formatTime(timeMs)}`,
+    }),
+  );
+  if (isAboveHorizon) facts.push({ label: "Highest", value: formatDegrees(peakAltDeg) });
 
   function renderCurve(getX: GetX): ReactNode {
     const points = samples.map(({ timeMs, altDeg }): ChartPoint => [
@@ -75,12 +78,13 @@ export function MoonCard(): ReactNode {
           renderMarks={renderCurve}
         />
       )}
-      <Row gap="lg" justify={isAboveHorizon ? "space-between" : "flex-start"} canWrap>
-        {listMoonEvents(night).map(({ name, timeMs }) => (
-          <Fact key={name} label={name} value={formatEventTime(timeMs)} />
-        ))}
-        {isAboveHorizon && <Fact label="Highest" value={formatDegrees(peakAltDeg)} />}
-      </Row>
+      {facts.length > 0 && (
+        <Row gap="sm" justify="space-between" canWrap>
+          {facts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }

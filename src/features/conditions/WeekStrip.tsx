@@ -1,5 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 
 import { computeNight } from "@/astronomy/night";
 import { AppText } from "@/components/AppText";
@@ -11,6 +10,7 @@ import { FORECAST_NIGHT_COUNT } from "@/planning/forecastCoverage";
 import { computeNightOutlook } from "@/planning/nightOutlook";
 import { useForecast } from "@/state/ForecastContext";
 import { useActiveSite, useNight } from "@/state/NightContext";
+import { useWeekForecast } from "@/state/useWeekForecast";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 import { addDays } from "@/utils/civilDate";
@@ -69,14 +69,7 @@ function NightCell({ date }: { date: string }): ReactNode {
 /** The clear dark hours of each coming night. Pressing one selects it for the whole app. */
 export function WeekStrip(): ReactNode {
   const { tonightDate } = useNight();
-  const { setIsWeekShown } = useForecast();
-
-  useFocusEffect(
-    useCallback(() => {
-      setIsWeekShown(true);
-      return () => setIsWeekShown(false);
-    }, [setIsWeekShown]),
-  );
+  useWeekForecast();
 
   const dates = Array.from({ length: FORECAST_NIGHT_COUNT }, (_, index) =>
     addDays(tonightDate, index),

@@ -14,7 +14,7 @@ export function describeClearHours(outlook: NightOutlook | null): {
   shortText: string;
   spokenText: string;
 } {
-  if (!outlook) return { shortText: "Light", spokenText: "too light to image" };
+  if (!outlook) return { shortText: "0 h", spokenText: "too light to image" };
   if (outlook.rating === "unknown") return { shortText: "–", spokenText: "no forecast" };
   const { clearHours, unknownHours } = outlook;
   const isUnderOneHour = clearHours > 0 && clearHours < 1;
