@@ -11,7 +11,6 @@ import {
   combineRotations,
   computeAngleDeg,
   invertRotation,
-  rotateVector,
   type Rotation,
   type Vector,
 } from "./vector";
@@ -86,25 +85,6 @@ export function computeJ2000ToHorizontalRotation(
     computeJ2000ToDateRotation(timeMs),
     computeDateToHorizontalRotation(site.lat, computeSiderealTimeDeg(site.lon, timeMs)),
   );
-}
-
-/** Converts one position. For many, reuse the result of `computeJ2000ToHorizontalRotation`. */
-export function convertJ2000ToHorizontal(
-  position: EquatorialPosition,
-  site: GeographicPosition,
-  timeMs: number,
-): HorizontalPosition {
-  const rotation = computeJ2000ToHorizontalRotation(site, timeMs);
-  return convertVectorToHorizontal(rotateVector(rotation, convertEquatorialToVector(position)));
-}
-
-export function convertHorizontalToJ2000(
-  position: HorizontalPosition,
-  site: GeographicPosition,
-  timeMs: number,
-): EquatorialPosition {
-  const rotation = invertRotation(computeJ2000ToHorizontalRotation(site, timeMs));
-  return convertVectorToEquatorial(rotateVector(rotation, convertHorizontalToVector(position)));
 }
 
 export function computeSeparationDeg(a: EquatorialPosition, b: EquatorialPosition): number {

@@ -159,13 +159,8 @@ export function getTonightDate(site: Site, nowMs: number): string {
   // Where the clock is far from solar time, a night can end two civil dates after its own.
   for (let date = addDays(getCivilDate(nowMs, site.tz), -2); ; date = addDays(date, 1)) {
     const night = computeNight(site, date);
-    if (nowMs < getRolloverMs(night)) return date;
+    if (nowMs < (night.window?.endMs ?? night.sunriseMs ?? night.endMs)) return date;
   }
-}
-
-/** Returns the instant at which `night` stops being tonight. */
-export function getRolloverMs(night: Night): number {
-  return night.window?.endMs ?? night.sunriseMs ?? night.endMs;
 }
 
 /** Returns the first date after `date` whose night has a window. Every site has one within a year. */

@@ -1,12 +1,13 @@
 import fc from "fast-check";
 
 import {
+  computeJ2000ToHorizontalRotation,
   computeSeparationDeg,
-  convertHorizontalToJ2000,
+  convertEquatorialToVector,
   convertHorizontalToVector,
-  convertJ2000ToHorizontal,
+  convertVectorToEquatorial,
 } from "@/astronomy/frames";
-import { computeAngleDeg } from "@/astronomy/vector";
+import { computeAngleDeg, invertRotation, rotateVector } from "@/astronomy/vector";
 
 import reference from "../fixtures/targets.json";
 import { createReferenceSite } from "../support/reference";
@@ -17,32 +18,28 @@ import {
   targetArbitrary,
 } from "../support/skyArbitraries";
 
-describe("convertJ2000ToHorizontal", () => {
+describe("computeJ2000ToHorizontalRotation", () => {
   it("matches every reference position to within the omitted aberration", () => {
     for (const expected of reference.cases) {
-      const position = convertJ2000ToHorizontal(
-        expected.target,
-        createReferenceSite(expected.site),
+      const site = createReferenceSite(expected.site);
+      const rotation = computeJ2000ToHorizontalRotation(
+        site,
         Date.parse(expected.solarMidnightUtc),
       );
-      const errorDeg = computeAngleDeg(
-        convertHorizontalToVector(position),
-        convertHorizontalToVector(expected),
-      );
-      expect(errorDeg).toBeLessThan(0.01);
+      const vector = rotateVector(rotation, convertEquatorialToVector(expected.target));
+      expect(computeAngleDeg(vector, convertHorizontalToVector(expected))).toBeLessThan(0.01);
     }
   });
-});
 
-describe("convertHorizontalToJ2000", () => {
-  it("inverts convertJ2000ToHorizontal", () => {
+  it("is undone by its inverse", () => {
     const property = fc.property(
       targetArbitrary,
       siteArbitrary,
       dateArbitrary,
       (target, site, date) => {
-        const position = convertJ2000ToHorizontal(target, site, Date.parse(date));
-        const result = convertHorizontalToJ2000(position, site, Date.parse(date));
+        const rotation = computeJ2000ToHorizontalRotation(site, Date.parse(date));
+        const vector = rotateVector(rotation, convertEquatorialToVector(target));
+        const result = convertVectorToEquatorial(rotateVector(invertRotation(rotation), vector));
         expect(computeSeparationDeg(result, target)).toBeLessThan(1e-9);
       },
     );
