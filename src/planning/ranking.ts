@@ -72,10 +72,17 @@ export async function rankTargetsInChunks(
   input: RankingInput,
   options: ChunkOptions = {},
 ): Promise<TargetScore[]> {
-  const scores = await runInChunks(input.objects, createBatchScorer(input), options);
   // One sort of the whole catalogue can outlast a frame, so each score value is sorted separately.
   const groupsByScore = Array.from({ length: MAX_SCORE + 1 }, (): TargetScore[] => []);
-  scores.forEach((score) => groupsByScore[score.score].push(score));
+  const scoreBatch = createBatchScorer(input);
+  await runInChunks(
+    input.objects,
+    (objects) => {
+      scoreBatch(objects).forEach((score) => groupsByScore[score.score].push(score));
+      return [];
+    },
+    options,
+  );
   return runInChunks(groupsByScore.reverse(), ([group]) => group.sort(compareTargetScores), {
     signal: options.signal,
     maxBatchSize: 1,
