@@ -25,6 +25,19 @@ export function upsertRow<Row extends Record<keyof Row, SqlValue | boolean>>(
   );
 }
 
+/** Inserts `rows` in order with one statement. A repeated primary key rejects. */
+export function insertRows<Row>(
+  executor: SqlExecutor,
+  { name, columns }: Table<Row>,
+  rows: readonly NoInfer<Row>[],
+): Promise<void> {
+  const values = columns.map((column) => `value ->> '${column}'`);
+  return executor.runStatement(
+    `INSERT INTO ${name} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
 /** Reads a table that has an `isActive` column, in insertion order. */
 export async function listRowsWithActiveFlag<Row extends { isActive: boolean }>(
   executor: SqlExecutor,
