@@ -20,15 +20,20 @@ function parsePoints(text: string): HorizontalPosition[] {
   return parseTheSkyXPoints(lines) ?? parsePointTable(lines);
 }
 
+/** Call before reading the file, so that an oversized one is refused at once. */
+export function assertHorizonFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_HORIZON_FILE_BYTES) {
+    throw new HorizonFileError("This file is over 1 MB, which is too large for a horizon file.");
+  }
+}
+
 /**
  * Parses a horizon file, whose format is detected from its content, to 36 altitudes.
  *
  * @throws HorizonFileError with a message for the user that names the line and the cause.
  */
 export function parseHorizonFile(text: string): number[] {
-  if (text.length > MAX_HORIZON_FILE_BYTES) {
-    throw new HorizonFileError("This file is over 1 MB, which is too large for a horizon file.");
-  }
+  assertHorizonFileSize(text.length);
   if (text.includes("\0")) {
     throw new HorizonFileError("This is not a plain text file. Save it as text or CSV in UTF-8.");
   }

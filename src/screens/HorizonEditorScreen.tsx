@@ -1,8 +1,69 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/Button";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { Column, Row } from "@/components/Stack";
+import { useShowToast } from "@/components/Toast";
+import { useAsyncAction } from "@/components/useAsyncAction";
+import { useDiscardPrompt } from "@/components/useDiscardPrompt";
+import { AltitudeSliders } from "@/features/horizon/AltitudeSliders";
+import { HorizonTools } from "@/features/horizon/HorizonTools";
+import { SkylineCard } from "@/features/horizon/SkylineCard";
+import { useHorizonDraft } from "@/features/horizon/useHorizonDraft";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useActiveSite } from "@/state/NightContext";
+import { useSites } from "@/state/SitesContext";
 
-export function HorizonEditorScreen(): ReactNode {
-  return <ScrollScreen header={<ScreenHeader title="HorizonEditor" hasBackButton />} />;
+export function HorizonEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<"HorizonEditor">): ReactNode {
+  const showToast = useShowToast();
+  const { site } = useActiveSite();
+  const { saveHorizonProfile } = useSites();
+  const { altitudesDeg, hasChanges, setAltitudes, setAltitude, drawStroke } = useHorizonDraft(
+    route.params?.tracedAltitudesDeg,
+  );
+  const { discardPrompt, allowLeaving } = useDiscardPrompt(hasChanges);
+
+  const [saveDraft, isSaving] = useAsyncAction(async () => {
+    await saveHorizonProfile({ siteId: site.id, altitudesDeg });
+    showToast({ message: "Horizon saved" });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <ScrollScreen
+      header={
+        <Column gap="md">
+          <ScreenHeader eyebrow={site.name} title="Horizon" hasBackButton />
+          <SkylineCard altitudesDeg={altitudesDeg} onStroke={drawStroke} />
+        </Column>
+      }
+      footer={
+        <Row gap="sm">
+          <Button
+            label="Discard"
+            variant="secondary"
+            isFlexible
+            disabled={!hasChanges}
+            onPress={navigation.goBack}
+          />
+          <Button
+            label="Save horizon"
+            isFlexible
+            disabled={!hasChanges}
+            isBusy={isSaving}
+            onPress={saveDraft}
+          />
+        </Row>
+      }
+    >
+      <HorizonTools altitudesDeg={altitudesDeg} onChange={setAltitudes} />
+      <AltitudeSliders altitudesDeg={altitudesDeg} onChange={setAltitude} />
+      {discardPrompt}
+    </ScrollScreen>
+  );
 }

@@ -15,7 +15,7 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon="cloudy-night-outline"
           title="The forecast needs a position"
-          detail="The active site's coordinates, rounded to about a kilometre, go to Open-Meteo with your IP address. Its logs can keep them for 90 days."
+          detail="The active site's coordinates go to Open-Meteo with your IP address. Its logs can keep them for 90 days."
         />
         <ListRow
           icon="card-outline"
