@@ -38,7 +38,8 @@ test("first run", async ({ app, page }) => {
   await app.getText("No place found").waitFor();
   await app.saveScreenshot("place-search-no-match");
 
-  await app.pressButton("Enter coordinates instead");
+  await app.pressButton("Close");
+  await app.pressButton("Enter coordinates");
   await app.typeText("Latitude", "95");
   await app.pressButton("Continue");
   await app.saveScreenshot("coordinates-errors");

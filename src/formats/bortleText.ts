@@ -1,4 +1,4 @@
-export interface BortleClassText {
+interface BortleClassText {
   name: string;
   /** What the unaided eye sees on a clear night without the Moon. */
   description: string;

@@ -1,7 +1,7 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
 
-export const MAX_SITE_NAME_LENGTH = 80;
+const MAX_SITE_NAME_LENGTH = 80;
 
 /** An older phone lacks the zones that were created after its last system update. */
 export function isSupportedTimeZone(tz: string): boolean {

@@ -26,7 +26,7 @@ type SheetName = "search" | "coordinates";
 const INTRODUCTIONS = {
   Welcome: {
     title: "Know what to shoot tonight",
-    message: "Galaxies and nebulae, ranked for your sky.\nWhere do you set up?",
+    message: "The best targets for your sky, ranked.\nWhere do you set up?",
   },
   Location: {
     title: "Add a site",
@@ -99,7 +99,6 @@ export function LocationScreen({
         <PlaceSearchSheet
           onSelectPlace={selectPlace}
           onSelectPosition={selectPosition}
-          onEnterCoordinates={() => setSheetName("coordinates")}
           onClose={() => setSheetName(null)}
         />
       )}

@@ -42,9 +42,9 @@ function computePointsPerArcmin(viewHeight: number, fieldOfView: FieldOfView | u
 }
 
 function describeField(fieldOfView: FieldOfView | undefined): string {
-  if (!fieldOfView) return "Your frame will appear here, to scale";
+  if (!fieldOfView) return "Andromeda and the Moon, for scale";
   const moonCount = Number((fieldOfView.widthArcmin / MOON_DIAMETER_ARCMIN).toPrecision(2));
-  return `Your frame on Andromeda, ${moonCount}× the Moon’s width`;
+  return `Your frame is ${moonCount}× the Moon’s width`;
 }
 
 /** Draws a rig's frame, the Andromeda Galaxy and the full Moon at one angular scale. */

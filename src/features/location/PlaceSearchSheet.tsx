@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 
-import { Button } from "@/components/Button";
 import { EmptyState, LoadingState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { SearchListSheet } from "@/components/SearchListSheet";
@@ -13,17 +12,26 @@ import { searchPlaces } from "@/storage/placeRepository";
 
 import { formatPlaceRegion } from "./placeText";
 
+const NO_MATCH_TEXT = {
+  title: "No place found",
+  message:
+    "Check the spelling, try a larger town nearby, or type coordinates:\n40.02 N 105.27 W",
+};
+
+const SEARCH_FAILURE_TEXT = {
+  title: "Places did not load",
+  message: "Check that your phone has free space, or type coordinates:\n40.02 N 105.27 W",
+};
+
 interface PlaceSearchSheetProps {
   onSelectPlace(place: Place): void;
   onSelectPosition(position: GeographicPosition): void;
-  onEnterCoordinates(): void;
   onClose(): void;
 }
 
 export function PlaceSearchSheet({
   onSelectPlace,
   onSelectPosition,
-  onEnterCoordinates,
   onClose,
 }: PlaceSearchSheetProps): ReactNode {
   const { placesDatabase } = useDatabases();
@@ -54,23 +62,8 @@ export function PlaceSearchSheet({
       );
     }
     if (search.isPending) return <LoadingState message="Searching…" />;
-    return (
-      <EmptyState
-        icon="map-outline"
-        title={search.error ? "Search is unavailable" : "No place found"}
-        message={
-          search.error
-            ? "The list of places could not be opened. Check that your phone has free space."
-            : "Check the spelling, or try a larger town nearby."
-        }
-      >
-        <Button
-          label="Enter coordinates instead"
-          variant="secondary"
-          onPress={onEnterCoordinates}
-        />
-      </EmptyState>
-    );
+    const { title, message } = search.error ? SEARCH_FAILURE_TEXT : NO_MATCH_TEXT;
+    return <EmptyState icon="map-outline" title={title} message={message} />;
   }
 
   return (

@@ -35,7 +35,7 @@ function SceneDrawing({ width, height }: { width: number; height: number }): Rea
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const scale = width / SKYLINE_WIDTH;
-  const center = { x: width * 0.54, y: top + (height - top) * 0.46 };
+  const center = { x: width * 0.52, y: top + (height - top) * 0.49 };
   const radius = Math.min(width * 0.37, (height - top) * 0.28);
   const offsetX = center.x - TELESCOPE_PIVOT.x * scale;
   const offsetY = height + TELESCOPE_PIVOT.y * scale - center.y;
