@@ -75,3 +75,22 @@ test("sites", async ({ app }) => {
   await app.pressButton("Delete site");
   await app.saveScreenshot("site-delete");
 });
+
+test("only site", async ({ app, page }) => {
+  await app.launch();
+  await app.pressButton("Site: Boulder");
+  await app.saveScreenshot("sites-single");
+  await app.pressButton("Edit Boulder");
+  await app.typeText("Name", "");
+  await app.pressButton("Save site");
+  await app.saveScreenshot("site-name-error");
+  await app.pressButton("Delete site");
+  await app.saveScreenshot("site-delete-only");
+  await app.pressButton("Delete");
+
+  await page.evaluate(() => {
+    globalThis.devServices.location.requestPosition = () => new Promise(() => undefined);
+  });
+  await app.pressButton("Use my location");
+  await app.saveScreenshot("welcome-pending");
+});

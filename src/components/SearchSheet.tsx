@@ -1,13 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
 
 import { searchObjects, type Searchable, type SearchIndex } from "@/catalog/search";
 
 import { EmptyState, LoadingState } from "./EmptyState";
-import { Divider } from "./ListRow";
-import { Sheet } from "./Sheet";
+import { SearchListSheet } from "./SearchListSheet";
 import { SubscriberGate } from "./SubscriberGate";
-import { SearchField } from "./TextField";
 
 interface SearchSheetProps<Item> {
   title: string;
@@ -45,22 +42,16 @@ export function SearchSheet<Item extends Searchable>({
   );
 
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
-      <SearchField
-        placeholder="Name or catalogue number"
-        value={typedQuery}
-        onChangeText={setTypedQuery}
-        autoFocus
-      />
-      <FlashList
-        data={results}
-        renderItem={({ item }) => renderRow(item)}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={index ? noMatch : <LoadingState message="Opening the catalogue…" />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-      />
-    </Sheet>
+    <SearchListSheet
+      title={title}
+      placeholder="Name or catalogue number"
+      query={typedQuery}
+      onChangeQuery={setTypedQuery}
+      autoFocus
+      items={results}
+      renderRow={renderRow}
+      emptyContent={index ? noMatch : <LoadingState message="Opening the catalogue…" />}
+      onClose={onClose}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { listSites } from "@/storage/siteRepository";
 
 import { pressButton, renderApp, typeText } from "../support/renderApp";
 import { createSite } from "../support/sites";
+import { findTargetCards } from "../support/tonight";
 
 async function requestActiveSiteDeletion() {
   await pressButton("Site: Boulder");
@@ -18,11 +19,11 @@ test("acceptance check 1: a place chosen after a location denial gives a ranked 
 
   await pressButton("Search for a place");
   await typeText("Town, city or coordinates", "flagstaff");
-  await pressButton(/^Flagstaff.*Arizona/);
+  await pressButton(/Arizona, United States/);
   await pressButton("Save site");
 
   expect(await screen.findByLabelText("Site: Flagstaff")).toBeOnTheScreen();
-  expect(await screen.findAllByTestId("target-card")).not.toHaveLength(0);
+  expect(await findTargetCards()).not.toHaveLength(0);
 });
 
 test("acceptance check 11: deleting the active site asks for another site", async () => {

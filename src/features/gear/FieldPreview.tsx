@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { computeSeparationDeg } from "@/astronomy/frames";
-import type { MoonState } from "@/astronomy/moon";
 import { AppText } from "@/components/AppText";
 import { CroppedPicture } from "@/components/CroppedPicture";
 import { MoonDisc } from "@/components/MoonDisc";
@@ -18,13 +17,7 @@ const PICTURE_SIDE_ARCMIN =
   computeSeparationDeg(ANDROMEDA_PICTURE.corners[0], ANDROMEDA_PICTURE.corners[1]) * 60;
 const WHOLE_PICTURE = { centerX: 0.5, centerY: 0.5, size: 1 };
 
-const FULL_MOON: MoonState = {
-  moonAltDeg: 90,
-  moonAzDeg: 0,
-  moonIlluminatedFraction: 1,
-  moonPhaseAngleDeg: 0,
-  isMoonWaxing: true,
-};
+const FULL_MOON = { moonIlluminatedFraction: 1, isMoonWaxing: true };
 const MOON_DIAMETER_ARCMIN = 31;
 /** From the centre of the galaxy to the clear sky at its lower left. */
 const MOON_OFFSET_ARCMIN = { x: -64, y: 26 };

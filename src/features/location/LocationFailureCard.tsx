@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Linking } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 import type { LocationFailure } from "@/services/location";
 
 const FAILURE_TEXTS: Record<LocationFailure, { icon: IconName; title: string; message: string }> = {
@@ -39,10 +39,7 @@ const FAILURE_TEXTS: Record<LocationFailure, { icon: IconName; title: string; me
 
 export function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactNode {
   const { icon, title, message } = FAILURE_TEXTS[failure];
-  const [openSettings] = useAsyncAction(
-    () => Linking.openSettings(),
-    "Settings could not be opened. Open it from your home screen.",
-  );
+  const openSettings = useOpenSystemSettings();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);

@@ -14,8 +14,7 @@ import { formatPlaceRegion } from "./placeText";
 
 const NO_MATCH_TEXT = {
   title: "No place found",
-  message:
-    "Check the spelling, try a larger town nearby, or type coordinates:\n40.02 N 105.27 W",
+  message: "Check the spelling, try a larger town nearby, or type coordinates:\n40.02 N 105.27 W",
 };
 
 const SEARCH_FAILURE_TEXT = {
