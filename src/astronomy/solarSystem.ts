@@ -15,6 +15,7 @@ import type {
 } from "@/models/coordinates";
 import { BODY_NAMES, type BodyName, type SkyTarget } from "@/models/skyTarget";
 import { DEGREES_PER_RADIAN } from "@/utils/math";
+import { MS_PER_HOUR } from "@/utils/time";
 
 import {
   computeJ2000ToHorizontalRotation,
@@ -22,8 +23,11 @@ import {
   convertVectorToHorizontal,
   DEGREES_PER_HOUR,
 } from "./frames";
+import { interpolatePosition } from "./interpolatePosition";
 import { computeJ2000ToTangentRotation } from "./tangentPlane";
 import { combineRotations, rotateVector, type Rotation, type Vector } from "./vector";
+
+const SAMPLE_STEP_MS = 2 * MS_PER_HOUR;
 
 const RADII_KM: Record<BodyName, number> = {
   Sun: 695_700,
@@ -54,7 +58,7 @@ export interface SkySnapshot {
 }
 
 /** Omits aberration, as the catalogues do, so that the body lies correctly among the stars. */
-export function computeBodyPosition(
+function computeBodyPosition(
   name: BodyName,
   site: GeographicPosition,
   timeMs: number,
@@ -62,6 +66,32 @@ export function computeBodyPosition(
   const observer = new Observer(site.lat, site.lon, 0);
   const { ra, dec, dist } = Equator(Body[name], new Date(timeMs), observer, false, false);
   return { raDeg: ra * DEGREES_PER_HOUR, decDeg: dec, distanceAu: dist };
+}
+
+/**
+ * Returns a body's position as a function of time, for many instants of one night. It interpolates
+ * between library positions, to within 0.03° for the Moon.
+ */
+export function createBodyInterpolator(
+  name: BodyName,
+  site: GeographicPosition,
+): (timeMs: number) => EquatorialPosition {
+  const samplesByIndex = new Map<number, EquatorialPosition>();
+  function getSample(index: number): EquatorialPosition {
+    const sample =
+      samplesByIndex.get(index) ?? computeBodyPosition(name, site, index * SAMPLE_STEP_MS);
+    samplesByIndex.set(index, sample);
+    return sample;
+  }
+
+  return (timeMs) => {
+    const index = Math.floor(timeMs / SAMPLE_STEP_MS);
+    return interpolatePosition(
+      getSample(index),
+      getSample(index + 1),
+      timeMs / SAMPLE_STEP_MS - index,
+    );
+  };
 }
 
 function computeBodyState(name: BodyName, site: GeographicPosition, timeMs: number): BodyState {

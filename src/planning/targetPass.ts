@@ -1,6 +1,6 @@
 import { createAltitudeSeries, findIntervalsAbove } from "@/astronomy/altitudeSearch";
 import { computeNight, getTonightDate, type Night } from "@/astronomy/night";
-import { computeBodyPosition } from "@/astronomy/solarSystem";
+import { createBodyInterpolator } from "@/astronomy/solarSystem";
 import {
   computeTargetPath,
   findPeakMs,
@@ -58,7 +58,8 @@ export function computeClearanceDeg(
 
 function createPathFunction(target: SkyTarget, site: Site, night: Night): PathFunction {
   if (target.kind === "body") {
-    return (timeMs) => computeTargetPath(computeBodyPosition(target.name, site, timeMs), night);
+    const getPosition = createBodyInterpolator(target.name, site);
+    return (timeMs) => computeTargetPath(getPosition(timeMs), night);
   }
   const path = computeTargetPath(target.kind === "dso" ? target.dso : target.star, night);
   return () => path;

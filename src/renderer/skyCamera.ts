@@ -1,4 +1,5 @@
 import { convertEquatorialToVector, convertVectorToEquatorial } from "@/astronomy/frames";
+import { interpolatePosition } from "@/astronomy/interpolatePosition";
 import {
   createProjection,
   createUprightOrientation,
@@ -10,13 +11,7 @@ import {
 } from "@/astronomy/projection";
 import { applyQuaternion, type Quaternion } from "@/astronomy/quaternion";
 import { computeAngleDeg, type Rotation, type Vector } from "@/astronomy/vector";
-import {
-  clamp,
-  DEGREES_PER_RADIAN,
-  interpolateLinear,
-  normalizeSignedDegrees,
-  RADIANS_PER_DEGREE,
-} from "@/utils/math";
+import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 import { MS_PER_SECOND } from "@/utils/time";
 
 export interface SkyCameraOptions {
@@ -43,10 +38,7 @@ const MIN_INERTIA_SPEED = 12;
 function interpolateDirection(start: Vector, end: Vector, fraction: number): Vector {
   const from = convertVectorToEquatorial(start);
   const to = convertVectorToEquatorial(end);
-  return convertEquatorialToVector({
-    raDeg: from.raDeg + normalizeSignedDegrees(to.raDeg - from.raDeg) * fraction,
-    decDeg: interpolateLinear(from.decDeg, to.decDeg, fraction),
-  });
+  return convertEquatorialToVector(interpolatePosition(from, to, fraction));
 }
 
 /** The mutable view of a `SkyView`. It lives outside React, so moving it renders no component. */

@@ -7,7 +7,9 @@ export const TOUCH_SLOP = 8;
 
 // The callbacks run on the JavaScript thread, where the camera and the GL context live.
 
-export function createPanGesture(camera: SkyCamera): PanGesture {
+export function createPanGesture(
+  camera: Pick<SkyCamera, "stopAnimation" | "panBy" | "startInertia">,
+): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
@@ -19,7 +21,7 @@ export function createPanGesture(camera: SkyCamera): PanGesture {
     });
 }
 
-export function createPinchGesture(camera: SkyCamera): PinchGesture {
+export function createPinchGesture(camera: Pick<SkyCamera, "zoomBy">): PinchGesture {
   return Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
