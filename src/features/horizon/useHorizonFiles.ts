@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useAsyncAction } from "@/components/useAsyncAction";
+import { createFileStem } from "@/formats/exports/exportFile";
 import {
   assertHorizonFileSize,
   formatHorizonFile,
@@ -9,8 +10,6 @@ import {
 } from "@/formats/horizonFile";
 import { useActiveSite } from "@/state/NightContext";
 import { useServices } from "@/state/ServicesContext";
-
-import { createFileStem } from "";
 
 export type HorizonImport = { fileName: string } & (
   { altitudesDeg: number[] } | { errorMessage: string }

@@ -77,7 +77,7 @@ export function listExportFormatIds(targetCount: number): ExportFormatId[] {
 const MAX_FILE_STEM_LENGTH = 50;
 
 /** Reduces `title` to lower-case letters, digits and hyphens. */
-function createFileStem(title: string): string {
+export function createFileStem(title: string): string {
   const characters = [...normalizeSearchText(title)].slice(0, MAX_FILE_STEM_LENGTH);
   return characters.join("").trim().replace(/ /g, "-") || "target";
 }
