@@ -35,11 +35,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  // The tabular feature of Inter also widens hyphens, which would break up "Sh2-155".
+  const hasHyphen = typeof textProps.children === "string" && textProps.children.includes("-");
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
+        hasHyphen && { fontVariant: ["lining-nums"] },
         { color: palette[color ?? DEFAULT_COLORS[variant]], textAlign: align },
         style,
       ]}

@@ -28,8 +28,7 @@ export const TEXT_STYLES = {
   heading: { ...SERIF, fontSize: 18, lineHeight: 24 },
   engraved: { fontFamily: FONT_FAMILY.engraved, fontSize: 18, lineHeight: 24 },
   readout: { ...STRONG, fontSize: 18, lineHeight: 24 },
-  // Prose is not tabular, because that feature of Inter also widens hyphens.
-  body: { fontFamily: FONT_FAMILY.regular, fontSize: 15, lineHeight: 22 },
+  body: { ...REGULAR, fontSize: 15, lineHeight: 22 },
   bodyStrong: { ...STRONG, fontSize: 15, lineHeight: 20 },
   detail: { ...REGULAR, fontSize: 13, lineHeight: 19 },
   detailStrong: { ...STRONG, fontSize: 13, lineHeight: 19 },
