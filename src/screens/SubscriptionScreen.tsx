@@ -4,6 +4,7 @@ import type { ScrollView } from "react-native";
 import { Button } from "@/components/Button";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { Row } from "@/components/Stack";
 import { FreeFeatureList, SubscriberFeatureList } from "@/features/subscription/FeatureLists";
 import { PlanPicker } from "@/features/subscription/PlanPicker";
 import { RenewalTerms } from "@/features/subscription/RenewalTerms";
@@ -46,25 +47,28 @@ export function SubscriptionScreen(): ReactNode {
     >
       <StatusCard />
       {hasOffer && <PlanPicker choice={choice} />}
-      {entitlement?.productId ? (
-        <Button
-          label="Manage subscription"
-          variant="secondary"
-          icon="open-outline"
-          onPress={() => store.openManagementPage(entitlement.productId)}
-        />
-      ) : null}
       <RenewalTerms />
+      <Row gap="sm" canWrap>
+        {entitlement?.productId ? (
+          <Button
+            label="Manage"
+            variant="secondary"
+            icon="open-outline"
+            isFlexible
+            onPress={() => store.openManagementPage(entitlement.productId)}
+          />
+        ) : null}
+        <Button
+          label="Restore purchases"
+          variant="secondary"
+          isFlexible
+          isBusy={store.isRestoring}
+          disabled={store.isPurchasing}
+          onPress={store.restorePurchases}
+        />
+      </Row>
       <SubscriberFeatureList />
       <FreeFeatureList />
-      <Button
-        label="Restore purchases"
-        variant="secondary"
-        icon="refresh-outline"
-        isBusy={store.isRestoring}
-        disabled={store.isPurchasing}
-        onPress={store.restorePurchases}
-      />
     </ScrollScreen>
   );
 }

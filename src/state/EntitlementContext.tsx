@@ -61,8 +61,8 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
     (report: EntitlementReport) => {
       const checkedAt = new Date(clock.getNowMs()).toISOString();
       setEntitlement((cached = null) => mergeReport(cached, report, checkedAt));
-      if (report.status === "noRecord") return;
-      conclusiveReportCountRef.current += 1;
+      if (report.status !== "noRecord") conclusiveReportCountRef.current += 1;
+      // The App Store never reports a declined Ask to Buy request, so any later check ends the wait.
       setIsPurchasePending(report.status === "pending");
     },
     [clock],
