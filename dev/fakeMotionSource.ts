@@ -45,15 +45,14 @@ export function createFakeMotionSource(): FakeMotionSource {
 
   function subscribe(listener: (sample: MotionSample) => void): () => void {
     let direction = targetDirection;
-    let timestampMs = 0;
+    let timestampMs = Date.now();
 
-    const intervalId = setInterval(() => {
-      if (state === "silent") return;
+    function createNextSample(): MotionSample {
       const previousAttitude = createAttitude(direction);
       direction = stepTowards(direction, targetDirection);
       timestampMs += SAMPLE_INTERVAL_MS;
       const attitude = createAttitude(direction);
-      listener({
+      return {
         timestampMs,
         compassAttitude: rotateHeading(attitude, disturbanceDeg),
         angularVelocityRadPerSecond: scaleVector(
@@ -61,7 +60,15 @@ export function createFakeMotionSource(): FakeMotionSource {
           MS_PER_SECOND / SAMPLE_INTERVAL_MS,
         ),
         fieldStrengthMicrotesla: null,
-      });
+      };
+    }
+
+    // A late tick delivers every sample that is due, as the event queue of a real sensor does.
+    const intervalId = setInterval(() => {
+      while (timestampMs < Date.now()) {
+        const sample = createNextSample();
+        if (state !== "silent") listener(sample);
+      }
     }, SAMPLE_INTERVAL_MS);
 
     subscriberCount += 1;

@@ -25,9 +25,9 @@ const FINDING_NORTH_MS = 1500;
 const MAX_DISAGREEMENT_DEG = 15;
 /** A disagreement is steady while its mean stays this close to one value. */
 const STEADY_TOLERANCE_DEG = 5;
-/** An ignored compass is used again after it has steadily agreed for this long... */
+/** An ignored compass is used again after it has steadily agreed for this long. */
 const STEADY_AGREEMENT_MS = 1000;
-/** ...or steadily disagreed, at a normal field strength, for this long. */
+/** It is also used again after steadily disagreeing, at a normal field strength, for this long. */
 const STEADY_DISAGREEMENT_MS = 45_000;
 const FIELD_STRENGTH_TOLERANCE_FRACTION = 0.2;
 
@@ -114,6 +114,12 @@ export function alignOrientation(state: OrientationState, trueAzDeg: number): Or
   const errorDeg = trueAzDeg - computeCameraDirection(computeTrueAttitude(settledState)).azDeg;
   const offsetDeg = normalizeSignedDegrees(settledState.offsetDeg + errorDeg);
   return { ...settledState, offsetDeg, isAligned: true };
+}
+
+/** Returns the offset that gives a new filter, which starts on the compass, the same heading. */
+export function computeCompassOffsetDeg(state: OrientationState): number {
+  const ignoredDeg = state.status === "ignoringCompass" ? state.meanDisagreementDeg : 0;
+  return normalizeSignedDegrees(state.offsetDeg - ignoredDeg);
 }
 
 function computeMagneticAttitude(state: OrientationState): Quaternion {

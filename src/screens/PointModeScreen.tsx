@@ -16,7 +16,7 @@ import { useCameraBackground } from "@/features/point-mode/useCameraBackground";
 import { useCurrentSnapshot } from "@/features/point-mode/useCurrentSnapshot";
 import { usePointing } from "@/features/point-mode/usePointing";
 import { useSelectedTarget } from "@/features/point-mode/useSelectedTarget";
-import { SearchSheet } from "@/features/sky/SearchSheet";
+import { TargetSearchSheet } from "@/features/sky/TargetSearchSheet";
 import type { SkyTarget } from "@/models/skyTarget";
 import type { StackScreenProps } from "@/navigation/routes";
 
@@ -44,7 +44,7 @@ export function PointModeScreen({ route }: StackScreenProps<"PointMode">): React
       pointing={pointing}
       background={background}
       snapshot={snapshot}
-      layers={<TargetLayers target={target} isOverCamera={background.isOn} />}
+      layers={<TargetLayers target={target} position={position} isOverCamera={background.isOn} />}
       targetPosition={position}
       onSelectTarget={alignment.target ? alignment.confirmAlignment : selectTarget}
     >
@@ -77,7 +77,7 @@ export function PointModeScreen({ route }: StackScreenProps<"PointMode">): React
         </>
       )}
       {isSearching && (
-        <SearchSheet
+        <TargetSearchSheet
           snapshot={snapshot}
           onSelect={selectSearchResult}
           onClose={() => setIsSearching(false)}

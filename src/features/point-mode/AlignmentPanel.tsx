@@ -61,5 +61,5 @@ export function AlignmentPanel({ alignment }: { alignment: Alignment }): ReactNo
 const styles = StyleSheet.create({
   text: { paddingHorizontal: SPACING.xs },
   chips: { flexGrow: 1, gap: SPACING.sm },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -19,7 +19,7 @@ export function CameraPreview({ skyCamera, onError }: CameraPreviewProps): React
   const { width, height } = useWindowDimensions();
   // The tint keeps labels legible. A native preview takes no colour filter, so red mode tints more.
   const tint = useIsRedMode()
-    ? applyOpacity(palette.daySky, 0.8)
+    ? applyOpacity(palette.daySky, 0.85)
     : applyOpacity(palette.nightSky, 0.4);
 
   useEffect(() => {

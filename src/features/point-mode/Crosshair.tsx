@@ -5,8 +5,9 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 import { usePalette } from "@/theme/usePalette";
 
 const SIZE = 84;
-export const CROSSHAIR_RADIUS = 28;
-const TICK_PATH = "M0 -40v20M0 40v-20M-40 0h20M40 0h-20";
+/** Two arcs with a tick each. The open sides leave room for a target's label. */
+export const RETICLE_PATH =
+  "M-23 -16A28 28 0 0 1 23 -16M-23 16A28 28 0 0 0 23 16M0 -40v20M0 40v-20";
 
 /** Centres its children on the view axis and lets touches through. */
 export function CenteredOverlay({ children }: PropsWithChildren): ReactNode {
@@ -28,8 +29,8 @@ export function Crosshair(): ReactNode {
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         {strokes.map((strokeProps) => (
           <G key={strokeProps.stroke} fill="none" strokeLinecap="round" {...strokeProps}>
-            <Circle r={CROSSHAIR_RADIUS} />
-            <Path d={TICK_PATH} />
+            <Circle r={0.6} />
+            <Path d={RETICLE_PATH} />
           </G>
         ))}
       </Svg>

@@ -9,15 +9,15 @@ import type { CameraBackground, CameraFailure } from "./useCameraBackground";
 import type { MotionFailure, Pointing } from "./usePointing";
 
 const MOTION_MESSAGES: Record<MotionFailure, string> = {
-  denied: "Motion access is off, so the sky cannot follow your phone.",
-  blocked: "Motion access is off in Settings, so the sky cannot follow your phone.",
+  denied: "Motion access is off, so the sky cannot follow you.",
+  blocked: "Motion access is off, so the sky cannot follow you.",
   unavailable: "This phone lacks the gyroscope or compass needed to follow its movement.",
   timeout: "The motion sensors are not responding.",
 };
 
 const CAMERA_MESSAGES: Record<CameraFailure, string> = {
-  denied: "Camera access is off, so the map is shown on its own.",
-  blocked: "Camera access is off in Settings, so the map is shown on its own.",
+  denied: "Camera access is off, so only the map is shown.",
+  blocked: "Camera access is off, so only the map is shown.",
   error: "The camera could not start. Another app may be using it.",
 };
 

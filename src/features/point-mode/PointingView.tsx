@@ -14,6 +14,7 @@ import { AtmosphereLayer } from "@/renderer/layers/AtmosphereLayer";
 import { MilkyWayLayer } from "@/renderer/layers/MilkyWayLayer";
 import { SolarSystemLayer } from "@/renderer/layers/SolarSystemLayer";
 import { StarLayer } from "@/renderer/layers/StarLayer";
+import { createPanGesture } from "@/renderer/skyGestures";
 import { SkyView } from "@/renderer/SkyView";
 import { useIsScreenVisible } from "@/renderer/useIsScreenVisible";
 import { useObstacles } from "@/renderer/useObstacles";
@@ -59,14 +60,17 @@ export function PointingView({
   const isDragOnly = pointing.failure !== null;
   const hasPreview = background.isOn && !isDragOnly;
 
-  // The preview fixes the scale, and the sensors fix the direction.
-  const zoomGesture = useMemo(
+  // The sensors fix the direction, and the preview fixes the scale.
+  const gesture = useMemo(
     () =>
-      Gesture.Pinch()
-        .runOnJS(true)
-        .enabled(!hasPreview)
-        .onChange(({ scaleChange }) => skyCamera.zoomBy(scaleChange)),
-    [skyCamera, hasPreview],
+      Gesture.Simultaneous(
+        createPanGesture(skyCamera).enabled(isDragOnly),
+        Gesture.Pinch()
+          .runOnJS(true)
+          .enabled(!hasPreview)
+          .onChange(({ scaleChange }) => skyCamera.zoomBy(scaleChange)),
+      ),
+    [skyCamera, isDragOnly, hasPreview],
   );
 
   return (
@@ -82,7 +86,7 @@ export function PointingView({
         hasDaylight={false}
         isTransparent={hasPreview}
         obstacles={obstacles}
-        gesture={isDragOnly ? undefined : zoomGesture}
+        gesture={gesture}
         onSelectTarget={onSelectTarget}
       >
         {!hasPreview && <AtmosphereLayer />}

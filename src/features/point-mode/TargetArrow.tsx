@@ -1,7 +1,7 @@
 import { selectionAsync } from "expo-haptics";
 import { useEffect, type ReactNode } from "react";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import { convertHorizontalToVector } from "@/astronomy/frames";
 import { computeScreenAngleRad } from "@/astronomy/projection";
@@ -9,11 +9,11 @@ import type { HorizontalPosition } from "@/models/coordinates";
 import type { SkyCamera } from "@/renderer/skyCamera";
 import { usePalette } from "@/theme/usePalette";
 
-import { CenteredOverlay, CROSSHAIR_RADIUS } from "./Crosshair";
+import { CenteredOverlay, RETICLE_PATH } from "./Crosshair";
 import { isOnTarget } from "./guidance";
 import { useViewValue } from "./useViewValue";
 
-const SIZE = 170;
+const CANVAS_PROPS = { width: 170, height: 170, viewBox: "-85 -85 170 170" };
 /** Points to the right, from outside the crosshair. */
 const ARROW_PATH = "M82 0L54 -13L61 0L54 13Z";
 
@@ -22,7 +22,7 @@ interface TargetArrowProps {
   position: HorizontalPosition;
 }
 
-/** An arrow that circles the crosshair to point at `position`, and becomes a ring on arrival. */
+/** An arrow that circles the crosshair to point at `position`, and turns it green on arrival. */
 export function TargetArrow({ skyCamera, position }: TargetArrowProps): ReactNode {
   const palette = usePalette();
   const hasArrived = useViewValue(skyCamera, (view) => isOnTarget(view, position));
@@ -48,15 +48,23 @@ export function TargetArrow({ skyCamera, position }: TargetArrowProps): ReactNod
 
   return (
     <CenteredOverlay>
-      <Animated.View testID="target-arrow" style={rotationStyle}>
-        <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
-          {hasArrived ? (
-            <Circle r={CROSSHAIR_RADIUS} fill="none" stroke={palette.good} strokeWidth={3} />
-          ) : (
-            <Path d={ARROW_PATH} fill={palette.accent} stroke={palette.scrim} />
-          )}
+      {hasArrived ? (
+        <Svg {...CANVAS_PROPS}>
+          <Path
+            d={RETICLE_PATH}
+            fill="none"
+            stroke={palette.good}
+            strokeWidth={3}
+            strokeLinecap="round"
+          />
         </Svg>
-      </Animated.View>
+      ) : (
+        <Animated.View testID="target-arrow" style={rotationStyle}>
+          <Svg {...CANVAS_PROPS}>
+            <Path d={ARROW_PATH} fill={palette.accent} stroke={palette.scrim} />
+          </Svg>
+        </Animated.View>
+      )}
     </CenteredOverlay>
   );
 }

@@ -1,30 +1,36 @@
 import type { ReactNode } from "react";
 
+import type { HorizontalPosition } from "@/models/coordinates";
 import type { SkyTarget } from "@/models/skyTarget";
+import { computeClearanceDeg } from "@/planning/targetPass";
 import { ConstellationLayer } from "@/renderer/layers/ConstellationLayer";
 import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
 import { GroundLayer } from "@/renderer/layers/GroundLayer";
+import { PictureLayer } from "@/renderer/layers/PictureLayer";
 import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
 import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
 
-
-/** Translucent, so that a target that has not risen can still be found. */
-const GROUND_OPACITY = 0.75;
+const TRANSLUCENT_GROUND_OPACITY = 0.55;
 
 interface TargetLayersProps {
   target: SkyTarget | null;
+  position: HorizontalPosition | null;
   isOverCamera: boolean;
 }
 
-export function TargetLayers({ target, isOverCamera }: TargetLayersProps): ReactNode {
+export function TargetLayers({ target, position, isOverCamera }: TargetLayersProps): ReactNode {
   const { horizonAltitudesDeg } = useActiveSite();
   const { objects } = useCatalog();
+  const isBelowHorizon =
+    position !== null && computeClearanceDeg(position, horizonAltitudesDeg) < 0;
+  const groundOpacity = isBelowHorizon ? TRANSLUCENT_GROUND_OPACITY : 1;
   return (
     <>
+      {!isOverCamera && <PictureLayer />}
       <ConstellationLayer />
       <DeepSkyLayer objects={objects} />
-      <GroundLayer altitudesDeg={horizonAltitudesDeg} opacity={isOverCamera ? 0 : GROUND_OPACITY} />
+      <GroundLayer altitudesDeg={horizonAltitudesDeg} opacity={isOverCamera ? 0 : groundOpacity} />
       {target && <SelectionLayer target={target} />}
     </>
   );

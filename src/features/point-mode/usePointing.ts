@@ -1,16 +1,19 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import type { MotionSample } from "@/astronomy/attitude";
+import { computeDeviceRotation, type MotionSample } from "@/astronomy/attitude";
 import { convertHorizontalToVector } from "@/astronomy/frames";
 import { computeGeomagneticField } from "@/astronomy/geomagneticField";
 import {
   alignOrientation,
+  computeCompassOffsetDeg,
   computeTrueAttitude,
   createOrientationState,
   updateOrientation,
   type CompassStatus,
   type OrientationState,
 } from "@/astronomy/orientationFilter";
+import type { Quaternion } from "@/astronomy/quaternion";
+import { computeLength } from "@/astronomy/vector";
 import type { SkyCamera } from "@/renderer/skyCamera";
 import { useIsScreenVisible } from "@/renderer/useIsScreenVisible";
 import { useSkyCamera } from "@/renderer/useSkyCamera";
@@ -23,6 +26,7 @@ import { useMotionAccess, type MotionAccess } from "./useMotionAccess";
 const FIRST_SAMPLE_TIMEOUT_MS = 3000;
 const INITIAL_ALT_DEG = 30;
 const INITIAL_FOV_DEG = 50;
+const MIN_MOVEMENT_POINTS = 0.25;
 
 /** Why the sky cannot follow the device. */
 export type MotionFailure = "denied" | "blocked" | "unavailable" | "timeout";
@@ -47,6 +51,19 @@ function getFailure(access: MotionAccess, hasTimedOut: boolean): MotionFailure |
   return access;
 }
 
+/** Returns a function that turns `skyCamera`. It skips sub-pixel turns, so a still sky is not redrawn. */
+function createAttitudeSetter(skyCamera: SkyCamera): (attitude: Quaternion) => void {
+  let drawnAttitude: Quaternion | null = null;
+  return (attitude) => {
+    const turnRad = drawnAttitude
+      ? computeLength(computeDeviceRotation(drawnAttitude, attitude))
+      : Infinity;
+    if (turnRad * skyCamera.getProjection().scale < MIN_MOVEMENT_POINTS) return;
+    drawnAttitude = attitude;
+    skyCamera.setAttitude(attitude);
+  };
+}
+
 /** Turns a sky camera with the device while the screen is visible. A sample renders no component. */
 export function usePointing(): Pointing {
   const { motion, clock } = useServices();
@@ -63,6 +80,7 @@ export function usePointing(): Pointing {
     }),
     fovDeg: INITIAL_FOV_DEG,
   });
+  const [setAttitude] = useState(() => createAttitudeSetter(skyCamera));
 
   const handleSample = useEffectEvent((sample: MotionSample) => {
     const previousState = filterStateRef.current;
@@ -74,10 +92,13 @@ export function usePointing(): Pointing {
           alignedOffsetDeg ?? 0,
         );
     filterStateRef.current = state;
-    skyCamera.setAttitude(computeTrueAttitude(state));
-    if (state.status !== previousState?.status) setStatus(state.status);
-    if (state.isAligned && state.offsetDeg !== previousState?.offsetDeg) {
-      saveCalibration(state.offsetDeg, "moon");
+    setAttitude(computeTrueAttitude(state));
+    if (state.status === previousState?.status) return;
+
+    setStatus(state.status);
+    // The compass may have returned from a disturbance, which changes its offset from the sky.
+    if (state.isAligned && state.status === "tracking") {
+      saveCalibration(computeCompassOffsetDeg(state), "moon");
     }
   });
 
@@ -105,7 +126,7 @@ export function usePointing(): Pointing {
     alignHeading(trueAzDeg) {
       if (!filterStateRef.current) return;
       filterStateRef.current = alignOrientation(filterStateRef.current, trueAzDeg);
-      saveCalibration(filterStateRef.current.offsetDeg, "moon");
+      saveCalibration(computeCompassOffsetDeg(filterStateRef.current), "moon");
     },
     recalibrateHeading() {
       if (!filterStateRef.current) return;

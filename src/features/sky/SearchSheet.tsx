@@ -1,1 +1,0 @@
-export { TargetSearchSheet as SearchSheet } from "./TargetSearchSheet";
