@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
 
 import { Notice } from "@/components/Notice";
 import type { TextAction } from "@/components/TextButton";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 
 import type { CameraBackground, CameraFailure } from "./useCameraBackground";
 import type { MotionFailure, Pointing } from "./usePointing";
@@ -33,10 +32,7 @@ export function PointingNotices({
   background,
   fallbackAdvice,
 }: PointingNoticesProps): ReactNode {
-  const [openSettings] = useAsyncAction(
-    () => Linking.openSettings(),
-    "Settings could not be opened.",
-  );
+  const openSettings = useOpenSystemSettings();
 
   function createAction(
     failure: MotionFailure | CameraFailure,
