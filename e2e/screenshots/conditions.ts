@@ -1,6 +1,7 @@
 import type { Scenario } from "../../dev/scenario";
 import { createSite } from "../../test/support/sites";
 import { test, type AppDriver } from "../support/fixtures";
+import { scrollBy } from "../support/navigation";
 
 const TROMSO = createSite({ name: "Tromsø", lat: 69.66, lon: 18.82, tz: "Europe/Oslo" });
 const FRANKFURT = createSite({
@@ -39,8 +40,12 @@ async function scrollToSection(app: AppDriver, name: string) {
 async function saveWholeScreen(app: AppDriver, name: string) {
   await app.getText("Updated just now").waitFor();
   await app.saveScreenshot(name);
+  await scrollBy(app, 380);
+  await app.saveScreenshot(`${name}-hours`);
   await scrollToSection(app, "Moon");
   await app.saveScreenshot(`${name}-moon`);
+  await scrollToSection(app, "Twilight");
+  await app.saveScreenshot(`${name}-twilight`);
 }
 
 test("conditions sample", async ({ app }) => {

@@ -16,10 +16,13 @@ export function isBeyondForecast(todayDate: string, date: string): boolean {
   return countDaysBetween(todayDate, date) >= FORECAST_NIGHT_COUNT;
 }
 
-/** Returns the days to request for the night of `date`; the minimum if no request reaches it. */
+/**
+ * Returns the days to request for the night of `date`. A later night in reach takes the whole week,
+ * so that stepping through the nights costs one request.
+ */
 export function getForecastDayCount(todayDate: string, date: string): number {
-  if (isBeyondForecast(todayDate, date)) return MIN_FORECAST_DAY_COUNT;
-  return MIN_FORECAST_DAY_COUNT + Math.max(0, countDaysBetween(todayDate, date));
+  const isLaterNightInReach = date > todayDate && !isBeyondForecast(todayDate, date);
+  return isLaterNightInReach ? MAX_FORECAST_DAY_COUNT : MIN_FORECAST_DAY_COUNT;
 }
 
 /**

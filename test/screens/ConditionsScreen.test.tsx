@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useEffect } from "react";
 import { RefreshControl } from "react-native";
 
 import { ConditionsScreen } from "@/screens/ConditionsScreen";
 import type { ForecastReading } from "@/services/forecastSource";
 import { parseForecastResponse } from "@/services/openMeteoResponse";
+import { useNight } from "@/state/NightContext";
 
 import type { Scenario } from "../../dev/scenario";
 import { createHourSequence } from "../support/forecastHours";
@@ -151,10 +153,13 @@ describe("missing and old forecasts", () => {
   });
 
   test("reports a date beyond the forecast", async () => {
-    await renderApp();
-    for (let index = 0; index < 8; index++) await pressButton("Next night");
+    function LaterNightConditions() {
+      const { selectDate } = useNight();
+      useEffect(() => selectDate("2027-10-15"), [selectDate]);
+      return <ConditionsScreen />;
+    }
 
-    await openTab("Conditions");
+    await renderScreen(LaterNightConditions, await createTestServices());
 
     expect(await screen.findByText("Too far ahead")).toBeOnTheScreen();
   });

@@ -48,12 +48,12 @@ test("removes hours from scoringHours, but not from hours, at 24 h", async () =>
   expect(getState().hours).toHaveLength(71);
 });
 
-test("requests as many days as the selected night needs", async () => {
+test("requests the week when a later night is selected", async () => {
   const { fetchForecast, getState } = await renderObserver();
 
   await act(async () => getState().selectDate("2027-10-10"));
 
-  expect(fetchForecast).toHaveBeenLastCalledWith(SITES[0], 5);
+  expect(fetchForecast).toHaveBeenLastCalledWith(SITES[0], 8);
 });
 
 test("requests the week until its last consumer is removed", async () => {

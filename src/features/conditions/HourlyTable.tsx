@@ -16,7 +16,7 @@ import { useTimeFormat } from "@/state/useTimeFormat";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { applyOpacity, type ColorName } from "@/theme/palettes";
 import type { TextVariant } from "@/theme/typography";
-import { createStylesHook, usePalette } from "@/theme/usePalette";
+import { createStylesHook, useIsRedMode, usePalette } from "@/theme/usePalette";
 import { interpolateLinear } from "@/utils/math";
 
 import { useHourSlots } from "./useHourSlots";
@@ -65,7 +65,9 @@ function CellText({ text, variant = "detail", color }: CellTextProps): ReactNode
 
 function CloudCell({ cloudPct }: { cloudPct: number | null }): ReactNode {
   const styles = useStyles();
-  const opacity = cloudPct === null ? 0 : interpolateLinear(0.1, 1, cloudPct / 100);
+  // Red text keeps 4.5:1 contrast only on a darker fill.
+  const maxOpacity = useIsRedMode() ? 0.5 : 1;
+  const opacity = cloudPct === null ? 0 : interpolateLinear(0.1, maxOpacity, cloudPct / 100);
   return (
     <View style={[styles.cell, { backgroundColor: applyOpacity(usePalette().muted, opacity) }]}>
       <CellText
@@ -150,9 +152,16 @@ export function HourlyTable(): ReactNode {
 
 const useStyles = createStylesHook((palette) => ({
   card: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
-  row: { gap: 2, paddingVertical: 1.5, paddingLeft: SPACING.sm, borderRadius: RADIUS.cell },
-  currentRow: { backgroundColor: palette.accentFill },
-  timeCell: { flex: 1.6, gap: 5 },
+  row: {
+    gap: 2,
+    paddingVertical: 0.5,
+    paddingLeft: SPACING.sm,
+    borderRadius: RADIUS.cell,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  currentRow: { borderColor: palette.accentBorder, backgroundColor: palette.leadCard },
+  timeCell: { flex: 1.8, gap: 5 },
   cell: { flex: 1, minHeight: 27, alignItems: "center", justifyContent: "center", borderRadius: 6 },
   marker: { width: 3, height: 24, borderRadius: RADIUS.pill },
   clearMarker: { backgroundColor: palette.good },

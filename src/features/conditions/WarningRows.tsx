@@ -39,7 +39,8 @@ export function WarningRows({ range }: { range: Interval }): ReactNode {
   if (!dew && !rain && !gusts) return null;
 
   function formatStart(startMs: number): string {
-    return `from ${startMs === progressMs ? "now" : formatTime(startMs)}`;
+    if (startMs > range.startMs) return `from ${formatTime(startMs)}`;
+    return startMs === progressMs ? "from now" : "from dusk";
   }
 
   return (
