@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import type { Night } from "@/astronomy/night";
 import { TWILIGHT_ALTITUDES_DEG, type TwilightStage } from "@/astronomy/twilight";
@@ -12,7 +13,6 @@ import { useTimeFormat } from "@/state/useTimeFormat";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { usePalette } from "@/theme/usePalette";
 import { sumDurationHours } from "@/utils/intervals";
-import { StyleSheet } from "react-native";
 
 import { SunCurve } from "./SunCurve";
 
