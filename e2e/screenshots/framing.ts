@@ -45,3 +45,36 @@ test("framing with a photograph", async ({ app }) => {
   await app.pressButton(/^Change rig/);
   await app.saveScreenshot("framing-rigs");
 });
+
+test("framing without a photograph", async ({ app }) => {
+  await app.launch({ rows: { rigs: RIGS }, states: { billing: "active" } });
+  await openFraming(app, "Sh2-119");
+  await selectRig(app, /Samyang/);
+  await app.saveScreenshot("framing-chart-135mm");
+  await app.pressButton("Back");
+  await app.saveScreenshot("framing-discard");
+  await app.pressButton("Discard changes");
+  await app.pressButton("Back");
+  await openFraming(app, "NGC 5005");
+  await selectRig(app, /EdgeHD/);
+  await app.pressButton("Best fit");
+  await app.saveScreenshot("framing-chart-2800mm");
+});
+
+test("mosaic", async ({ app }) => {
+  await app.launch({ rows: { rigs: RIGS }, states: { billing: "active" } });
+  await openFraming(app, "North America Nebula");
+  await app.pressButton("Mosaic");
+  await app.pressButton("Add a column");
+  await app.saveScreenshot("framing-mosaic-editor");
+  await app.pressButton("Done");
+  await selectRig(app, /EdgeHD/);
+  await app.pressButton("Mosaic");
+  await app.pressButton(/^Suggested/);
+  await app.pressButton("Done");
+  await app.pressButton("Save");
+  await app.saveScreenshot("framing-mosaic-saved");
+  await app.page.evaluate(() => globalThis.devServices.billing.setState("lapsed"));
+  await app.getText(/^Saved\./).waitFor({ state: "hidden" });
+  await app.saveScreenshot("framing-mosaic-lapsed");
+});

@@ -118,9 +118,7 @@ function PositionAngles({ targets }: Pick<SendSheetProps, "targets">): ReactNode
           <AppText variant="caption">Top of the frame, east of north</AppText>
         </Column>
         {isSingleTarget && (
-          <AppText variant="title" color="value">
-            {formatPositionAngle(targets[0].frame.paDeg)}
-          </AppText>
+          <AppText variant="readout">{formatPositionAngle(targets[0].frame.paDeg)}</AppText>
         )}
       </Row>
       {!isSingleTarget && (

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
-import { Slider } from "@/components/Slider";
 import { Row } from "@/components/Stack";
 import { SubscriberGate } from "@/components/SubscriberGate";
 import { useShowToast } from "@/components/Toast";
@@ -14,6 +13,7 @@ import { isMosaic } from "@/planning/mosaic";
 import { computeBestFitPaDeg } from "@/planning/rigFit";
 import { SPACING } from "@/theme/metrics";
 
+import { AngleSlider } from "./AngleSlider";
 import { SINGLE_PANEL_GRID } from "./frameDraft";
 import { PoseReadout } from "./PoseReadout";
 import type { FrameEditor } from "./useFrameEditor";
@@ -50,17 +50,7 @@ export function FrameControls({
   return (
     <>
       <PoseReadout store={store} onEditAngle={onEditAngle} />
-      <Slider
-        label="Rotate the frame"
-        hasRuler
-        minimumValue={0}
-        maximumValue={359}
-        step={1}
-        value={draft.paDeg}
-        onValueChange={(paDeg) => store.previewPose({ paDeg })}
-        onSlidingComplete={(paDeg) => store.commitChanges({ paDeg })}
-        style={styles.slider}
-      />
+      <AngleSlider store={store} paDeg={draft.paDeg} />
       <Row gap="sm" align="stretch" canWrap>
         <Chip
           label="Single"
@@ -119,8 +109,6 @@ export function ReadOnlyControls({
 }
 
 const styles = StyleSheet.create({
-  // The slider's touch area is taller than its ruler, so it needs no gap of its own.
-  slider: { marginVertical: -SPACING.sm, marginHorizontal: -SPACING.sm },
   chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   sendButton: { flexGrow: 3 },
 });

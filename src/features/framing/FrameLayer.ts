@@ -7,6 +7,7 @@ import { combineRotations, invertRotation, type Vector } from "@/astronomy/vecto
 import type { FieldOfView } from "@/models/rig";
 import { computeJ2000ToFrameRotation, IDENTITY_POSE, type FramePose } from "@/planning/framePose";
 import {
+  computeMosaicFieldOfView,
   computeMosaicPanels,
   computePanelCorners,
   isMosaic,
@@ -24,6 +25,7 @@ import { skyColors } from "@/theme/skyColors";
 
 import type { DraftStore } from "./draftStore";
 import type { FrameDraft } from "./frameDraft";
+import { createMaskMesh } from "./maskMesh";
 import { computeHandle, HANDLE_LENGTH, projectFrameCenter } from "./screenGeometry";
 
 /** Everything about a frame's outline except its pose. */
@@ -80,7 +82,8 @@ function listPanelNumbers(projection: Projection, panelCenters: readonly Vector[
 
 /** The outline is built once, in the frame's own axes. A change of pose updates one uniform. */
 function createFrameLayer(scene: SkyScene, store: DraftStore, shape: FrameShape): SkyLayer {
-  const panels = computeMosaicPanels({ ...shape, ...IDENTITY_POSE }, shape);
+  const geometry = { ...shape, ...IDENTITY_POSE };
+  const panels = computeMosaicPanels(geometry, shape);
   const panelCenters = isMosaic(shape) ? panels.map(convertEquatorialToVector) : [];
   const edges = panels.flatMap((panel) => {
     const corners = computePanelCorners(panel, shape).map(convertEquatorialToVector);
@@ -89,6 +92,7 @@ function createFrameLayer(scene: SkyScene, store: DraftStore, shape: FrameShape)
 
   const frameToView = new Matrix3();
   const uniforms = { ...scene.uniforms, uJ2000ToView: { value: frameToView } };
+  const mask = createMaskMesh(uniforms, computeMosaicFieldOfView(geometry, shape), isMosaic(shape));
   const width = isMosaic(shape) ? 1.1 : 1.6;
   // The dark casing keeps the outline visible over a bright picture, also in red mode.
   const outlines = [
@@ -99,7 +103,7 @@ function createFrameLayer(scene: SkyScene, store: DraftStore, shape: FrameShape)
 
   return {
     order: "overlay",
-    objects: [...outlines, marks.mesh],
+    objects: [mask, ...outlines, marks.mesh],
     update({ projection }) {
       const draft = store.getLiveDraft();
       const frameToJ2000 = invertRotation(computeJ2000ToFrameRotation(draft));

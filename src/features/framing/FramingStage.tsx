@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Column } from "@/components/Stack";
 import { formatPositionAngle } from "@/formats/coordinates";
-import { getObjectTitle } from "@/formats/objectText";
+import { formatObjectSize, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
 import { FieldStarLayer } from "@/renderer/layers/FieldStarLayer";
@@ -28,11 +28,15 @@ interface FramingStageProps {
   onSelectRig(): void;
 }
 
-const GESTURE_HINT = "Drag the frame to move\nTwist to rotate";
+function formatHint(dso: Dso, hasPicture: boolean, editor: FrameEditor): string | undefined {
+  if (!hasPicture) return `No photograph\nSize: ${formatObjectSize(dso)}`;
+  const isUntouched = !editor.savedFrame && !editor.hasUnsavedChanges;
+  return isUntouched ? "Drag the frame to move\nTwist to rotate" : undefined;
+}
 
 /** The frame on the sky in J2000, north up and east left, under the screen's header. */
 export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): ReactNode {
-  const { store, draft, isReadOnly, savedFrame, hasUnsavedChanges } = editor;
+  const { store, draft, isReadOnly } = editor;
   const { camera, canvasHeight, trackClearArea, fitFrame } = useFramingCamera(dso, editor);
   const { obstacles, trackObstacle } = useObstacles();
   const gesture = useMemo(() => createFrameGesture(camera, store), [camera, store]);
@@ -72,10 +76,7 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
       </View>
       <View onLayout={trackClearArea} style={styles.clearArea} />
       <View onLayout={trackObstacle("markers")} style={styles.markers}>
-        <ViewMarkers
-          camera={camera}
-          hint={savedFrame || hasUnsavedChanges ? undefined : GESTURE_HINT}
-        />
+        <ViewMarkers camera={camera} hint={formatHint(dso, hasPicture, editor)} />
       </View>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from "react";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
@@ -6,18 +7,24 @@ import { AppText } from "@/components/AppText";
 import { ChartLabel } from "@/components/ChartLabel";
 import { Column, Row } from "@/components/Stack";
 import type { SkyCamera } from "@/renderer/skyCamera";
-import { GUTTER, SPACING } from "@/theme/metrics";
+import { GUTTER, RADIUS, SPACING } from "@/theme/metrics";
+import { applyOpacity } from "@/theme/palettes";
 import { createStylesHook, usePalette } from "@/theme/usePalette";
 
 import { computeScaleBar, MAX_SCALE_BAR_WIDTH } from "./scaleBar";
 
 /** The scale bar and the north and east markers, with `hint` between them. */
 export function ViewMarkers({ camera, hint }: { camera: SkyCamera; hint?: string }): ReactNode {
+  const palette = usePalette();
   const styles = useStyles();
   return (
-    <Row align="flex-end" gap="sm" style={styles.row}>
+    <Row align="flex-end" justify="space-between" style={styles.row}>
+      <LinearGradient
+        colors={[applyOpacity(palette.background, 0), palette.glass]}
+        style={styles.scrim}
+      />
       <ScaleMarker camera={camera} />
-      <AppText variant="caption" align="center" style={styles.hint}>
+      <AppText variant="caption" color="body" align="center" style={styles.hint}>
         {hint}
       </AppText>
       <DirectionMarker />
@@ -74,6 +81,14 @@ function DirectionMarker(): ReactNode {
 const useStyles = createStylesHook((palette) => ({
   row: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   marker: { width: MAX_SCALE_BAR_WIDTH },
-  hint: { flex: 1 },
+  // It continues behind the rounded corners of the controls.
+  scrim: { position: "absolute", top: -2 * SPACING.xl, bottom: -RADIUS.sheet, left: 0, right: 0 },
+  // Out of the layout flow, so that the view keeps its size when the hint disappears.
+  hint: {
+    position: "absolute",
+    bottom: SPACING.md,
+    left: GUTTER + MAX_SCALE_BAR_WIDTH,
+    right: GUTTER + MAX_SCALE_BAR_WIDTH,
+  },
   bar: { height: 5, marginBottom: 5, borderWidth: 1, borderTopWidth: 0, borderColor: palette.body },
 }));
