@@ -1,27 +1,9 @@
-import { createRig } from "../../test/support/rigs";
-import { test, type AppDriver } from "../support/fixtures";
-import { openFraming } from "../support/framing";
-
-const RIGS = [
-  createRig(),
-  createRig({ id: "lens", name: "Samyang 135", focalMm: 135, apertureMm: 67, isActive: false }),
-  createRig({
-    id: "sct",
-    name: "EdgeHD 11 + ASI2600MC Pro",
-    focalMm: 2800,
-    apertureMm: 280,
-    isActive: false,
-  }),
-];
-
-async function selectRig(app: AppDriver, name: RegExp) {
-  await app.pressButton(/^Change rig/);
-  await app.page.getByRole("dialog").getByRole("button", { name }).tap();
-  await app.page.waitForTimeout(2500);
-}
+import { test } from "../support/fixtures";
+import { launchWithRigs, openFraming, selectRig } from "../support/framing";
+import { waitUntilIdle } from "../support/sky";
 
 test("framing with a photograph", async ({ app }) => {
-  await app.launch({ rows: { rigs: RIGS } });
+  await launchWithRigs(app);
   await openFraming(app, "Andromeda Galaxy");
   await app.saveScreenshot("framing-opened");
   await app.pressButton("Best fit");
@@ -38,37 +20,38 @@ test("framing with a photograph", async ({ app }) => {
   await app.pressButton("Set angle");
   await app.saveScreenshot("framing-angle-invalid");
   await app.pressButton("Close");
-  await selectRig(app, /Samyang/);
+  await selectRig(app, "Samyang");
   await app.saveScreenshot("framing-135mm");
-  await selectRig(app, /EdgeHD/);
+  await selectRig(app, "EdgeHD");
   await app.saveScreenshot("framing-2800mm");
   await app.pressButton(/^Change rig/);
   await app.saveScreenshot("framing-rigs");
 });
 
 test("framing without a photograph", async ({ app }) => {
-  await app.launch({ rows: { rigs: RIGS }, states: { billing: "active" } });
+  await launchWithRigs(app, { billing: "active" });
   await openFraming(app, "Sh2-119");
-  await selectRig(app, /Samyang/);
+  await selectRig(app, "Samyang");
   await app.saveScreenshot("framing-chart-135mm");
   await app.pressButton("Back");
   await app.saveScreenshot("framing-discard");
   await app.pressButton("Discard changes");
   await app.pressButton("Back");
   await openFraming(app, "NGC 5005");
-  await selectRig(app, /EdgeHD/);
+  await selectRig(app, "EdgeHD");
   await app.pressButton("Best fit");
   await app.saveScreenshot("framing-chart-2800mm");
 });
 
 test("mosaic", async ({ app }) => {
-  await app.launch({ rows: { rigs: RIGS }, states: { billing: "active" } });
+  await launchWithRigs(app, { billing: "active" });
   await openFraming(app, "North America Nebula");
   await app.pressButton("Mosaic");
   await app.pressButton("Add a column");
+  await waitUntilIdle(app.page);
   await app.saveScreenshot("framing-mosaic-editor");
   await app.pressButton("Done");
-  await selectRig(app, /EdgeHD/);
+  await selectRig(app, "EdgeHD");
   await app.pressButton("Mosaic");
   await app.pressButton(/^Suggested/);
   await app.pressButton("Done");

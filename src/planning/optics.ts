@@ -25,18 +25,6 @@ export function computeFieldOfView(optics: Optics): FieldOfView {
   };
 }
 
-function computeSubtendedArcmin(nominalArcmin: number): number {
-  return 2 * Math.atan(nominalArcmin / ARCMIN_PER_RADIAN / 2) * ARCMIN_PER_RADIAN;
-}
-
-/** Returns the angles that a nominal field subtends on the sky: 4% less for 36 mm at 50 mm. */
-export function computeExactFieldOfView(fieldOfView: FieldOfView): FieldOfView {
-  return {
-    widthArcmin: computeSubtendedArcmin(fieldOfView.widthArcmin),
-    heightArcmin: computeSubtendedArcmin(fieldOfView.heightArcmin),
-  };
-}
-
 /** Returns arcseconds per pixel. */
 export function computeImageScale(rig: Pick<Rig, "focalMm" | "reducer" | "pixelUm">): number {
   return (ARCSEC_PER_MILLIRADIAN * rig.pixelUm) / computeEffectiveFocalMm(rig);

@@ -32,7 +32,11 @@ import { computeHandle, HANDLE_LENGTH, projectFrameCenter } from "./screenGeomet
 type FrameShape = Omit<FrameGeometry, keyof FramePose> & FieldOfView;
 
 const COLOR = parseColor(skyColors.selection);
-const PANEL_NUMBER_STYLE: LabelStyle = { font: "body", fontSize: 13, color: COLOR };
+const PANEL_NUMBER_STYLE: LabelStyle = {
+  font: "body",
+  fontSize: 13,
+  color: parseColor(skyColors.starLabel),
+};
 
 // The knob is at the origin and its stem runs along -x. vParameters.x selects the centre mark.
 const MARK_FRAGMENT_SHADER = /* glsl */ `

@@ -28,6 +28,9 @@ interface FramingStageProps {
   onSelectRig(): void;
 }
 
+/** Shows stars of magnitude 11 in the view of a 135 mm lens, where the dome stops at 9. */
+const EXTRA_DEPTH_MAG = 2;
+
 function formatHint(dso: Dso, hasPicture: boolean, editor: FrameEditor): string | undefined {
   if (!hasPicture) return `No photograph\nSize: ${formatObjectSize(dso)}`;
   const isUntouched = !editor.savedFrame && !editor.hasUnsavedChanges;
@@ -51,21 +54,24 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
 
   return (
     <Column isFlexible>
-      <View style={[styles.canvas, { height: canvasHeight }]}>
-        <SkyView
-          label={`${getObjectTitle(dso)} with your frame at ${formatPositionAngle(draft.paDeg)}`}
-          camera={camera}
-          obstacles={obstacles}
-          gesture={isReadOnly ? undefined : gesture}
-        >
-          <PictureLayer />
-          {!hasPicture && <TargetLayer dso={dso} />}
-          <StarLayer />
-          <FieldStarLayer />
-          <DeepSkyLayer objects={neighbours} />
-          <FrameLayer store={store} shape={draft} />
-        </SkyView>
-      </View>
+      {canvasHeight > 0 && (
+        <View style={[styles.canvas, { height: canvasHeight }]}>
+          <SkyView
+            label={`${getObjectTitle(dso)} with your frame at ${formatPositionAngle(draft.paDeg)}`}
+            camera={camera}
+            extraDepthMag={EXTRA_DEPTH_MAG}
+            obstacles={obstacles}
+            gesture={isReadOnly ? undefined : gesture}
+          >
+            <PictureLayer />
+            {!hasPicture && <TargetLayer dso={dso} />}
+            <StarLayer />
+            <FieldStarLayer />
+            <DeepSkyLayer objects={neighbours} />
+            <FrameLayer store={store} shape={draft} />
+          </SkyView>
+        </View>
+      )}
       <View onLayout={trackObstacle("header")}>
         <FramingHeader
           dso={dso}

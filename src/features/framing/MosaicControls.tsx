@@ -43,7 +43,6 @@ export function MosaicControls({
           label="Total field"
           value={formatFieldOfView(computeMosaicFieldOfView(draft, draft))}
         />
-        <Fact label="Overlap" value={`${draft.overlapPct}%`} />
       </Row>
       <Row gap="sm" style={styles.overlapRow}>
         <AppText variant="caption" aria-hidden>
@@ -58,6 +57,9 @@ export function MosaicControls({
           onValueChange={(overlapPct) => store.commitChanges({ overlapPct })}
           style={styles.slider}
         />
+        <AppText variant="bodyStrong" color="value" align="right" style={styles.overlapValue}>
+          {draft.overlapPct}%
+        </AppText>
       </Row>
       <Row gap="sm" canWrap>
         <PanelStepper
@@ -123,9 +125,11 @@ function PanelStepper({ noun, count, onChange }: PanelStepperProps): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
+  // With this the panel is as tall as with `FrameControls`, so the sky does not move.
   facts: { minHeight: 42 },
   overlapRow: { marginVertical: -SPACING.sm },
   slider: { flex: 1 },
+  overlapValue: { minWidth: 36 },
   stepper: {
     flexGrow: 1,
     borderRadius: RADIUS.control,

@@ -26,11 +26,11 @@ const FRAGMENT_SHADER = /* glsl */ `
     float level = length(point / radii);
 
     float evenGlow = 0.4 * exp(-0.9 * level * level);
-    float concentratedGlow = 0.75 * exp(-2.2 * level) + 0.5 * exp(-40.0 * level * level);
+    float concentratedGlow = 0.9 * exp(-1.8 * level) + 0.5 * exp(-40.0 * level * level);
     float glow = mix(evenGlow, concentratedGlow, vParameters.z) * (1.0 - smoothstep(0.5, 1.0, level));
 
     float edge = level * (level - 1.0) / length(point / (radii * radii));
-    vec3 color = mix(uCoreColor, vColor.rgb, smoothstep(0.0, 0.6, level));
+    vec3 color = mix(vColor.rgb, uCoreColor, smoothstep(0.25, 0.7, glow));
     gl_FragColor = encodeLight(color * (glow + 0.45 * computeStroke(edge, 1.0)));
   }
 `;

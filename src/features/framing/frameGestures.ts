@@ -7,7 +7,7 @@ import {
 
 import { roundPositionAngle } from "@/formats/coordinates";
 import type { SkyCamera } from "@/renderer/skyCamera";
-import { createPinchGesture } from "@/renderer/skyGestures";
+import { createPinchGesture, TOUCH_SLOP } from "@/renderer/skyGestures";
 import { clamp, DEGREES_PER_RADIAN } from "@/utils/math";
 
 import type { DraftStore } from "./draftStore";
@@ -35,20 +35,21 @@ function commitGesture(store: DraftStore): void {
 }
 
 function createDragGesture(camera: SkyCamera, store: DraftStore): PanGesture {
-  let target: DragTarget = "view";
+  // The worklets Babel plugin gives each callback its own copy of a variable, so this is an object.
+  const drag: { target: DragTarget } = { target: "view" };
   return Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
-    .minDistance(6)
+    .minDistance(TOUCH_SLOP)
     .onBegin((point) => {
       camera.stopAnimation();
-      target = findDragTarget(camera.getProjection(), store.getLiveDraft(), point);
+      drag.target = findDragTarget(camera.getProjection(), store.getLiveDraft(), point);
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-      if (numberOfPointers > 1) target = "view";
+      if (numberOfPointers > 1) drag.target = "view";
       const projection = camera.getProjection();
       const pose = store.getLiveDraft();
-      switch (target) {
+      switch (drag.target) {
         case "handle":
           return store.previewPose({ paDeg: computePaDegTowards(projection, pose, { x, y }) });
         case "frame":

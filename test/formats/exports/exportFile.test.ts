@@ -133,6 +133,11 @@ describe("plain text export", () => {
     ]);
   });
 
+  it("omits the field of a target without a rig", () => {
+    const target = { ...createTarget(), fieldOfView: { widthArcmin: 0, heightArcmin: 0 } };
+    expect(exportText("text", target)).not.toContain("Field");
+  });
+
   it("separates targets with a blank line", () => {
     expect(exportText("text", createTarget(), createTarget()).split("\n\n")).toHaveLength(2);
   });
