@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { getMoonPhaseName } from "@/astronomy/moon";
+import { createMoonSeparationFunction, getMoonPhaseName } from "@/astronomy/moon";
+import { computeTargetPath } from "@/astronomy/targetPath";
 import { AltitudeChart } from "@/components/AltitudeChart";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -15,8 +16,7 @@ import { Row } from "@/components/Stack";
 import { formatMoonTimes } from "@/formats/moonText";
 import { formatDegrees, formatPercent } from "@/formats/quantities";
 import { formatDateWithYear, formatHours } from "@/formats/time";
-import { computeVisibility } from "@/planning/visibility";
-import { useActiveSite, useNight } from "@/state/NightContext";
+import { useNight } from "@/state/NightContext";
 import { useTimeFormat } from "@/state/useTimeFormat";
 
 import type { TargetYear } from "./useTargetYear";
@@ -30,13 +30,16 @@ interface NightSheetProps {
 
 export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightSheetProps): ReactNode {
   const navigation = useNavigation();
-  const { horizon } = useActiveSite();
   const { selectDate } = useNight();
   const { formatTime, formatForeignZone } = useTimeFormat();
   const { dso, nights } = year;
   const night = nights[nightIndex];
   const { usableHours, moonFreeHours, isNauticalOnly } = year.summary.nights[nightIndex];
-  const { transitMs, usablePeakAltDeg } = computeVisibility(dso, night, horizon);
+  const { transitMs, raDeg, decDeg } = computeTargetPath(dso, night);
+  const computeMoonSeparationDeg = createMoonSeparationFunction(
+    night.ephemeris,
+    night.solarMidnightMs,
+  );
   const zoneName = formatForeignZone(night.solarMidnightMs);
 
   function showOnTonight(): void {
@@ -69,10 +72,7 @@ export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightShee
       <Row justify="space-between" gap="md" canWrap>
         <Fact label="Usable" value={formatHours(usableHours)} />
         <Fact label="Moon-free" value={formatHours(moonFreeHours)} />
-        <Fact
-          label="Highest"
-          value={usablePeakAltDeg === null ? "–" : formatDegrees(usablePeakAltDeg)}
-        />
+        <Fact label="To Moon" value={formatDegrees(computeMoonSeparationDeg(raDeg, decDeg))} />
         <Fact label="Transit" value={formatTime(transitMs)} />
       </Row>
       <AltitudeChart target={dso} night={night} />
