@@ -1,5 +1,6 @@
 import { buildCatalog } from "./catalog/buildCatalog";
 import { buildEquipment } from "./equipment/buildEquipment";
+import { buildLandmarkAtlas } from "./pictures/buildLandmarkAtlas";
 import { buildPictures } from "./pictures/buildPictures";
 import { buildPlaces } from "./places/buildPlaces";
 import { buildStars } from "./sky/buildStars";
@@ -11,6 +12,7 @@ const BUILD_STEPS: Record<string, BuildStep> = {
   catalog: buildCatalog,
   places: buildPlaces,
   pictures: buildPictures,
+  landmarks: buildLandmarkAtlas,
   equipment: buildEquipment,
   stars: buildStars,
   textures: buildTextures,
