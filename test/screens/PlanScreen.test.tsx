@@ -1,0 +1,180 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { listProjects } from "@/storage/projectRepository";
+import { listSchedules } from "@/storage/scheduleRepository";
+
+import type { Scenario } from "../../dev/scenario";
+import {
+  createBlock,
+  createFavourites,
+  createLoggedHours,
+  createProject,
+  createSchedule,
+  createScheduleRows,
+} from "../support/projects";
+import { openTab, pressButton, renderApp, restartApp, typeText } from "../support/renderApp";
+import { createRig, createSavedFrame } from "../support/rigs";
+import { createSite } from "../support/sites";
+
+const TWO_BLOCK_ROWS = createScheduleRows({
+  blocks: [createBlock("NGC 7000", "21:00", "23:00"), createBlock("M 31", "23:00", "04:00")],
+});
+
+async function openPlan(scenario?: Scenario) {
+  const services = await renderApp(scenario);
+  await openTab("Plan");
+  return services;
+}
+
+async function pickTarget(title: string) {
+  await typeText("Name or catalogue number", title);
+  await pressButton(new RegExp(`^${title}`));
+}
+
+describe("a new schedule", () => {
+  test("uses favourites and open projects, and survives a restart", async () => {
+    const services = await openPlan({
+      rows: {
+        favourites: createFavourites(["NGC 7000"]),
+        projects: [createProject({ dsoId: "IC 1805" })],
+      },
+    });
+    await pressButton("Schedule tonight");
+    await restartApp(services);
+    await openTab("Plan");
+    await screen.findByText("Night schedule · 7 h");
+    expect(screen.getByText("North America 21:00–23:45, then Heart until 04:00")).toBeOnTheScreen();
+  });
+
+  test("uses top targets that fit the rig when there are no favourites", async () => {
+    const { userDatabase } = await openPlan({ rows: { rigs: [createRig({ focalMm: 2000 })] } });
+    await pressButton("Schedule tonight");
+    const [{ blocks }] = await listSchedules(userDatabase);
+    expect(blocks.map(({ dsoId }) => dsoId)).not.toContain("M 31");
+  });
+
+  test("points to the next clear night when there is no clear time", async () => {
+    await openPlan();
+    for (let nightCount = 0; nightCount < 3; nightCount++) await pressButton("Next night");
+    expect(await screen.findByText(/The next clear night is Tue 12 Oct/)).toBeOnTheScreen();
+  });
+
+  test("points to the next dark night when there is no darkness", async () => {
+    await openPlan({
+      now: "2027-06-21T17:00:00-06:00",
+      rows: { sites: [createSite({ lat: 60 })] },
+    });
+    expect(await screen.findByLabelText(/^Plan \w+ \d+ (Jul|Aug)$/)).toBeOnTheScreen();
+  });
+
+  test("states that it assumes a clear sky without a forecast", async () => {
+    await openPlan({ states: { forecast: "offline" } });
+    expect(await screen.findByText(/assumes a clear sky/)).toBeOnTheScreen();
+  });
+});
+
+describe("a stored schedule", () => {
+  test("gives an added target a block although it is lower than the others", async () => {
+    await openPlan({ rows: createScheduleRows(), states: { forecast: "clear" } });
+    await pressButton("Edit");
+    await pressButton("Add target");
+    await pickTarget("Eagle Nebula");
+    expect(
+      await screen.findByText("Eagle 20:15–21:15, then Andromeda until 05:30"),
+    ).toBeOnTheScreen();
+  });
+
+  test("is unchanged, with the reason, when a swapped-in target can have no block", async () => {
+    const { userDatabase } = await openPlan({ rows: createScheduleRows() });
+    await pressButton("Edit");
+    await pressButton("Swap Andromeda Galaxy");
+    await pickTarget("Eagle Nebula");
+    expect(await screen.findByText(/Eagle Nebula has no full clear hour/)).toBeOnTheScreen();
+    expect(await listSchedules(userDatabase)).toEqual([createSchedule()]);
+  });
+
+  test("swaps a target", async () => {
+    await openPlan({ rows: createScheduleRows() });
+    await pressButton("Edit");
+    await pressButton("Swap Andromeda Galaxy");
+    await pickTarget("Heart Nebula");
+    expect(await screen.findByText("Heart 21:00–04:00")).toBeOnTheScreen();
+  });
+
+  test("gives a removed target's time to the others", async () => {
+    await openPlan({ rows: TWO_BLOCK_ROWS });
+    await pressButton("Edit");
+    await pressButton("Remove North America Nebula");
+    expect(await screen.findByText("Andromeda 21:00–04:00")).toBeOnTheScreen();
+  });
+
+  test("moves a change of target by one slot", async () => {
+    await openPlan({ rows: TWO_BLOCK_ROWS });
+    await pressButton("Edit");
+    await pressButton("Change to Andromeda Galaxy later");
+    expect(await screen.findByText(/^North America 21:00–23:15/)).toBeOnTheScreen();
+  });
+
+  test("ends at the user's end time", async () => {
+    await openPlan({ rows: createScheduleRows() });
+    await pressButton("Edit");
+    await pressButton("Times");
+    await act(async () => fireEvent(screen.getByLabelText("End no later than"), "valueChange", 19));
+    await pressButton("Save times");
+    expect(await screen.findByText("Andromeda 21:00–01:00")).toBeOnTheScreen();
+  });
+
+  test("offers an update when cloud is forecast in a block", async () => {
+    await openPlan({
+      rows: createScheduleRows({ blocks: [createBlock("M 31", "20:15", "05:30")] }),
+    });
+    await pressButton("Update");
+    expect(await screen.findByText("Andromeda 21:00–04:00")).toBeOnTheScreen();
+  });
+
+  test("is sent in order, with its times and saved frames", async () => {
+    const { fileExchange } = await openPlan({
+      rows: { ...TWO_BLOCK_ROWS, frames: [createSavedFrame({ paDeg: 125 })] },
+    });
+    await pressButton("Send");
+    await pressButton("Share file");
+    expect(fileExchange.sharedFiles[0].text).toMatch(
+      /North America Nebula\nTime: 21:00–23:00\n.*PA 0°[^]*Andromeda Galaxy\nTime: 23:00–04:00\n.*PA 125°/,
+    );
+  });
+});
+
+describe("saved items", () => {
+  test("a favourite shows its usable hours tonight", async () => {
+    await openPlan({ rows: { favourites: createFavourites(["M 31"]) } });
+    expect(await screen.findByRole("button", { name: /Andromeda Galaxy/ })).toHaveTextContent(
+      /9\.5 htonight/,
+    );
+  });
+
+  test("a pro favourite is hidden after a lapse", async () => {
+    await openPlan({
+      states: { billing: "lapsed" },
+      rows: { favourites: createFavourites(["M 31", "NGC 5"]) },
+    });
+    await screen.findByText("Andromeda Galaxy");
+    expect(screen.queryByText("NGC 5")).toBeNull();
+  });
+
+  test("a project can still be changed after its frame is deleted", async () => {
+    const { userDatabase } = await openPlan({
+      rows: {
+        frames: [createSavedFrame()],
+        projects: [createProject({ frameId: "m31-frame" })],
+        loggedHours: [createLoggedHours()],
+      },
+    });
+    await pressButton("Delete frame of Andromeda Galaxy");
+    await pressButton("Delete frame");
+    await pressButton(/4 of 10 h/);
+    await pressButton("Mark finished");
+    expect(await listProjects(userDatabase)).toMatchObject([
+      { frameId: null, finishedAt: expect.any(String), log: [createLoggedHours()] },
+    ]);
+  });
+});
