@@ -8,7 +8,10 @@ import { scrollBy } from "../support/navigation";
 async function addTarget(app: AppDriver, title: string) {
   await app.pressButton("Add target");
   await app.typeText("Name or catalogue number", title);
-  await app.page.getByRole("dialog").getByRole("button", { name: title }).first().tap();
+  const dialog = app.page.getByRole("dialog");
+  await dialog.getByText("Andromeda Galaxy").waitFor({ state: "hidden" });
+  await dialog.getByRole("button", { name: title }).first().tap();
+  await dialog.waitFor({ state: "hidden" });
 }
 
 test("plan: empty and clouded out", async ({ app }) => {
@@ -27,6 +30,8 @@ test("plan: typical", async ({ app }) => {
   await app.launch({ rows: TYPICAL_PLAN_ROWS, states: { forecast: "clear" } });
   await app.openTab("Plan");
   await app.pressButton("Schedule tonight");
+  await app.getButton("Send").waitFor();
+  await scrollBy(app, -4000);
   await app.saveScreenshot("plan");
   await scrollBy(app, 700);
   await app.saveScreenshot("plan-lists");
@@ -44,6 +49,7 @@ test("plan: typical", async ({ app }) => {
   await app.saveScreenshot("plan-times");
   await app.pressButton("Close");
   await addTarget(app, "Eagle Nebula");
+  await app.getButton("Remove Eagle Nebula").waitFor();
   await app.pressButton("Done");
   await scrollBy(app, -4000);
   await app.saveScreenshot("plan-four-targets");

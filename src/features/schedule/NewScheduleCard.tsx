@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
@@ -42,7 +42,10 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
       blocks: createPlannedBlocks(await createBlocks(targets, conditions), targets),
     };
   }, [listOwnTargets, listTopTargets, conditions]);
-  const { latestValue: proposal, isPending } = useRequiredAsyncResult(createProposal);
+  // A hidden tab stays mounted, and would otherwise compete with the visible one for each frame.
+  const { latestValue: proposal, isPending } = useRequiredAsyncResult(
+    useIsFocused() ? createProposal : null,
+  );
   const { blocks = [], usesOwnTargets = hasOwnTargets } = proposal ?? {};
   const [storeProposal, isSaving] = useAsyncAction(() =>
     saveSchedule({ siteId: site.id, date: night.date, ...NO_LIMITS, blocks }),
@@ -56,7 +59,7 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
       : `The ${topText}, each at its highest. Add favourites to plan around your own.`;
   }
 
-  if (!isPending && blocks.length === 0) {
+  if (proposal?.blocks.length === 0) {
     return (
       <LeadCard
         label="Nothing to schedule"
