@@ -1,6 +1,7 @@
 import type { SavedFrame } from "@/models/frame";
 import type { LogEntry, ProjectWithLog } from "@/models/project";
-import { computeProjectProgress, countGridPanels } from "@/planning/projectProgress";
+import { isMosaic } from "@/planning/mosaic";
+import { computeProjectProgress } from "@/planning/projectProgress";
 
 import { formatPositionAngle } from "./coordinates";
 import { formatMosaicGrid } from "./rigText";
@@ -22,15 +23,15 @@ export function formatProjectStatus(project: ProjectWithLog): string {
   return remainingHours > 0 ? `${formatExactHours(remainingHours)} to go` : "Goal reached";
 }
 
-/** Formats as "FRA400 · PA 125°" or "FRA400 · 2 × 2 · PA 125°". */
+/** Formats as "PA 125° · FRA400" or "2 × 2 · PA 125° · FRA400". */
 export function formatFrameSummary(frame: SavedFrame): string {
-  const gridTexts = countGridPanels(frame) > 1 ? [formatMosaicGrid(frame)] : [];
-  return [frame.rigName, ...gridTexts, `PA ${formatPositionAngle(frame.paDeg)}`].join(" · ");
+  const gridTexts = isMosaic(frame) ? [formatMosaicGrid(frame)] : [];
+  return [...gridTexts, `PA ${formatPositionAngle(frame.paDeg)}`, frame.rigName].join(" · ");
 }
 
 /** Returns "Project" or "Project · 2 × 2 mosaic". */
 export function formatProjectKind(project: ProjectWithLog): string {
-  return countGridPanels(project) > 1 ? `Project · ${formatMosaicGrid(project)} mosaic` : "Project";
+  return isMosaic(project) ? `Project · ${formatMosaicGrid(project)} mosaic` : "Project";
 }
 
 /** Formats as "Panel 2" or "Panels 1, 2, 4". */

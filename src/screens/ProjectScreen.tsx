@@ -13,7 +13,7 @@ import { ProjectOutlook } from "@/features/projects/ProjectOutlook";
 import { getObjectTitle } from "@/formats/objectText";
 import { formatProjectKind } from "@/formats/projectText";
 import type { StackScreenProps } from "@/navigation/routes";
-import { countGridPanels } from "@/planning/projectProgress";
+import { isMosaic } from "@/planning/mosaic";
 import { useCatalog } from "@/state/CatalogContext";
 import { useProjects } from "@/state/ProjectsContext";
 
@@ -44,7 +44,7 @@ export function ProjectScreen({ navigation, route }: StackScreenProps<"Project">
     >
       <ProjectLeadCard project={project} dso={dso} />
       {!project.finishedAt && <ProjectOutlook project={project} dso={dso} />}
-      {countGridPanels(project) > 1 && <PanelProgress project={project} />}
+      {isMosaic(project) && <PanelProgress project={project} />}
       <ProjectLog project={project} />
       <ProjectActions project={project} dso={dso} />
     </ScrollScreen>

@@ -1,22 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
 import { DateStepper } from "@/components/NightStepper";
 import { Sheet } from "@/components/Sheet";
-import { Column, Row } from "@/components/Stack";
+import { Row } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import { createLogFormInput, logFormSchema } from "@/formats/projectForms";
 import { formatExactHours } from "@/formats/projectText";
 import type { LogEntry, ProjectWithLog } from "@/models/project";
-import { countGridPanels, isNightLogged, sumHours } from "@/planning/projectProgress";
+import { isMosaic } from "@/planning/mosaic";
+import { isNightLogged, sumHours } from "@/planning/projectProgress";
 import { useNight } from "@/state/NightContext";
 import { useProjects } from "@/state/ProjectsContext";
 
+import { PanelGrid } from "./PanelGrid";
 import { useLogDefaults } from "./useLogDefaults";
 
 interface LogNightSheetProps {
@@ -60,7 +61,6 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
   }
 
   const dateError = findDateError();
-  const isMosaic = countGridPanels(project) > 1;
   const footer = isConfirmingDiscard ? (
     <Row gap="sm" align="stretch">
       <Button label="Discard changes" variant="destructive" isFlexible onPress={onClose} />
@@ -97,21 +97,20 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
           {dateError}
         </AppText>
       )}
-      <Row gap="sm" align="flex-start" canWrap>
-        {scheduledEntry.panelHours.map((_, index) => (
-          <Column key={index} style={[styles.field, project.mosaicCols > 2 && styles.narrowField]}>
-            <FormField
-              control={control}
-              name={`panelHours.${index}`}
-              label={isMosaic ? `Panel ${index + 1}` : "Hours imaged"}
-              unit="h"
-              placeholder="0"
-              keyboardType="decimal-pad"
-              selectTextOnFocus
-            />
-          </Column>
-        ))}
-      </Row>
+      <PanelGrid
+        grid={project}
+        renderPanel={(index) => (
+          <FormField
+            control={control}
+            name={`panelHours.${index}`}
+            label={isMosaic(project) ? `Panel ${index + 1}` : "Hours imaged"}
+            unit={project.mosaicCols > 3 ? undefined : "h"}
+            placeholder="0"
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+          />
+        )}
+      />
       {scheduledHours > 0 && (
         <AppText variant="caption">
           You scheduled {formatExactHours(scheduledHours)} on this night.
@@ -120,8 +119,3 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: "45%" },
-  narrowField: { flexBasis: "30%" },
-});

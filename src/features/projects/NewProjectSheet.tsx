@@ -6,6 +6,7 @@ import { ListRow, RowGroup } from "@/components/ListRow";
 import { getObjectShortName } from "@/formats/objectText";
 import { formatFrameSummary } from "@/formats/projectText";
 import type { Dso } from "@/models/dso";
+import { isMosaic } from "@/planning/mosaic";
 import { countGridPanels } from "@/planning/projectProgress";
 import { useFrames } from "@/state/FramesContext";
 import { useProjects } from "@/state/ProjectsContext";
@@ -55,8 +56,8 @@ export function NewProjectSheet({ dso, onClose }: { dso: Dso; onClose(): void })
           {frames.map((frame) => (
             <ListRow
               key={frame.id}
-              icon={countGridPanels(frame) > 1 ? "grid-outline" : "scan-outline"}
-              title={countGridPanels(frame) > 1 ? "Saved mosaic" : "Saved frame"}
+              icon={isMosaic(frame) ? "grid-outline" : "scan-outline"}
+              title={isMosaic(frame) ? "Saved mosaic" : "Saved frame"}
               detail={formatFrameSummary(frame)}
               isSelected={frame.id === selectedFrame?.id}
               onPress={() => setSelectedFrame(frame)}

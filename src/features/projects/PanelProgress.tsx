@@ -1,79 +1,62 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Section } from "@/components/Card";
+import { Card, Section } from "@/components/Card";
 import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row } from "@/components/Stack";
 import { formatExactHours } from "@/formats/projectText";
 import type { ProjectWithLog } from "@/models/project";
 import { computeProjectProgress } from "@/planning/projectProgress";
 import { RADIUS, SPACING } from "@/theme/metrics";
-import { createStylesHook } from "@/theme/usePalette";
 
-/** A mosaic's panels in their grid, each filled to its share of the goal. */
+import { PanelGrid } from "./PanelGrid";
+
+/** Each panel of a mosaic against its share of the goal. */
 export function PanelProgress({ project }: { project: ProjectWithLog }): ReactNode {
   const { panelHours, panelGoalHours } = computeProjectProgress(project);
-  const { mosaicCols, mosaicRows } = project;
-  const cells = panelHours.map((hours, index) => (
-    <PanelCell key={index} panelNumber={index + 1} hours={hours} goalHours={panelGoalHours} />
-  ));
-  return (
-    <Section
-      title="Panels"
-      trailing={<AppText variant="caption">Goal {formatExactHours(panelGoalHours)} each</AppText>}
-    >
-      <Column gap="xs">
-        {Array.from({ length: mosaicRows }, (_, rowIndex) => (
-          <Row key={rowIndex} gap="xs" align="stretch">
-            {cells.slice(rowIndex * mosaicCols, (rowIndex + 1) * mosaicCols)}
+  const goalText = formatExactHours(panelGoalHours);
+
+  function renderPanel(panelIndex: number): ReactNode {
+    const hours = panelHours[panelIndex];
+    const isComplete = hours >= panelGoalHours;
+    return (
+      <Card
+        accessible
+        aria-label={`Panel ${panelIndex + 1}: ${hours} of ${goalText}`}
+        style={[styles.panel, project.mosaicCols > 3 && styles.narrowPanel]}
+      >
+        <Row justify="space-between" gap="xs" canWrap>
+          <Row gap="xs">
+            <AppText variant="heading" color="accent">
+              {panelIndex + 1}
+            </AppText>
+            {isComplete && <Icon name="checkmark-circle" size={14} color="good" />}
           </Row>
-        ))}
-      </Column>
+          <AppText variant="captionStrong" style={project.mosaicCols > 2 && styles.fullLine}>
+            {formatExactHours(hours)}
+          </AppText>
+        </Row>
+        <ProgressBar fraction={hours / panelGoalHours} color={isComplete ? "good" : "accent"} />
+      </Card>
+    );
+  }
+
+  return (
+    <Section title="Panels" trailing={<AppText variant="caption">Goal {goalText} each</AppText>}>
+      <PanelGrid grid={project} renderPanel={renderPanel} />
     </Section>
   );
 }
 
-interface PanelCellProps {
-  panelNumber: number;
-  hours: number;
-  goalHours: number;
-}
-
-function PanelCell({ panelNumber, hours, goalHours }: PanelCellProps): ReactNode {
-  const styles = useStyles();
-  const isComplete = hours >= goalHours;
-  return (
-    <View
-      accessible
-      aria-label={`Panel ${panelNumber}: ${hours} of ${formatExactHours(goalHours)}`}
-      style={[styles.cell, isComplete && styles.complete]}
-    >
-      <View style={[styles.fill, { width: `${Math.min(1, hours / goalHours) * 100}%` }]} />
-      <Row gap="xs">
-        <AppText variant="heading" color="accent">
-          {panelNumber}
-        </AppText>
-        {isComplete && <Icon name="checkmark-circle" size={14} color="good" />}
-      </Row>
-      <AppText variant="captionStrong" align="center">
-        {formatExactHours(hours)}
-      </AppText>
-    </View>
-  );
-}
-
-const useStyles = createStylesHook((palette) => ({
-  cell: {
-    flex: 1,
-    alignItems: "center",
-    paddingVertical: SPACING.md,
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: SPACING.sm,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: palette.controlBorder,
-    backgroundColor: palette.card,
-    overflow: "hidden",
   },
-  complete: { borderColor: palette.accent },
-  fill: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: palette.accentFill },
-}));
+  narrowPanel: { padding: SPACING.sm },
+  fullLine: { width: "100%" },
+});

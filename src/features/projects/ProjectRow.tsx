@@ -13,7 +13,7 @@ import { formatMosaicGrid } from "@/formats/rigText";
 import { formatDate, formatDayAndMonth } from "@/formats/time";
 import type { Dso } from "@/models/dso";
 import type { ProjectWithLog } from "@/models/project";
-import { countGridPanels } from "@/planning/projectProgress";
+import { isMosaic } from "@/planning/mosaic";
 import { RADIUS, SPACING, TOUCH_TARGET } from "@/theme/metrics";
 
 import { ProjectProgressBar } from "./ProjectProgressBar";
@@ -31,7 +31,7 @@ export function ProjectRow({ project, dso, trailing, onLog }: ProjectRowProps): 
   const navigation = useNavigation();
   const season = useSeason(dso);
   const unloggedDate = useUnloggedDate(project);
-  const gridText = countGridPanels(project) > 1 ? ` · ${formatMosaicGrid(project)}` : "";
+  const gridText = isMosaic(project) ? ` · ${formatMosaicGrid(project)}` : "";
 
   return (
     <>

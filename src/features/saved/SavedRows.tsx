@@ -11,20 +11,18 @@ import { formatFrameSummary } from "@/formats/projectText";
 import { formatDayAndMonth, formatHours } from "@/formats/time";
 import type { SavedFrame } from "@/models/frame";
 import { useNight } from "@/state/NightContext";
-import { useScoringConditions } from "@/state/useScoringConditions";
 
 import type { SavedItem } from "./useSavedItems";
 
 /** A row's usable time on the selected night. */
 export function UsableHours({ hours }: { hours: number }): ReactNode {
   const { night, isTonight } = useNight();
-  const tonightText = useScoringConditions().startMs === undefined ? "tonight" : "left";
   return (
     <Column align="flex-end">
       <AppText variant="bodyStrong" color={hours > 0 ? "value" : "secondary"}>
         {hours > 0 ? formatHours(hours) : "0 h"}
       </AppText>
-      <AppText variant="caption">{isTonight ? tonightText : formatDayAndMonth(night.date)}</AppText>
+      <AppText variant="caption">{isTonight ? "tonight" : formatDayAndMonth(night.date)}</AppText>
     </Column>
   );
 }

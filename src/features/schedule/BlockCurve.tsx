@@ -52,7 +52,7 @@ export function BlockCurve({ block, night, width, isProposal }: BlockCurveProps)
     );
 
   const points = samplePoints(block);
-  const [startX] = points[0];
+  const [startX, startY] = points[0];
   const [endX] = points[SEGMENT_COUNT];
   const label = [getObjectShortName(block.dso), block.dso.designation].find(
     (text) => text.length * CHARACTER_WIDTH <= endX - startX,
@@ -83,6 +83,7 @@ export function BlockCurve({ block, night, width, isProposal }: BlockCurveProps)
         strokeLinejoin="round"
         strokeDasharray={isProposal ? "1 5" : undefined}
       />
+      <Line x1={startX} x2={startX} y1={startY} y2={PLOT_HEIGHT} stroke={palette.nightSky} />
       {crossingMs !== null && <MeridianMark point={getPoint(crossingMs)} />}
       {label && (
         <ChartLabel

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import type { ColorName } from "@/theme/palettes";
 
 /** A longer title is set one size smaller. */
@@ -22,17 +23,14 @@ export function LeadCard({
   message,
   children,
 }: LeadCardProps): ReactNode {
+  const isTitleSmall = useIsCompact() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Card isLead>
       <Column gap="xs">
         <AppText variant="label" color={labelColor}>
           {label}
         </AppText>
-        <AppText
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
-          role="heading"
-          aria-live="polite"
-        >
+        <AppText variant={isTitleSmall ? "heading" : "title"} role="heading" aria-live="polite">
           {title}
         </AppText>
         {message ? <AppText variant="detail">{message}</AppText> : null}

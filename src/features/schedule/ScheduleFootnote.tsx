@@ -9,11 +9,19 @@ import { useNight } from "@/state/NightContext";
 import { useForecastStatus } from "@/state/useForecastStatus";
 import { useTimeFormat } from "@/state/useTimeFormat";
 
-/** States the forecast behind a schedule, and the zone of its times if the phone's differs. */
+/** States the darkness and forecast behind a schedule, and its zone if the phone's differs. */
 export function ScheduleFootnote(): ReactNode {
-  const zoneText = useTimeFormat().formatForeignZone(useNight().night.solarMidnightMs);
+  const { night } = useNight();
+  const zoneText = useTimeFormat().formatForeignZone(night.solarMidnightMs);
   return (
     <>
+      {night.window?.kind === "nautical" && (
+        <Notice
+          icon="partly-sunny-outline"
+          color="caution"
+          message="It never gets fully dark, so this uses nautical twilight."
+        />
+      )}
       {zoneText && (
         <AppText variant="caption" align="center">
           Times are in {zoneText}

@@ -47,11 +47,11 @@ export function createPlannedBlocks(
   blocks: readonly ScheduleBlock[],
   targets: readonly PlannedTarget[],
 ): PlannedBlock[] {
+  const dsoIds = [...new Set(blocks.map(({ dsoId }) => dsoId))];
   return blocks.flatMap((block) => {
-    const index = targets.findIndex(({ dsoId }) => dsoId === block.dsoId);
-    return index < 0
-      ? []
-      : { ...targets[index], ...block, color: TARGET_COLORS[index % TARGET_COLORS.length] };
+    const target = targets.find(({ dsoId }) => dsoId === block.dsoId);
+    const color = TARGET_COLORS[dsoIds.indexOf(block.dsoId) % TARGET_COLORS.length];
+    return target ? { ...target, ...block, color } : [];
   });
 }
 

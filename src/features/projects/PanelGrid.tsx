@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { Column, Row } from "@/components/Stack";
+import type { MosaicGrid } from "@/planning/mosaic";
+
+interface PanelGridProps {
+  grid: MosaicGrid;
+  /** `panelIndex` counts from 0, row by row. */
+  renderPanel(panelIndex: number): ReactNode;
+}
+
+/** Arranges one cell per panel as the panels lie in the frame. */
+export function PanelGrid({
+  grid: { mosaicCols, mosaicRows },
+  renderPanel,
+}: PanelGridProps): ReactNode {
+  const gap = mosaicCols > 3 ? "xs" : "sm";
+  return (
+    <Column gap={gap}>
+      {Array.from({ length: mosaicRows }, (_, rowIndex) => (
+        <Row key={rowIndex} gap={gap} align="stretch">
+          {Array.from({ length: mosaicCols }, (_, columnIndex) => (
+            <Column key={columnIndex} isFlexible>
+              {renderPanel(rowIndex * mosaicCols + columnIndex)}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
