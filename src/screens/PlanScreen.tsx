@@ -15,13 +15,13 @@ import { ProjectRow } from "@/features/projects/ProjectRow";
 import { DeleteFrameSheet } from "@/features/saved/DeleteFrameSheet";
 import { GroupedList, type Group } from "@/features/saved/GroupedList";
 import { FavouriteRow, FrameRow, UsableHours } from "@/features/saved/SavedRows";
+import { useAreSavedObjectsLoaded } from "@/features/saved/useAreSavedObjectsLoaded";
 import { useSavedItems, type SavedItem } from "@/features/saved/useSavedItems";
 import { ScheduleCard } from "@/features/schedule/ScheduleCard";
 import type { Dso } from "@/models/dso";
 import type { SavedFrame } from "@/models/frame";
 import type { ProjectWithLog } from "@/models/project";
 import type { TabScreenProps } from "@/navigation/routes";
-import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
 
 const PLANNER_DESCRIPTION = "The best months and nights for any target";
@@ -34,7 +34,7 @@ type OpenSheet =
 
 export function PlanScreen({ navigation }: TabScreenProps<"Plan">): ReactNode {
   const { site } = useActiveSite();
-  const { isComplete: isCatalogComplete } = useCatalog();
+  const isLoaded = useAreSavedObjectsLoaded();
   const { projects, frames, favourites, finishedProjects } = useSavedItems();
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = (): void => setSheet(undefined);
@@ -107,14 +107,10 @@ export function PlanScreen({ navigation }: TabScreenProps<"Plan">): ReactNode {
         header={
           <Column gap="md">
             <ScreenHeader eyebrow={site.name} title="Plan" trailing={<NightStepper />} />
-            {isCatalogComplete ? (
-              <ScheduleCard />
-            ) : (
-              <LoadingState message="Opening the catalogue…" />
-            )}
+            {isLoaded ? <ScheduleCard /> : <LoadingState message="Opening the catalogue…" />}
           </Column>
         }
-        groups={isCatalogComplete ? groups : []}
+        groups={isLoaded ? groups : []}
         renderItem={renderItem}
         footer={
           <Section title="The year ahead">
