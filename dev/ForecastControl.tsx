@@ -1,6 +1,5 @@
-import type { ReactNode } from "react";
-
 import { MS_PER_HOUR } from "@/utils/time";
+import type { ReactNode } from "react";
 
 import type { FakeServices } from "./fakeServices";
 import { StateControl } from "./PanelControls";

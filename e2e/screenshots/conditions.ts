@@ -31,10 +31,12 @@ const SCENARIOS: Record<string, Scenario> = {
 };
 
 async function scrollToSection(app: AppDriver, name: string) {
-  await app.page
-    .getByRole("heading", { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
-  await app.page.evaluate(() => scrollTo(0, 0));
+  const getHeadingBounds = (headingName: string) =>
+    app.page
+      .getByRole("heading", { name: headingName, exact: true })
+      .evaluate((heading) => heading.getBoundingClientRect());
+  const titleBounds = await getHeadingBounds("Conditions");
+  await scrollBy(app, (await getHeadingBounds(name)).top - titleBounds.bottom - 16);
 }
 
 async function saveWholeScreen(app: AppDriver, name: string) {

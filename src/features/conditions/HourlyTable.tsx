@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type TextStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -47,9 +47,11 @@ interface CellTextProps {
   text: string;
   variant?: TextVariant;
   color?: ColorName;
+  style?: TextStyle;
 }
 
-function CellText({ text, variant = "detail", color }: CellTextProps): ReactNode {
+function CellText({ text, variant = "detail", color, style }: CellTextProps): ReactNode {
+  const styles = useStyles();
   return (
     <AppText
       variant={variant}
@@ -57,6 +59,7 @@ function CellText({ text, variant = "detail", color }: CellTextProps): ReactNode
       maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
       numberOfLines={1}
       adjustsFontSizeToFit
+      style={style ?? styles.cellText}
     >
       {text}
     </AppText>
@@ -96,6 +99,7 @@ function HourRow({ slot: { startMs, endMs, hour } }: { slot: HourSlot }): ReactN
         <View style={[styles.marker, isClear && styles.clearMarker]} />
         <CellText
           text={timeText}
+          style={styles.timeText}
           variant={isClear ? "detailStrong" : "detail"}
           color={isClear ? "value" : "secondary"}
         />
@@ -151,19 +155,22 @@ export function HourlyTable(): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  card: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+  card: { paddingTop: SPACING.sm, paddingHorizontal: 6 },
   row: {
     gap: 2,
     paddingVertical: 0.5,
-    paddingLeft: SPACING.sm,
+    paddingLeft: SPACING.xs,
     borderRadius: RADIUS.cell,
     borderWidth: 1,
     borderColor: "transparent",
   },
   currentRow: { borderColor: palette.accentBorder, backgroundColor: palette.leadCard },
-  timeCell: { flex: 1.8, gap: 5 },
+  timeCell: { width: 68, gap: 5 },
   cell: { flex: 1, minHeight: 27, alignItems: "center", justifyContent: "center", borderRadius: 6 },
+  timeText: { flex: 1 },
+  // Wider than a cell on the narrowest phone, so that "Cloud" and "100%" are not truncated there.
+  cellText: { minWidth: 40, textAlign: "center" },
   marker: { width: 3, height: 24, borderRadius: RADIUS.pill },
   clearMarker: { backgroundColor: palette.good },
-  legend: { paddingHorizontal: SPACING.sm },
+  legend: { paddingHorizontal: 5 },
 }));
