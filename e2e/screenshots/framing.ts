@@ -31,6 +31,7 @@ test("framing with a photograph", async ({ app }) => {
 test("framing without a photograph", async ({ app }) => {
   await launchWithRigs(app, { billing: "active" });
   await openFraming(app, "Sh2-119");
+  await app.saveScreenshot("framing-chart");
   await selectRig(app, "Samyang");
   await app.saveScreenshot("framing-chart-135mm");
   await app.pressButton("Back");

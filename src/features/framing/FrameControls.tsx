@@ -94,7 +94,7 @@ export function ReadOnlyControls({
   return (
     <>
       <PoseReadout store={editor.store} />
-      <SubscriberGate label="Edit mosaic" description="You can still view and send it." />
+      <SubscriberGate label="Edit mosaic" description="You can still send it." />
       <Row gap="sm" align="stretch">
         <Button
           label="New single frame"

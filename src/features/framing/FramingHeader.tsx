@@ -9,7 +9,8 @@ import { IconButton } from "@/components/IconButton";
 import { BackButton } from "@/components/ScreenHeader";
 import { Column, Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { getObjectTitle } from "@/formats/objectText";
+import { useIsCompact } from "@/components/useIsCompact";
+import { getObjectShortName, getObjectTitle } from "@/formats/objectText";
 import {
   formatFieldOfView,
   formatImageScale,
@@ -53,9 +54,10 @@ export function FramingHeader({
   const palette = usePalette();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const { draft, isReadOnly } = editor;
   const rig = findMatchingRig(draft, useRigs().rigs);
-  const scaleText = rig ? ` · ${formatImageScale(computeImageScale(rig))}` : "";
+  const scaleText = rig && !isCompact ? ` · ${formatImageScale(computeImageScale(rig))}` : "";
   const fieldText = formatFieldOfView(draft) + scaleText;
 
   const rigPill = (
@@ -63,7 +65,7 @@ export function FramingHeader({
       <AppText variant="captionStrong" numberOfLines={1} style={styles.rigName}>
         {draft.rigName}
       </AppText>
-      <AppText variant="caption" color="body">
+      <AppText variant="caption" color="body" style={styles.rigField}>
         {fieldText}
       </AppText>
       {!isReadOnly && <Icon name="chevron-down" size={14} color="accent" />}
@@ -80,7 +82,7 @@ export function FramingHeader({
         <BackButton />
         <Column isFlexible>
           <AppText variant="heading" role="heading" align="center" numberOfLines={2}>
-            {getObjectTitle(dso)}
+            {isCompact ? getObjectShortName(dso) : getObjectTitle(dso)}
           </AppText>
           <AppText variant="caption" color="body" align="center">
             {formatSummary(dso, draft, rig)}
@@ -115,4 +117,5 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.glass,
   },
   rigName: { flexShrink: 1 },
+  rigField: { flexShrink: 0 },
 }));

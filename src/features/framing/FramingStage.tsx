@@ -28,13 +28,13 @@ interface FramingStageProps {
   onSelectRig(): void;
 }
 
-/** Shows stars of magnitude 11 in the view of a 135 mm lens, where the dome stops at 9. */
-const EXTRA_DEPTH_MAG = 2;
+/** Reaches magnitude 11 in a 5° view. With more, the stars of a wide view hide the target. */
+const EXTRA_DEPTH_MAG = 0.6;
 
 function formatHint(dso: Dso, hasPicture: boolean, editor: FrameEditor): string | undefined {
+  if (editor.hasUnsavedChanges) return undefined;
   if (!hasPicture) return `No photograph\nSize: ${formatObjectSize(dso)}`;
-  const isUntouched = !editor.savedFrame && !editor.hasUnsavedChanges;
-  return isUntouched ? "Drag the frame to move\nTwist to rotate" : undefined;
+  return editor.savedFrame ? undefined : "Drag the frame to move\nTwist to rotate";
 }
 
 /** The frame on the sky in J2000, north up and east left, under the screen's header. */

@@ -1,10 +1,12 @@
 import { useCallback, useSyncExternalStore, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Fact } from "@/components/Fact";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
+import { useIsCompact } from "@/components/useIsCompact";
 import {
   formatDeclination,
   formatPositionAngle,
@@ -39,14 +41,19 @@ export function PoseReadout({ store, onEditAngle }: PoseReadoutProps): ReactNode
     useCallback((listener) => subscribeThrottled(store, listener), [store]),
     store.getLiveDraft,
   );
+  const angleLabel = useIsCompact() ? "Angle" : "Position angle";
   const angleText = formatPositionAngle(paDeg);
   return (
     <Row justify="space-between" gap="xs" canWrap>
       <Fact label="RA (J2000)" value={formatRightAscension(centerRa)} />
       <Fact label="Dec" value={formatDeclination(centerDec)} />
       {onEditAngle ? (
-        <Touchable aria-label={`Position angle: ${angleText}`} onPress={onEditAngle}>
-          <AppText variant="caption">Position angle</AppText>
+        <Touchable
+          aria-label={`Position angle: ${angleText}`}
+          onPress={onEditAngle}
+          style={styles.angle}
+        >
+          <AppText variant="caption">{angleLabel}</AppText>
           <Row justify="space-between" gap="xs">
             <AppText variant="bodyStrong" color="value">
               {angleText}
@@ -55,8 +62,11 @@ export function PoseReadout({ store, onEditAngle }: PoseReadoutProps): ReactNode
           </Row>
         </Touchable>
       ) : (
-        <Fact label="Position angle" value={angleText} />
+        <Fact label={angleLabel} value={angleText} />
       )}
     </Row>
   );
 }
+
+// Wide enough for three digits, so that the row keeps its layout while the frame turns.
+const styles = StyleSheet.create({ angle: { minWidth: 58 } });

@@ -82,7 +82,7 @@ const useStyles = createStylesHook((palette) => ({
   row: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   marker: { width: MAX_SCALE_BAR_WIDTH },
   // It continues behind the rounded corners of the controls.
-  scrim: { position: "absolute", top: -2 * SPACING.xl, bottom: -RADIUS.sheet, left: 0, right: 0 },
+  scrim: { position: "absolute", top: -SPACING.xl, bottom: -RADIUS.sheet, left: 0, right: 0 },
   // Out of the layout flow, so that the view keeps its size when the hint disappears.
   hint: {
     position: "absolute",
