@@ -6,8 +6,10 @@ import { Wordmark } from "@/components/BrandMark";
 import { Button } from "@/components/Button";
 import { useBottomInset } from "@/components/Screen";
 import { BackButton } from "@/components/ScreenHeader";
-import { Column } from "@/components/Stack";
+import { Column, Row } from "@/components/Stack";
+import { TextButton } from "@/components/TextButton";
 import { useAsyncAction } from "@/components/useAsyncAction";
+import { RestoreLink } from "@/features/backup/RestoreLink";
 import { CoordinatesSheet } from "@/features/location/CoordinatesSheet";
 import { LocationFailureCard } from "@/features/location/LocationFailureCard";
 import { PlaceSearchSheet } from "@/features/location/PlaceSearchSheet";
@@ -41,6 +43,7 @@ export function LocationScreen({
   const { placesDatabase } = useDatabases();
   const bottomInset = useBottomInset();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const isFirstRun = route.name === "Welcome";
   const { title, message } = INTRODUCTIONS[route.name];
 
   const confirmDraft = (draft: SiteDraft): void => navigation.navigate("SiteForm", { draft });
@@ -61,7 +64,7 @@ export function LocationScreen({
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <WelcomeScene>{route.name === "Welcome" ? <Wordmark /> : <BackButton />}</WelcomeScene>
+        <WelcomeScene>{isFirstRun ? <Wordmark /> : <BackButton />}</WelcomeScene>
         <Column gap="lg" style={[styles.panel, { paddingBottom: bottomInset + SPACING.sm }]}>
           {failure ? (
             <LocationFailureCard failure={failure} />
@@ -87,11 +90,10 @@ export function LocationScreen({
               icon="search-outline"
               onPress={() => openSheet("search")}
             />
-            <Button
-              label="Enter coordinates"
-              variant="plain"
-              onPress={() => openSheet("coordinates")}
-            />
+            <Row justify="space-evenly" canWrap>
+              <TextButton label="Enter coordinates" onPress={() => openSheet("coordinates")} />
+              {isFirstRun && <RestoreLink />}
+            </Row>
           </Column>
         </Column>
       </ScrollView>

@@ -6,7 +6,6 @@ import { searchPlaces } from "./placeRepository";
 interface TimeZoneRow {
   /** IANA time zone identifier. */
   tz: string;
-  /** The country of the zone's most populous place. */
   country: string;
 }
 
@@ -16,15 +15,15 @@ export interface TimeZoneEntry extends TimeZoneRow {
 
 const UTC_ROW: TimeZoneRow = { tz: "UTC", country: "Universal Time" };
 
-/** Lists UTC and the zone of every place in the gazetteer, sorted by country. */
+/** Lists UTC and the zones of each country in the gazetteer, sorted by country. */
 export async function listTimeZones(database: SqlExecutor): Promise<TimeZoneEntry[]> {
-  // With min(), SQLite takes the bare column regionId from the row that has the minimum.
+  // The inner DISTINCT reduces 200,000 places to a few thousand rows before the joins.
   const rows = await database.queryRows<TimeZoneRow>(
-    `SELECT timeZones.name AS tz, country
-     FROM (SELECT timeZoneId, regionId, min(id) AS rank FROM places GROUP BY timeZoneId)
+    `SELECT DISTINCT timeZones.name AS tz, country
+     FROM (SELECT DISTINCT timeZoneId, regionId FROM places)
      JOIN timeZones ON timeZones.id = timeZoneId
      JOIN regions ON regions.id = regionId
-     ORDER BY country, rank`,
+     ORDER BY country, tz`,
   );
   return [UTC_ROW, ...rows].map((row) => ({
     ...row,
@@ -48,6 +47,9 @@ export async function searchTimeZones(
   }
 
   const places = await searchPlaces(database, query);
-  const placeMatches = places.flatMap((place) => entries.find(({ tz }) => tz === place.tz) ?? []);
+  const placeMatches = places.flatMap(
+    (place) =>
+      entries.find(({ tz, country }) => tz === place.tz && country === place.country) ?? [],
+  );
   return [...new Set(placeMatches)];
 }

@@ -11,7 +11,7 @@ beforeAll(async () => {
   entries = await listTimeZones(database);
 });
 
-test("labels a zone with the country of its most populous place", () => {
+test("labels a zone with its country", () => {
   expect(entries.find(({ tz }) => tz === "Asia/Kolkata")?.country).toBe("India");
 });
 
@@ -25,6 +25,7 @@ test.each([
   ["country", "poland", "Europe/Warsaw"],
   ["country before a longer word", "india", "Asia/Kolkata"],
   ["gazetteer place", "Mumbai", "Asia/Kolkata"],
+  ["country that shares a zone", "kosovo", "Europe/Belgrade"],
   ["name UTC", "utc", "UTC"],
 ])("finds a zone by %s", async (_, query, expectedTz) => {
   const [firstMatch] = await searchTimeZones(database, entries, query);

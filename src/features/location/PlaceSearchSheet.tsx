@@ -14,12 +14,12 @@ import { formatPlaceRegion } from "./placeText";
 
 const NO_MATCH_TEXT = {
   title: "No place found",
-  message: "Check the spelling, try a larger town nearby, or type coordinates:\n40.02 N 105.27 W",
+  message: "Try another spelling or a town nearby.\nCoordinates work too: 40.02 N 105.27 W",
 };
 
 const SEARCH_FAILURE_TEXT = {
   title: "Places did not load",
-  message: "Check that your phone has free space, or type coordinates:\n40.02 N 105.27 W",
+  message: "Check that your phone has free space.\nCoordinates work too: 40.02 N 105.27 W",
 };
 
 interface PlaceSearchSheetProps {
