@@ -9,6 +9,7 @@ import { createBrowserTextureImageSource } from "./browserTextureImages";
 import { DevApp } from "./DevApp";
 import { createFakeServices, type FakeServices } from "./fakeServices";
 import type { Scenario } from "./scenario";
+import { preserveCoveredScreenLayout } from "./browserLayout";
 
 declare global {
   /** Set by a browser test before the page loads. */
@@ -26,5 +27,6 @@ const services =
       )
     : createFakeServices(createDeviceDatabaseFiles(), createDeviceFileExchange());
 globalThis.devServices = services;
+if (Platform.OS === "web") preserveCoveredScreenLayout();
 
 registerRootComponent(() => createElement(DevApp, { services, scenario: globalThis.devScenario }));
