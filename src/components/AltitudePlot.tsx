@@ -30,6 +30,27 @@ export function getAltitudeY(altDeg: number): number {
   return PLOT_HEIGHT - (altDeg / 90) * (PLOT_HEIGHT - TOP_MARGIN);
 }
 
+export function AltitudeGridLines({ width }: { width: number }): ReactNode {
+  const palette = usePalette();
+  return GRID_ALTITUDES_DEG.map(getAltitudeY).map((y) => (
+    <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.border} />
+  ));
+}
+
+export function AltitudeGridLabels({ width }: { width: number }): ReactNode {
+  return GRID_ALTITUDES_DEG.map((altDeg) => (
+    <ChartLabel
+      key={altDeg}
+      x={width - 6}
+      y={getAltitudeY(altDeg) - 4}
+      textAnchor="end"
+      color="title"
+    >
+      {formatDegrees(altDeg)}
+    </ChartLabel>
+  ));
+}
+
 interface AltitudePlotProps {
   target: EquatorialPosition;
   night: Night;
@@ -77,9 +98,7 @@ export const AltitudePlot = memo(function AltitudePlot({
         </LinearGradient>
       </Defs>
       <NightBands night={night} range={range} width={width} height={PLOT_HEIGHT} />
-      {GRID_ALTITUDES_DEG.map(getAltitudeY).map((y) => (
-        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.border} />
-      ))}
+      <AltitudeGridLines width={width} />
       {usableIntervals.map((interval) => (
         <Path
           key={interval.startMs}
@@ -115,17 +134,7 @@ export const AltitudePlot = memo(function AltitudePlot({
         strokeLinejoin="round"
       />
       <Circle cx={transitX} cy={transitY} r={4} fill={palette.value} />
-      {GRID_ALTITUDES_DEG.map((altDeg) => (
-        <ChartLabel
-          key={altDeg}
-          x={width - 6}
-          y={getAltitudeY(altDeg) - 4}
-          textAnchor="end"
-          color="title"
-        >
-          {formatDegrees(altDeg)}
-        </ChartLabel>
-      ))}
+      <AltitudeGridLabels width={width} />
     </>
   );
 });
