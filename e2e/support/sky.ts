@@ -7,6 +7,7 @@ import type { Scenario } from "../../dev/scenario";
 export interface GlCounters {
   frameCount: number;
   maxDrawCallCount: number;
+  hasDrawnStars: boolean;
   /** Storage of the textures that have not been deleted, with mipmaps. */
   textureBytes: number;
   maxTextureBytes: number;
@@ -21,9 +22,11 @@ export function installCounters() {
   const counters = {
     frameCount: 0,
     maxDrawCallCount: 0,
+    hasDrawnStars: false,
     textureBytes: 0,
     maxTextureBytes: 0,
     uploadedBytes: 0,
+    pendingImageCount: 0,
     reactCommitCount: 0,
     frameDurationsMs: [],
   };
@@ -39,7 +42,10 @@ export function installCounters() {
       counters.frameCount++;
       drawCallCount = 0;
     },
-    drawArrays: countDrawCall,
+    drawArrays(mode) {
+      countDrawCall();
+      counters.hasDrawnStars ||= mode === WebGL2RenderingContext.POINTS;
+    },
     drawElements: countDrawCall,
     drawArraysInstanced: countDrawCall,
     drawElementsInstanced: countDrawCall,
@@ -59,6 +65,12 @@ export function installCounters() {
       return method.apply(this, values);
     };
   }
+
+  const decodeImage = HTMLImageElement.prototype.decode;
+  HTMLImageElement.prototype.decode = function () {
+    counters.pendingImageCount++;
+    return decodeImage.call(this).finally(() => counters.pendingImageCount--);
+  };
 
   const requestFrame = window.requestAnimationFrame;
   window.requestAnimationFrame = (callback) =>
@@ -83,13 +95,16 @@ export function readCounters(page: Page): Promise<GlCounters> {
   return page.evaluate(() => globalThis.glCounters);
 }
 
-/** Waits until the sky has been drawn and 45 animation frames have then passed without a redraw. */
+/** Waits until the sky has been drawn and 45 animation frames pass with no redraw or image load. */
 export async function waitUntilIdle(page: Page) {
   await page.evaluate(async () => {
     for (let idleFrameCount = 0; idleFrameCount < 45; idleFrameCount++) {
       const { frameCount } = globalThis.glCounters;
       await new Promise(requestAnimationFrame);
-      if (frameCount === 0 || globalThis.glCounters.frameCount > frameCount) idleFrameCount = 0;
+      const isBusy =
+        globalThis.glCounters.frameCount > frameCount ||
+        globalThis.glCounters.pendingImageCount > 0;
+      if (frameCount === 0 || isBusy) idleFrameCount = 0;
     }
   });
 }
@@ -98,6 +113,7 @@ export async function openSky(app: AppDriver, scenario: Scenario) {
   await app.page.addInitScript(installCounters);
   await app.launch(scenario);
   await app.openTab("Sky");
+  await app.page.waitForFunction(() => globalThis.glCounters.hasDrawnStars);
   await waitUntilIdle(app.page);
 }
 

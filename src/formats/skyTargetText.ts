@@ -7,7 +7,7 @@ import { formatObjectSubtitle, getObjectTitle } from "./objectText";
 import { formatDegrees, formatPercent } from "./quantities";
 
 function formatMagnitude(mag: number): string {
-  return `magnitude ${(Math.round(mag * 10) / 10).toFixed(1).replace("-", "−")}`;
+  return `mag ${(Math.round(mag * 10) / 10).toFixed(1).replace("-", "−")}`;
 }
 
 /** Formats an altitude and a compass point: "62° SW". */

@@ -8,8 +8,9 @@ import {
 } from "react-native-gesture-handler";
 
 import type { Viewport } from "@/astronomy/projection";
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { Card } from "@/components/Card";
 import { useServices } from "@/state/ServicesContext";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook, useIsRedMode } from "@/theme/usePalette";
@@ -32,13 +33,12 @@ export function GlCanvas(props: GlCanvasProps): ReactNode {
   if (!hasFailed) return <GlSurface {...props} setHasFailed={setHasFailed} />;
   return (
     <View style={[StyleSheet.absoluteFill, styles.failure]}>
-      <EmptyState
-        icon="planet-outline"
-        title="The view could not be drawn"
-        message="The graphics stopped responding. If it happens again, close other apps first."
-      >
-        <Button label="Try again" onPress={() => setHasFailed(false)} />
-      </EmptyState>
+      <Card isLead>
+        <AppText variant="heading" role="heading" align="center">
+          The view could not be drawn
+        </AppText>
+        <Button label="Try again" icon="refresh-outline" onPress={() => setHasFailed(false)} />
+      </Card>
     </View>
   );
 }
@@ -88,5 +88,11 @@ function GlSurface({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  failure: { justifyContent: "center", padding: GUTTER, backgroundColor: palette.background },
+  // The bottom padding keeps the button clear of the panels that screens draw over the canvas.
+  failure: {
+    justifyContent: "center",
+    padding: GUTTER,
+    paddingBottom: 220,
+    backgroundColor: palette.background,
+  },
 }));

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { convertHorizontalToVector } from "@/astronomy/frames";
 import { computeSkySnapshot } from "@/astronomy/solarSystem";
 import { Column } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
@@ -13,19 +12,16 @@ import { TargetSearchSheet } from "@/features/sky/TargetSearchSheet";
 import { SelectionCard } from "@/features/sky/SelectionCard";
 import { SkyTopBar } from "@/features/sky/SkyTopBar";
 import { TimePanel } from "@/features/sky/TimePanel";
+import { useDomeCamera } from "@/features/sky/useDomeCamera";
 import { useSkySelection } from "@/features/sky/useSkySelection";
 import type { TabScreenProps } from "@/navigation/routes";
 import { SkyView } from "@/renderer/SkyView";
 import { useObstacles } from "@/renderer/useObstacles";
-import { useSkyCamera } from "@/renderer/useSkyCamera";
 import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
 import { useNowMs } from "@/state/useClock";
 import { useStoredRecord } from "@/state/useStoredRecord";
 import { SPACING } from "@/theme/metrics";
-
-const INITIAL_ALT_DEG = 30;
-const INITIAL_FOV_DEG = 70;
 
 export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -40,14 +36,7 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
   const timeMs = pickedTimeMs ?? nowMs;
   const snapshot = useMemo(() => computeSkySnapshot(site, timeMs), [site, timeMs]);
 
-  // Targets culminate towards the equator, so the view opens facing it.
-  const camera = useSkyCamera({
-    direction: convertHorizontalToVector({
-      azDeg: site.lat < 0 ? 0 : 180,
-      altDeg: INITIAL_ALT_DEG,
-    }),
-    fovDeg: INITIAL_FOV_DEG,
-  });
+  const camera = useDomeCamera();
   const { selection, selectTarget, flyToTarget } = useSkySelection(camera, snapshot, timeMs);
   const selectedDsoId = selection?.target.kind === "dso" ? selection.target.dso.id : undefined;
 

@@ -27,7 +27,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     color = mix(color, vec3(dot(color, vec3(0.3, 0.5, 0.2))), 0.22) * vec3(1.1, 0.93, 1.02);
     float sinAltitude = (unprojectPoint(vPoint) * uHorizontalToView).z;
     color *= 1.0 - uExtinction * exp(-7.0 * abs(sinAltitude));
-    gl_FragColor = encodeLight(color / (0.75 + color) * uBrightness * (1.0 - 0.5 * uRedMode));
+    gl_FragColor = encodeLight(color / (0.75 + color) * uBrightness * (1.0 - 0.68 * uRedMode));
   }
 `;
 
