@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { AppDriver } from "./fixtures";
-import { performGesture } from "./touch";
+import { performDrag, performGesture } from "./touch";
 import type { Scenario } from "../../dev/scenario";
 
 export interface GlCounters {
@@ -160,5 +160,19 @@ export function loseContext(page: Page) {
       .getContext("webgl2")
       .getExtension("WEBGL_lose_context")
       .loseContext(),
+  );
+}
+
+/** Drags from `start` and prints the script time of the frames that were drawn. */
+export async function reportDragTiming(page: Page, viewName: string, start = { x: 60, y: 150 }) {
+  const startIndex = (await readCounters(page)).frameDurationsMs.length;
+  await performDrag(page, start, { x: 330, y: 400 }, 100);
+  const { frameDurationsMs, maxDrawCallCount } = await readCounters(page);
+  const durationsMs = frameDurationsMs.slice(startIndex).sort((a, b) => a - b);
+  const formatPercentile = (fraction) =>
+    durationsMs[Math.floor(durationsMs.length * fraction)].toFixed(1);
+  console.log(
+    `${viewName}: median ${formatPercentile(0.5)} ms, 95th percentile ${formatPercentile(0.95)} ms, ` +
+      `${durationsMs.length} frames, at most ${maxDrawCallCount} draw calls`,
   );
 }

@@ -1,19 +1,5 @@
 import { test } from "../support/fixtures";
-import { flyToResult, openSky, pinchSky, readCounters } from "../support/sky";
-import { performDrag } from "../support/touch";
-
-async function reportDragTiming(page, viewName) {
-  const startIndex = (await readCounters(page)).frameDurationsMs.length;
-  await performDrag(page, { x: 60, y: 150 }, { x: 330, y: 400 }, 100);
-  const { frameDurationsMs, maxDrawCallCount } = await readCounters(page);
-  const durationsMs = frameDurationsMs.slice(startIndex).sort((a, b) => a - b);
-  const formatPercentile = (fraction) =>
-    durationsMs[Math.floor(durationsMs.length * fraction)].toFixed(1);
-  console.log(
-    `${viewName}: median ${formatPercentile(0.5)} ms, 95th percentile ${formatPercentile(0.95)} ms, ` +
-      `${durationsMs.length} frames, at most ${maxDrawCallCount} draw calls`,
-  );
-}
+import { flyToResult, openSky, pinchSky, reportDragTiming } from "../support/sky";
 
 test("script time per sky frame while dragging, with the whole catalogue", async ({
   app,
