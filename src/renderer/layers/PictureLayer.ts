@@ -4,6 +4,7 @@ import { convertEquatorialToVector } from "@/astronomy/frames";
 import { isInViewport, projectDirection } from "@/astronomy/projection";
 import { intersectsCircle } from "@/astronomy/viewCuller";
 import type { Picture } from "@/models/picture";
+import { listRegisteredPictures } from "@/storage/pictureLibrary";
 import { RADIANS_PER_DEGREE } from "@/utils/math";
 
 import { disposeResources } from "../materials";
@@ -11,8 +12,6 @@ import { createPictureMesh } from "../pictureMesh";
 import type { SkyFrame, SkyLayer } from "../skyLayer";
 import type { SkyScene } from "../skyScene";
 import { useSkyLayer } from "../useSkyLayer";
-
-import { listRegisteredPictures } from "@/storage/pictureLibrary";
 
 /** Leaves 18 MB of the 64 MB texture budget to the Milky Way, the Moon and the glyphs. */
 const BUDGET_BYTES = 46e6;
