@@ -88,9 +88,12 @@ export function TextField({
         {...inputProps}
       />
       {error ? (
-        <AppText variant="caption" color="bad" role="alert">
-          {error}
-        </AppText>
+        <Row gap="xs" align="flex-start">
+          <Icon name="alert-circle" size={16} color="bad" />
+          <AppText variant="caption" color="bad" role="alert" style={styles.error}>
+            {error}
+          </AppText>
+        </Row>
       ) : null}
     </Column>
   );
@@ -148,5 +151,6 @@ const useStyles = createStylesHook((palette) => ({
     fontSize: TEXT_STYLES.body.fontSize,
     color: palette.title,
   },
+  error: { flex: 1 },
   unit: { marginRight: SPACING.md },
 }));

@@ -37,7 +37,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps["aria-busy"] && styles.disabled,
       ]}
       {...pressableProps}
     />
