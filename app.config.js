@@ -1,3 +1,3 @@
 const { createAppConfig } = require("./config/createAppConfig");
 
-module.exports = { ...createAppConfig("."), platforms: ["ios", "android"] };
+module.exports = { ...createAppConfig(".", "app.alidade.planner"), platforms: ["ios", "android"] };

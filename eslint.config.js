@@ -48,7 +48,11 @@ module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "ios/", "android/"]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true }, "import/ignore": ["node_modules"] },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/internal-regex": "^@(assets)?/",
+      "import/ignore": ["node_modules"],
+    },
     rules: {
       "import/no-restricted-paths": [
         "error",

@@ -1,8 +1,7 @@
 const NAVY = "#030816";
-const APPLICATION_ID = "app.alidade.planner";
 
 /** Returns the Expo configuration with asset paths under `rootPath`, the repository root. */
-function createAppConfig(rootPath) {
+function createAppConfig(rootPath, applicationId) {
   const brandPath = `${rootPath}/assets/brand`;
   return {
     name: "Alidade",
@@ -13,11 +12,11 @@ function createAppConfig(rootPath) {
     backgroundColor: NAVY,
     icon: `${brandPath}/icon.png`,
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: applicationId,
       config: { usesNonExemptEncryption: false },
     },
     android: {
-      package: APPLICATION_ID,
+      package: applicationId,
       adaptiveIcon: {
         foregroundImage: `${brandPath}/adaptive-icon.png`,
         backgroundColor: "#0B1630",

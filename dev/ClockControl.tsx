@@ -1,6 +1,6 @@
-import { MS_PER_DAY, MS_PER_HOUR } from "@/utils/time";
 import { useState, type ReactNode } from "react";
 
+import { MS_PER_DAY, MS_PER_HOUR } from "@/utils/time";
 
 import type { FakeClock } from "./fakeClock";
 import { OptionRow } from "./PanelControls";

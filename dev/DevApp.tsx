@@ -1,8 +1,9 @@
+import { useCallback, useReducer, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
 import { App } from "@/App";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { NAVY_PALETTE } from "@/theme/palettes";
-import { useCallback, useReducer, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { DevPanel } from "./DevPanel";
 import type { FakeServices } from "./fakeServices";

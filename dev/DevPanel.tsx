@@ -1,7 +1,8 @@
-import { RADIUS, SPACING } from "@/theme/metrics";
-import { NAVY_PALETTE } from "@/theme/palettes";
 import { useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
+
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { NAVY_PALETTE } from "@/theme/palettes";
 
 import { ClockControl } from "./ClockControl";
 import type { FakeServices } from "./fakeServices";

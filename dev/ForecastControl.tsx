@@ -1,5 +1,6 @@
-import { MS_PER_HOUR } from "@/utils/time";
 import type { ReactNode } from "react";
+
+import { MS_PER_HOUR } from "@/utils/time";
 
 import type { FakeServices } from "./fakeServices";
 import { StateControl } from "./PanelControls";

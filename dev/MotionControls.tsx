@@ -1,6 +1,6 @@
-import { clamp } from "@/utils/math";
 import { useState, type ReactNode } from "react";
 
+import { clamp } from "@/utils/math";
 
 import type { FakeMotionSource } from "./fakeMotionSource";
 import { OptionRow, StateControl } from "./PanelControls";

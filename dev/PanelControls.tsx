@@ -1,8 +1,8 @@
-import { RADIUS, SPACING } from "@/theme/metrics";
-import { NAVY_PALETTE } from "@/theme/palettes";
 import { useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { NAVY_PALETTE } from "@/theme/palettes";
 
 interface OptionRowProps<Option extends string> {
   title: string;

@@ -1,7 +1,7 @@
 const { createAppConfig } = require("../config/createAppConfig");
 
+// Its own identifier keeps sample weather and a fake subscription out of a release install.
 module.exports = {
-  ...createAppConfig(".."),
+  ...createAppConfig("..", "app.alidade.planner.dev"),
   platforms: ["ios", "android", "web"],
-  web: { favicon: "../assets/brand/favicon.png" },
 };

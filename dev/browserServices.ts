@@ -1,3 +1,7 @@
+import { Asset } from "expo-asset";
+import { getDocumentAsync } from "expo-document-picker";
+import { deserializeDatabaseAsync } from "expo-sqlite";
+
 import {
   BUNDLED_DATABASE_ASSETS,
   createDeviceDatabaseFiles,
@@ -5,10 +9,6 @@ import {
   type DatabaseFiles,
 } from "@/services/databaseFiles";
 import type { FileExchange } from "@/services/fileExchange";
-import { Asset } from "expo-asset";
-import { getDocumentAsync } from "expo-document-picker";
-import { deserializeDatabaseAsync } from "expo-sqlite";
-
 
 /** A browser has no file system to copy a bundled database to, so it opens one in memory. */
 export function createBrowserDatabaseFiles(): DatabaseFiles {

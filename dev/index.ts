@@ -1,15 +1,15 @@
-import { createDeviceDatabaseFiles } from "@/services/databaseFiles";
-import { createDeviceFileExchange } from "@/services/fileExchange";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
+
+import { createDeviceDatabaseFiles } from "@/services/databaseFiles";
+import { createDeviceFileExchange } from "@/services/fileExchange";
 
 import { createBrowserDatabaseFiles, createBrowserFileExchange } from "./browserServices";
 import { createBrowserTextureImageSource } from "./browserTextureImages";
 import { DevApp } from "./DevApp";
 import { createFakeServices, type FakeServices } from "./fakeServices";
 import type { Scenario } from "./scenario";
-import { preserveCoveredScreenLayout } from "./browserLayout";
 
 declare global {
   /** Set by a browser test before the page loads. */
@@ -27,6 +27,5 @@ const services =
       )
     : createFakeServices(createDeviceDatabaseFiles(), createDeviceFileExchange());
 globalThis.devServices = services;
-if (Platform.OS === "web") preserveCoveredScreenLayout();
 
 registerRootComponent(() => createElement(DevApp, { services, scenario: globalThis.devScenario }));
