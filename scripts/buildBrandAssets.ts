@@ -6,7 +6,6 @@ import sharp, { type Sharp } from "sharp";
 
 const BRAND_DIRECTORY = path.join(__dirname, "../assets/brand");
 const CANVAS_SIZE_PX = 1024;
-const FAVICON_SIZE_PX = 96;
 const MARK_GOLD = "#D9A84E";
 
 /** Android masks everything outside the central 66/108 circle. This square fits inside it. */
@@ -89,7 +88,6 @@ async function buildBrandAssets(): Promise<void> {
     "adaptive-icon.png": renderLayers(drawMark(ADAPTIVE_MARK_FRACTION)),
     // Android crops the splash image to a circle.
     "splash.png": renderLayers(drawMark(0.68)),
-    "favicon.png": renderLayers(drawSky(220), drawMark(0.78)).resize(FAVICON_SIZE_PX),
   };
   for (const [fileName, image] of Object.entries(imageByFileName)) {
     await image.png({ compressionLevel: 9 }).toFile(path.join(BRAND_DIRECTORY, fileName));
