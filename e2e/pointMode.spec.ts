@@ -9,9 +9,9 @@ import { BOULDER_DECLINATION_DEG, MOONLIT_EVENING } from "../test/support/pointi
 
 const CENTER = { x: 195, y: 422 };
 
-/** Returns the mean red value, 0 to 255, of the 8 by 8 pixels in the middle of the crosshair. */
+/** Returns the mean red value, 0 to 255, where a centred first-quarter Moon is lit. */
 async function measureCenterBrightness(page: Page) {
-  const clip = { x: CENTER.x - 4, y: CENTER.y - 4, width: 8, height: 8 };
+  const clip = { x: CENTER.x + 4, y: CENTER.y, width: 5, height: 5 };
   const { channels } = await sharp(await page.screenshot({ clip })).stats();
   return channels[0].mean;
 }

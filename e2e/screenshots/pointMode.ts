@@ -71,6 +71,6 @@ test("Trace my horizon", async ({ app, page }) => {
 
   await app.pressButton("Review");
   await page.evaluate(() => devServices.motion.setState("unavailable"));
-  await app.pressButton(/^Trace my horizon/);
+  await app.pressButton(/Trace my horizon/);
   await app.saveScreenshot("trace-unavailable");
 });

@@ -12,7 +12,7 @@ export async function openTraceHorizon(app: AppDriver, scenario: Scenario = {}) 
   await app.launch({ now: MOONLIT_EVENING.now, ...scenario });
   await app.openTab("Menu");
   await app.pressButton(/^Horizon/);
-  await app.pressButton(/^Trace my horizon/);
+  await app.pressButton(/Trace my horizon/);
 }
 
 export async function findTarget(app: AppDriver, name: string) {

@@ -19,6 +19,7 @@ import { useIsScreenVisible } from "@/renderer/useIsScreenVisible";
 import { useSkyCamera } from "@/renderer/useSkyCamera";
 import { useActiveSite } from "@/state/NightContext";
 import { useServices } from "@/state/ServicesContext";
+import { DEGREES_PER_RADIAN } from "@/utils/math";
 
 import { useCompassCalibration } from "./useCompassCalibration";
 import { useMotionAccess, type MotionAccess } from "./useMotionAccess";
@@ -26,7 +27,8 @@ import { useMotionAccess, type MotionAccess } from "./useMotionAccess";
 const FIRST_SAMPLE_TIMEOUT_MS = 3000;
 const INITIAL_ALT_DEG = 30;
 const INITIAL_FOV_DEG = 50;
-const MIN_MOVEMENT_POINTS = 0.25;
+/** A fraction of the field of view: about a quarter of a point on a phone. */
+const MIN_TURN_FRACTION = 1 / 1500;
 
 /** Why the sky cannot follow the device. */
 export type MotionFailure = "denied" | "blocked" | "unavailable" | "timeout";
@@ -58,7 +60,7 @@ function createAttitudeSetter(skyCamera: SkyCamera): (attitude: Quaternion) => v
     const turnRad = drawnAttitude
       ? computeLength(computeDeviceRotation(drawnAttitude, attitude))
       : Infinity;
-    if (turnRad * skyCamera.getProjection().scale < MIN_MOVEMENT_POINTS) return;
+    if (turnRad * DEGREES_PER_RADIAN < MIN_TURN_FRACTION * skyCamera.getFieldOfView()) return;
     drawnAttitude = attitude;
     skyCamera.setAttitude(attitude);
   };
