@@ -92,6 +92,10 @@ export function computeScreenAngleRad(
   return Math.atan2(end.y - start.y * radialTerm, end.x - start.x * radialTerm);
 }
 
+export function computeScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
 export function isInViewport(viewport: Viewport, { x, y }: ScreenPoint, margin = 0): boolean {
   return (
     x >= -margin && y >= -margin && x <= viewport.width + margin && y <= viewport.height + margin

@@ -29,7 +29,7 @@ import { combineRotations, rotateVector, type Rotation, type Vector } from "./ve
 
 const SAMPLE_STEP_MS = 2 * MS_PER_HOUR;
 
-const RADII_KM: Record<BodyName, number> = {
+export const BODY_RADII_KM: Record<BodyName, number> = {
   Sun: 695_700,
   Moon: 1737.4,
   Mercury: 2440,
@@ -101,7 +101,7 @@ function computeBodyState(name: BodyName, site: GeographicPosition, timeMs: numb
     name,
     ...position,
     mag: illumination.mag,
-    radiusDeg: (RADII_KM[name] / (distanceAu * KM_PER_AU)) * DEGREES_PER_RADIAN,
+    radiusDeg: (BODY_RADII_KM[name] / (distanceAu * KM_PER_AU)) * DEGREES_PER_RADIAN,
     illuminatedFraction: illumination.phase_fraction,
   };
 }

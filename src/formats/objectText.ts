@@ -14,7 +14,7 @@ const ARCSECOND: AngularUnit = { symbol: "″", sizeArcmin: 1 / 60 };
 const TYPE_SUFFIX_PATTERN = / (Nebula|Galaxy|Cloud Complex)$/;
 
 /** Titles that are incomplete without their suffix, or would then name a better known object. */
-const INDIVISIBLE_TITLE_PATTERN = /('s \w+|^(Bubble|Cocoon|Hidden|Lost) Galaxy)$/;
+const INDIVISIBLE_TITLE_PATTERN = /('s \w+|^(Bubble|Cocoon|Hidden|Lost) Galaxy|^Saturn Nebula)$/;
 
 /** Returns the common name, or the designation of an object without one. */
 export function getObjectTitle(dso: NamedObject): string {

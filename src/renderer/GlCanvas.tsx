@@ -24,12 +24,15 @@ interface GlCanvasProps {
   /** What a screen reader says in place of the drawing. */
   label: string;
   gesture: ComposedGesture | GestureType;
+  /** Lets a screen hide the panels that would cover the error message. */
+  onFailureChange?(hasFailed: boolean): void;
 }
 
 /** Fills its parent with `scene`. It draws only while its screen is focused and in the foreground. */
-export function GlCanvas(props: GlCanvasProps): ReactNode {
+export function GlCanvas({ onFailureChange, ...props }: GlCanvasProps): ReactNode {
   const styles = useStyles();
   const [hasFailed, setHasFailed] = useState(false);
+  useEffect(() => onFailureChange?.(hasFailed), [hasFailed, onFailureChange]);
   if (!hasFailed) return <GlSurface {...props} setHasFailed={setHasFailed} />;
   return (
     <View style={[StyleSheet.absoluteFill, styles.failure]}>

@@ -31,6 +31,8 @@ interface SkyViewProps {
   gesture?: ComposedGesture | GestureType;
   /** Called on a tap, with `null` if no target is near it. */
   onSelectTarget?(target: SkyTarget | null): void;
+  /** Lets a screen hide the panels that would cover the error message. */
+  onFailureChange?(hasFailed: boolean): void;
 }
 
 const NO_OBSTACLES: readonly ScreenRect[] = [];
@@ -46,6 +48,7 @@ export function SkyView({
   obstacles = NO_OBSTACLES,
   gesture,
   onSelectTarget,
+  onFailureChange,
   children,
 }: PropsWithChildren<SkyViewProps>): ReactNode {
   const palette = usePalette();
@@ -74,7 +77,12 @@ export function SkyView({
     <View
       style={[StyleSheet.absoluteFill, !isTransparent && { backgroundColor: palette.background }]}
     >
-      <GlCanvas scene={scene} label={label} gesture={combinedGesture} />
+      <GlCanvas
+        scene={scene}
+        label={label}
+        gesture={combinedGesture}
+        onFailureChange={onFailureChange}
+      />
       <SkySceneContext value={scene}>{children}</SkySceneContext>
     </View>
   );

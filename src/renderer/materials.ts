@@ -66,6 +66,12 @@ const OUTPUT_GLSL = /* glsl */ `
     return vec4(light, getPeak(light));
   }
 
+  // Interleaved gradient noise (Jimenez 2014) hides the 8-bit banding of a dark gradient.
+  vec3 addDither(vec3 color) {
+    float noise = fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
+    return color + (noise - 0.5) / 255.0;
+  }
+
   // Antialiased coverage of a line at a distance from its middle, both in points.
   float computeStroke(float lineDistance, float width) {
     return clamp((0.5 * width - abs(lineDistance)) * uPixelRatio + 0.5, 0.0, 1.0);

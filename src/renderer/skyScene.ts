@@ -3,6 +3,7 @@ import { Camera, Group, type Object3D } from "three";
 import { computeElevationDeg } from "@/astronomy/frames";
 import { computeDarkness, computeLimitingMag } from "@/astronomy/levelOfDetail";
 import {
+  computeScreenDistance,
   computeViewRadiusDeg,
   unprojectPoint,
   type ScreenPoint,
@@ -107,7 +108,7 @@ export class SkyScene extends GlScene {
     for (const { key, anchor, markRadius, target, isTextHidden } of this.labels) {
       if (!target) continue;
       if (key === tappedKey) return target;
-      const distance = Math.hypot(anchor.x - point.x, anchor.y - point.y);
+      const distance = computeScreenDistance(anchor, point);
       const cost = distance + (isTextHidden ? HIDDEN_TEXT_PENALTY : 0);
       if (distance > Math.max(TAP_RADIUS, markRadius) || cost >= minCost) continue;
       nearestTarget = target;

@@ -1,5 +1,7 @@
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
+export const ARCMIN_PER_DEGREE = 60;
+export const RADIANS_PER_ARCMIN = RADIANS_PER_DEGREE / ARCMIN_PER_DEGREE;
 
 export function clamp(value: number, minimum: number, maximum: number): number {
   if (value < minimum) return minimum;

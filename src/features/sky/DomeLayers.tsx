@@ -5,7 +5,7 @@ import { ConstellationLayer } from "@/renderer/layers/ConstellationLayer";
 import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
 import { FieldStarLayer } from "@/renderer/layers/FieldStarLayer";
 import { GridLayer } from "@/renderer/layers/GridLayer";
-import { GroundLayer } from "@/renderer/layers/GroundLayer";
+import { GroundLayer, TRANSLUCENT_GROUND_OPACITY } from "@/renderer/layers/GroundLayer";
 import { MilkyWayLayer } from "@/renderer/layers/MilkyWayLayer";
 import { PictureLayer } from "@/renderer/layers/PictureLayer";
 import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
@@ -22,8 +22,6 @@ interface DomeLayersProps {
   layers: LayerSettings;
   selection: SkySelection | null;
 }
-
-const TRANSLUCENT_GROUND_OPACITY = 0.55;
 
 export function DomeLayers({ layers, selection }: DomeLayersProps): ReactNode {
   const { horizonAltitudesDeg } = useActiveSite();

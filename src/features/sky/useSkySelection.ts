@@ -2,13 +2,14 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 
 import { convertHorizontalToVector } from "@/astronomy/frames";
 import { getTargetHorizontalPosition, type SkySnapshot } from "@/astronomy/solarSystem";
+import { isInTier } from "@/catalog/tiers";
 import type { HorizontalPosition } from "@/models/coordinates";
 import type { SkyTarget } from "@/models/skyTarget";
 import { computeClearanceDeg, computeTargetPass, type TargetPass } from "@/planning/targetPass";
 import type { SkyCamera } from "@/renderer/skyCamera";
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useActiveSite } from "@/state/NightContext";
-import { clamp } from "@/utils/math";
+import { ARCMIN_PER_DEGREE, clamp } from "@/utils/math";
 import { MS_PER_HOUR } from "@/utils/time";
 
 export interface SkySelection {
@@ -32,7 +33,7 @@ const FOV_PER_OBJECT_SIZE = 1.9;
 
 function selectFieldOfView(target: SkyTarget): number {
   if (target.kind === "dso") {
-    const fovDeg = (FOV_PER_OBJECT_SIZE * target.dso.majArcmin) / 60;
+    const fovDeg = (FOV_PER_OBJECT_SIZE * target.dso.majArcmin) / ARCMIN_PER_DEGREE;
     return clamp(fovDeg, MIN_OBJECT_FOV_DEG, CONSTELLATION_FOV_DEG);
   }
   return target.kind === "body" && target.name === "Moon" ? MOON_FOV_DEG : CONSTELLATION_FOV_DEG;
@@ -46,8 +47,7 @@ export function useSkySelection(
   const { site, horizonAltitudesDeg } = useActiveSite();
   const { isSubscriber } = useEntitlement();
   const [selectedTarget, setSelectedTarget] = useState<SkyTarget | null>(null);
-  const isLocked =
-    !isSubscriber && selectedTarget?.kind === "dso" && selectedTarget.dso.tier === "pro";
+  const isLocked = selectedTarget?.kind === "dso" && !isInTier(selectedTarget.dso, isSubscriber);
   const target = isLocked ? null : selectedTarget;
 
   // A pass covers more than a day, so scrubbing within an hour does not recompute it.

@@ -31,9 +31,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     color += (1.0 - color) * uGlow * exp(-7.0 * height - 4.5 * (1.0 - sunSide));
     // A bright red sky would spoil dark adaptation and hide the red labels.
     color = mix(color, 0.3 * color / (0.7 + color), uRedMode);
-    // Interleaved gradient noise (Jimenez 2014) hides the 8-bit banding of a dark gradient.
-    float noise = fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
-    gl_FragColor = encodePaint(color + (noise - 0.5) / 255.0, 1.0);
+    gl_FragColor = encodePaint(addDither(color), 1.0);
   }
 `;
 

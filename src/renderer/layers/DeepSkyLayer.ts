@@ -17,7 +17,7 @@ import { runInChunks } from "@/utils/runInChunks";
 
 import { createSymbolSprite, SYMBOL_FRAGMENT_SHADER } from "../deepSkySymbols";
 import type { LabelStyle } from "../labelBatch";
-import { computeDsoRadius } from "../marks";
+import { computeDsoRadius, getRadiusDeg } from "../marks";
 import { parseColor } from "../materials";
 import { LABEL_PRIORITIES, type SkyLabel, type SkyLayer } from "../skyLayer";
 import type { SkyScene } from "../skyScene";
@@ -47,7 +47,7 @@ function createEntry(dso: Dso): DeepSkyEntry {
     text: shortName === dso.constellation ? getObjectTitle(dso) : shortName,
     direction: convertEquatorialToVector(dso),
     maxFovDeg: computeMaxFovDeg(dso),
-    radiusDeg: dso.majArcmin / 120,
+    radiusDeg: getRadiusDeg(dso),
   };
 }
 

@@ -24,6 +24,9 @@ interface GroundLayerProps {
   opacity?: number;
 }
 
+/** The `opacity` that shows a target below the horizon. */
+export const TRANSLUCENT_GROUND_OPACITY = 0.55;
+
 const CARDINAL_STYLE: LabelStyle = {
   font: "display",
   fontSize: 18,

@@ -19,7 +19,7 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     vec3 direction = getDirection();
-    // The panorama is equirectangular. RA is 90° at its left edge and decreases to the right.
+    // The panorama is equirectangular. RA is 90 degrees at its left edge and decreases rightwards.
     float u = fract(0.25 - atan(direction.y, direction.x) / (2.0 * PI));
     float v = acos(clamp(direction.z, -1.0, 1.0)) / PI;
     // An explicit level avoids the seam that the jump in u would select a coarse mipmap for.
