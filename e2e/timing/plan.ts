@@ -32,5 +32,6 @@ for (const scale of [1, 10]) {
     console.log(
       `Suggest again: ${await measurePressMs(app, "Clear schedule", "Schedule tonight")} ms`,
     );
+    console.log(`Keep again: ${await measurePressMs(app, "Schedule tonight", "Send")} ms`);
   });
 }

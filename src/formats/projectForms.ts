@@ -4,8 +4,8 @@ import { sumHours } from "@/planning/projectProgress";
 
 import { createNumberField } from "./numbers";
 
-export const GOAL_HOURS_LIMITS = { minimum: 0.5, maximum: 1000 } as const;
-export const MAX_NIGHT_HOURS = 24;
+const GOAL_HOURS_LIMITS = { minimum: 0.5, maximum: 1000 } as const;
+const MAX_NIGHT_HOURS = 24;
 
 export const goalFormSchema = z.object({
   goalHours: createNumberField({ label: "Goal", unit: "h", ...GOAL_HOURS_LIMITS }),

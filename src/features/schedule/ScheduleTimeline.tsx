@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg from "react-native-svg";
 
-import { getAltitudeY, PLOT_HEIGHT } from "@/components/AltitudePlot";
+import { AltitudeGridLabels, AltitudeGridLines, PLOT_HEIGHT } from "@/components/AltitudePlot";
 import { getChartRange, getTimeX } from "@/components/chartGeometry";
-import { ChartLabel } from "@/components/ChartLabel";
 import { ChartLegend, type LegendEntry } from "@/components/ChartLegend";
 import { Icon } from "@/components/Icon";
 import { MoonDisc } from "@/components/MoonDisc";
@@ -13,20 +12,19 @@ import { Column } from "@/components/Stack";
 import { TimeAxis } from "@/components/TimeAxis";
 import { useLayoutWidth } from "@/components/useLayoutWidth";
 import { formatMoonTimes } from "@/formats/moonText";
-import { formatDegrees, formatPercent } from "@/formats/quantities";
+import { formatPercent } from "@/formats/quantities";
 import type { Interval } from "@/models/interval";
 import { findMeridianCrossingMs, type ScheduleConditions } from "@/planning/nightSchedule";
 import { useNowMs } from "@/state/useClock";
 import { useTimeFormat } from "@/state/useTimeFormat";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { applyOpacity } from "@/theme/palettes";
-import { createStylesHook, usePalette } from "@/theme/usePalette";
+import { createStylesHook } from "@/theme/usePalette";
 import { intersectIntervals } from "@/utils/intervals";
 
 import { BlockCurve } from "./BlockCurve";
 import type { PlannedBlock } from "./plannedTarget";
 
-const GRID_ALTITUDES_DEG = [30, 60];
 const MARKER_SIZE = 16;
 const CLOUD_ICON_SPACING = 36;
 
@@ -43,7 +41,6 @@ export function ScheduleTimeline({
   conditions,
   isProposal = false,
 }: ScheduleTimelineProps): ReactNode {
-  const palette = usePalette();
   const styles = useStyles();
   const { formatTime, formatInterval } = useTimeFormat();
   const nowMs = useNowMs();
@@ -82,9 +79,7 @@ export function ScheduleTimeline({
         <View style={styles.plot}>
           <Svg width={width} height={PLOT_HEIGHT}>
             <NightBands night={night} range={range} width={width} height={PLOT_HEIGHT} />
-            {GRID_ALTITUDES_DEG.map(getAltitudeY).map((y) => (
-              <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.border} />
-            ))}
+            <AltitudeGridLines width={width} />
             {blocks.map((block) => (
               <BlockCurve
                 key={block.startMs}
@@ -94,17 +89,7 @@ export function ScheduleTimeline({
                 isProposal={isProposal}
               />
             ))}
-            {GRID_ALTITUDES_DEG.map((altDeg) => (
-              <ChartLabel
-                key={altDeg}
-                x={width - 6}
-                y={getAltitudeY(altDeg) - 4}
-                textAnchor="end"
-                color="title"
-              >
-                {formatDegrees(altDeg)}
-              </ChartLabel>
-            ))}
+            <AltitudeGridLabels width={width} />
           </Svg>
           {cloudIntervals.map(getSpan).map((span, index) => (
             <View key={index} style={[styles.cloud, span]}>
