@@ -102,7 +102,7 @@ export function SendSheet({ targets, title, onClose }: SendSheetProps): ReactNod
     >
       <PositionAngles targets={targets} />
       <AppText variant="detail">{importHint}</AppText>
-      <FilePreview key={formatId} file={file} />
+      <FilePreview key={formatId} file={file} isTabular={formatId !== "text"} />
     </Sheet>
   );
 }
@@ -132,8 +132,14 @@ function PositionAngles({ targets }: Pick<SendSheetProps, "targets">): ReactNode
   );
 }
 
-function FilePreview({ file }: { file: ExportFile }): ReactNode {
+/** The rows of a table scroll sideways, and other text wraps. */
+function FilePreview({ file, isTabular }: { file: ExportFile; isTabular: boolean }): ReactNode {
   const styles = useStyles();
+  const text = (
+    <AppText selectable variant="caption" color="body" style={styles.previewSection}>
+      {file.text.trimEnd()}
+    </AppText>
+  );
   return (
     <Column style={styles.preview}>
       <Row gap="sm" style={styles.previewSection}>
@@ -144,15 +150,13 @@ function FilePreview({ file }: { file: ExportFile }): ReactNode {
         <AppText variant="caption">J2000</AppText>
       </Row>
       <Divider />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.previewSection}
-      >
-        <AppText selectable variant="caption" color="body">
-          {file.text.trimEnd()}
-        </AppText>
-      </ScrollView>
+      {isTabular ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {text}
+        </ScrollView>
+      ) : (
+        text
+      )}
     </Column>
   );
 }

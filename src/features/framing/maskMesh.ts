@@ -16,7 +16,9 @@ const FRAGMENT_SHADER = /* glsl */ `
     float depth = mix(direction.x, 0.5 + 0.5 * direction.x, uIsMosaic);
     vec2 excess = abs(direction.yz) / max(depth, 0.001) - uHalfSize;
     float outside = smoothstep(0.0, 3.0, max(excess.x, excess.y) * uScale);
-    gl_FragColor = encodePaint(${formatGlslColor(skyColors.outline)}, 0.36 * outside);
+    // In red mode only brightness separates the outline and labels from a picture.
+    float transmission = (1.0 - 0.36 * outside) * (1.0 - 0.42 * uRedMode);
+    gl_FragColor = encodePaint(${formatGlslColor(skyColors.outline)}, 1.0 - transmission);
   }
 `;
 
