@@ -59,6 +59,6 @@ test("mosaic", async ({ app }) => {
   await app.pressButton("Save");
   await app.saveScreenshot("framing-mosaic-saved");
   await app.page.evaluate(() => globalThis.devServices.billing.setState("lapsed"));
-  await app.getText(/^Saved\./).waitFor({ state: "hidden" });
+  await app.getText("Saved to the Plan tab").waitFor({ state: "hidden" });
   await app.saveScreenshot("framing-mosaic-lapsed");
 });

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { AppDriver } from "./fixtures";
 import { openObject } from "./navigation";
-import { installCounters, waitUntilIdle } from "./sky";
+import { installCounters, readCounters, waitUntilIdle } from "./sky";
 import type { Scenario } from "../../dev/scenario";
 import { createRig } from "../../test/support/rigs";
 
@@ -24,11 +24,18 @@ export async function launchWithRigs(app: AppDriver, states?: Scenario["states"]
   await app.launch({ states, rows: { rigs: RIGS } });
 }
 
+/** Waits until the sky is idle and the screens beneath it have stopped loading and rendering. */
+async function waitUntilSettled(page: Page) {
+  const { reactCommitCount } = await readCounters(page);
+  await waitUntilIdle(page);
+  if ((await readCounters(page)).reactCommitCount > reactCommitCount) await waitUntilSettled(page);
+}
+
 export async function openFraming(app: AppDriver, title: string) {
   await openObject(app, title);
   await app.pressButton("Frame");
   await app.getButton("Send").waitFor();
-  await waitUntilIdle(app.page);
+  await waitUntilSettled(app.page);
 }
 
 export async function selectRig(app: AppDriver, name: string) {

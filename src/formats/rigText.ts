@@ -35,6 +35,10 @@ export function formatRigFit(fit: RigFit): string {
       return fit.fillPct < 100
         ? `Fills ${fit.fillPct}% of your frame`
         : "Fills your frame edge to edge";
+    case "misaligned":
+      return "Cropped: try Best fit";
+    case "cropped":
+      return "Fits with its edges cropped";
     case "mosaic":
       return `Needs ${formatMosaicGrid(fit)} panels`;
   }

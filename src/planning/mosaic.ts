@@ -10,6 +10,8 @@ import type { Frame } from "@/models/frame";
 import type { FieldOfView } from "@/models/rig";
 import { DEGREES_PER_RADIAN, normalizeDegrees, RADIANS_PER_DEGREE } from "@/utils/math";
 
+import { getFrameCenter } from "./framePose";
+
 export type FrameGeometry = Omit<Frame, "id" | "dsoId" | "rigId">;
 export type MosaicGrid = Pick<Frame, "mosaicCols" | "mosaicRows">;
 
@@ -26,14 +28,19 @@ export interface MosaicPanel extends EquatorialPosition {
 export const PANEL_COUNT_LIMITS = { minimum: 1, maximum: 5 } as const;
 export const OVERLAP_PCT_LIMITS = { minimum: 5, maximum: 50 } as const;
 export const DEFAULT_OVERLAP_PCT = 20;
+export const SINGLE_PANEL_GRID: MosaicGrid = { mosaicCols: 1, mosaicRows: 1 };
 
 const ARCMIN_PER_DEGREE = 60;
 
 /** The finite-difference step that measures the direction of a grid column. */
 const DIRECTION_STEP_ARCMIN = 0.01;
 
-export function isMosaic({ mosaicCols, mosaicRows }: MosaicGrid): boolean {
-  return mosaicCols * mosaicRows > 1;
+export function countGridPanels({ mosaicCols, mosaicRows }: MosaicGrid): number {
+  return mosaicCols * mosaicRows;
+}
+
+export function isMosaic(grid: MosaicGrid): boolean {
+  return countGridPanels(grid) > 1;
 }
 
 /** Converts an offset in a frame at `paDeg` to an offset east and north. */
@@ -56,10 +63,7 @@ function unprojectGridOffset(
   const x = eastDeg * RADIANS_PER_DEGREE;
   const y = northDeg * RADIANS_PER_DEGREE;
   const z = 1 - (x * x + y * y) / 4;
-  const rotation = computeJ2000ToTangentRotation({
-    raDeg: frame.centerRa,
-    decDeg: frame.centerDec,
-  });
+  const rotation = computeJ2000ToTangentRotation(getFrameCenter(frame));
   return convertVectorToEquatorial(rotateVector(invertRotation(rotation), { x, y, z }));
 }
 
@@ -79,7 +83,7 @@ export function computeMosaicPanels(frame: FrameGeometry, fieldOfView: FieldOfVi
   const columnStepArcmin = fieldOfView.widthArcmin * (1 - overlapPct / 100);
   const rowStepArcmin = fieldOfView.heightArcmin * (1 - overlapPct / 100);
 
-  return Array.from({ length: mosaicCols * mosaicRows }, (_, index) => {
+  return Array.from({ length: countGridPanels(frame) }, (_, index) => {
     const row = Math.floor(index / mosaicCols) + 1;
     const column = (index % mosaicCols) + 1;
     const rightArcmin = (column - (mosaicCols + 1) / 2) * columnStepArcmin;

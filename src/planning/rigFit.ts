@@ -8,11 +8,15 @@ import { computeFieldOfView, computeImageScale, type Optics } from "./optics";
 
 type TargetShape = Pick<Dso, "majArcmin" | "minArcmin" | "paDeg">;
 
-/** How a target sits in a rig's frame when their long axes are aligned. */
+/** How a target sits in a rig's frame. */
 export type RigFit =
   | { kind: "unknown" }
   | { kind: "small"; sizePx: number }
   | { kind: "single"; fillPct: number }
+  /** Fits a single frame at another position angle. */
+  | { kind: "misaligned" }
+  /** Passes `fitsFieldOfView`, but exceeds the short side. */
+  | { kind: "cropped" }
   | ({ kind: "mosaic" } & MosaicGrid);
 
 /** A target's extent along each side of a frame, as a fraction of that side. */
@@ -50,12 +54,17 @@ export function computeBestFitPaDeg(target: TargetShape, fieldOfView: FieldOfVie
   return normalizeDegrees(target.paDeg - getLongAxisAngleDeg(fieldOfView)) % 180;
 }
 
-/** Treats the target as an ellipse whose major axis is `axisAngleDeg` from the frame's top. */
+/** Treats the target as an ellipse. Unless both position angles are known, it lies along the long side. */
 function computeFillFractions(
-  { majArcmin, minArcmin = majArcmin }: TargetShape,
-  { widthArcmin, heightArcmin }: FieldOfView,
-  axisAngleDeg: number,
+  { majArcmin, minArcmin = majArcmin, paDeg }: TargetShape,
+  fieldOfView: FieldOfView,
+  framePaDeg?: number,
 ): FillFractions {
+  const { widthArcmin, heightArcmin } = fieldOfView;
+  const axisAngleDeg =
+    paDeg === undefined || framePaDeg === undefined
+      ? getLongAxisAngleDeg(fieldOfView)
+      : paDeg - framePaDeg;
   const sinAngle = Math.sin(axisAngleDeg * RADIANS_PER_DEGREE);
   const cosAngle = Math.cos(axisAngleDeg * RADIANS_PER_DEGREE);
   return {
@@ -64,13 +73,20 @@ function computeFillFractions(
   };
 }
 
+function getLargerFraction({ widthFraction, heightFraction }: FillFractions): number {
+  return Math.max(widthFraction, heightFraction);
+}
+
 function countPanels(fillFraction: number, overlapPct: number): number {
   if (fillFraction <= MAX_FILL_FRACTION) return 1;
   return Math.ceil((Math.round(fillFraction * 100) - overlapPct) / (100 - overlapPct));
 }
 
-/** Classifies the fit. The panel counts of a mosaic can exceed `PANEL_COUNT_LIMITS`. */
-export function computeRigFit(target: TargetShape, optics: Optics): RigFit {
+/**
+ * Classifies the fit at `framePaDeg`, by default with the long axes aligned. The panel counts of a
+ * mosaic can exceed `PANEL_COUNT_LIMITS`.
+ */
+export function computeRigFit(target: TargetShape, optics: Optics, framePaDeg?: number): RigFit {
   if (target.majArcmin === 0) return { kind: "unknown" };
 
   const fieldOfView = computeFieldOfView(optics);
@@ -79,16 +95,18 @@ export function computeRigFit(target: TargetShape, optics: Optics): RigFit {
     return { kind: "small", sizePx };
   }
 
-  const axisAngleDeg = getLongAxisAngleDeg(fieldOfView);
-  const { widthFraction, heightFraction } = computeFillFractions(target, fieldOfView, axisAngleDeg);
-  const fillFraction = Math.max(widthFraction, heightFraction);
+  const fractions = computeFillFractions(target, fieldOfView, framePaDeg);
+  const fillFraction = getLargerFraction(fractions);
   if (fillFraction <= MAX_FILL_FRACTION) {
     return { kind: "single", fillPct: Math.round(fillFraction * 100) };
   }
+  const alignedFillFraction = getLargerFraction(computeFillFractions(target, fieldOfView));
+  if (alignedFillFraction <= MAX_FILL_FRACTION) return { kind: "misaligned" };
+  if (fitsFieldOfView(target, fieldOfView)) return { kind: "cropped" };
   return {
     kind: "mosaic",
-    mosaicCols: countPanels(widthFraction, DEFAULT_OVERLAP_PCT),
-    mosaicRows: countPanels(heightFraction, DEFAULT_OVERLAP_PCT),
+    mosaicCols: countPanels(fractions.widthFraction, DEFAULT_OVERLAP_PCT),
+    mosaicRows: countPanels(fractions.heightFraction, DEFAULT_OVERLAP_PCT),
   };
 }
 
@@ -101,9 +119,7 @@ export function suggestMosaicGrid(
   fieldOfView: FieldOfView,
   { paDeg, overlapPct }: Pick<Frame, "paDeg" | "overlapPct">,
 ): MosaicGrid {
-  const axisAngleDeg =
-    target.paDeg === undefined ? getLongAxisAngleDeg(fieldOfView) : target.paDeg - paDeg;
-  const { widthFraction, heightFraction } = computeFillFractions(target, fieldOfView, axisAngleDeg);
+  const { widthFraction, heightFraction } = computeFillFractions(target, fieldOfView, paDeg);
   return {
     mosaicCols: Math.min(countPanels(widthFraction, overlapPct), PANEL_COUNT_LIMITS.maximum),
     mosaicRows: Math.min(countPanels(heightFraction, overlapPct), PANEL_COUNT_LIMITS.maximum),

@@ -38,7 +38,7 @@ export function FramingScreen({ navigation, route }: StackScreenProps<"Framing">
     >
       <EmptyState
         icon="telescope-outline"
-        title="What do you image with?"
+        title="What do you shoot with?"
         message="Add your telescope and camera to see this target as they frame it."
       >
         <Button label="Add a rig" onPress={() => navigation.navigate("RigForm")} />

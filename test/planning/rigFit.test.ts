@@ -59,6 +59,16 @@ describe("computeRigFit on a 202′ × 135′ field at 1.94″/px", () => {
     expect(computeRigFit({ majArcmin: 95 }, rig)).toEqual({ kind: "single", fillPct: 70 });
   });
 
+  it("returns misaligned for a target that fits only at another frame angle", () => {
+    expect(computeRigFit({ majArcmin: 178, minArcmin: 63, paDeg: 10 }, rig, 0)).toEqual({
+      kind: "misaligned",
+    });
+  });
+
+  it("returns cropped for a target that exceeds only the short side", () => {
+    expect(computeRigFit({ majArcmin: 180 }, rig)).toEqual({ kind: "cropped" });
+  });
+
   it("returns the grid of a target that exceeds the field", () => {
     expect(computeRigFit({ majArcmin: 400, minArcmin: 200 }, rig)).toEqual({
       kind: "mosaic",

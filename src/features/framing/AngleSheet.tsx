@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { Platform } from "react-native";
 import { z } from "zod";
 
 import { AppText } from "@/components/AppText";
@@ -21,6 +22,9 @@ const ANGLE_SCHEMA = z.object({
   paDeg: createNumberField({ label: "The angle", minimum: -360, maximum: 360, unit: "°" }),
 });
 
+/** The numeric keyboards of iOS have no minus key. */
+const SIGNED_DECIMAL_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+
 export function AngleSheet({ paDeg, onSubmit, onClose }: AngleSheetProps): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ANGLE_SCHEMA),
@@ -39,7 +43,7 @@ export function AngleSheet({ paDeg, onSubmit, onClose }: AngleSheetProps): React
         name="paDeg"
         label="Degrees east of north"
         unit="°"
-        inputMode="decimal"
+        keyboardType={SIGNED_DECIMAL_KEYBOARD}
         maxLength={12}
         autoFocus
         selectTextOnFocus

@@ -9,12 +9,11 @@ import { useShowToast } from "@/components/Toast";
 import { roundPositionAngle } from "@/formats/coordinates";
 import { formatMosaicGrid } from "@/formats/rigText";
 import type { Dso } from "@/models/dso";
-import { isMosaic } from "@/planning/mosaic";
+import { isMosaic, SINGLE_PANEL_GRID } from "@/planning/mosaic";
 import { computeBestFitPaDeg } from "@/planning/rigFit";
 import { SPACING } from "@/theme/metrics";
 
 import { AngleSlider } from "./AngleSlider";
-import { SINGLE_PANEL_GRID } from "./frameDraft";
 import { PoseReadout } from "./PoseReadout";
 import type { FrameEditor } from "./useFrameEditor";
 

@@ -42,7 +42,7 @@ function formatSummary(dso: Dso, draft: FrameDraft, rig: Rig | undefined): strin
     const totalField = computeMosaicFieldOfView(draft, draft);
     return `${formatMosaicGrid(draft)} panels · ${formatFieldOfView(totalField)}`;
   }
-  return rig ? formatRigFit(computeRigFit(dso, rig)) : "The field as you saved it";
+  return rig ? formatRigFit(computeRigFit(dso, rig, draft.paDeg)) : "The field as you saved it";
 }
 
 export function FramingHeader({

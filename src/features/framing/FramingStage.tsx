@@ -44,7 +44,7 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
   const { obstacles, trackObstacle } = useObstacles();
   const gesture = useMemo(() => createFrameGesture(camera, store), [camera, store]);
   const { objects } = useCatalog();
-  const neighbours = useMemo(() => objects.filter(({ id }) => id !== dso.id), [objects, dso.id]);
+  const otherObjects = useMemo(() => objects.filter(({ id }) => id !== dso.id), [objects, dso.id]);
   const hasPicture = useMemo(() => findObjectPicture(dso)?.picture.isRegistered ?? false, [dso]);
 
   function recenterFrame(): void {
@@ -67,7 +67,7 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
             {!hasPicture && <TargetLayer dso={dso} />}
             <StarLayer />
             <FieldStarLayer />
-            <DeepSkyLayer objects={neighbours} />
+            <DeepSkyLayer objects={otherObjects} />
             <FrameLayer store={store} shape={draft} />
           </SkyView>
         </View>

@@ -11,6 +11,7 @@ import { formatFieldOfView, formatMosaicGrid } from "@/formats/rigText";
 import type { Dso } from "@/models/dso";
 import {
   computeMosaicFieldOfView,
+  countGridPanels,
   OVERLAP_PCT_LIMITS,
   PANEL_COUNT_LIMITS,
 } from "@/planning/mosaic";
@@ -38,7 +39,7 @@ export function MosaicControls({
   return (
     <>
       <Row justify="space-between" gap="xs" canWrap style={styles.facts}>
-        <Fact label="Mosaic" value={formatCount(draft.mosaicCols * draft.mosaicRows, "panel")} />
+        <Fact label="Mosaic" value={formatCount(countGridPanels(draft), "panel")} />
         <Fact
           label="Total field"
           value={formatFieldOfView(computeMosaicFieldOfView(draft, draft))}

@@ -19,7 +19,7 @@ interface RigSheetProps {
   onClose(): void;
 }
 
-/** Changes the rig of this frame only. The active rig stays as it is. */
+/** Selects the rig of this frame, without activating it. */
 export function RigSheet({ dso, editor, onClose }: RigSheetProps): ReactNode {
   const navigation = useNavigation();
   const { rigs } = useRigs();

@@ -1,15 +1,13 @@
 import type { Dso } from "@/models/dso";
 import type { SavedFrame } from "@/models/frame";
 import type { Rig } from "@/models/rig";
-import { DEFAULT_OVERLAP_PCT, type MosaicGrid } from "@/planning/mosaic";
+import { DEFAULT_OVERLAP_PCT, SINGLE_PANEL_GRID } from "@/planning/mosaic";
 import { computeFieldOfView } from "@/planning/optics";
 
 export type FrameDraft = Omit<SavedFrame, "savedAt">;
 
 /** What a frame keeps of its rig. */
 export type RigField = Pick<FrameDraft, "rigId" | "rigName" | "widthArcmin" | "heightArcmin">;
-
-export const SINGLE_PANEL_GRID: MosaicGrid = { mosaicCols: 1, mosaicRows: 1 };
 
 /** The precision of a field size in an export. */
 const FIELD_TOLERANCE_ARCMIN = 0.01;

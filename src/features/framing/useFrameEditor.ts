@@ -4,13 +4,14 @@ import { useState, useSyncExternalStore } from "react";
 import { useShowToast } from "@/components/Toast";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import type { SavedFrame } from "@/models/frame";
-import { isMosaic } from "@/planning/mosaic";
+import { isMosaic, SINGLE_PANEL_GRID } from "@/planning/mosaic";
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useFrames } from "@/state/FramesContext";
+import { useProjects } from "@/state/ProjectsContext";
 import { useServices } from "@/state/ServicesContext";
 
 import { createDraftStore, type DraftStore } from "./draftStore";
-import { areDraftsEqual, SINGLE_PANEL_GRID, type FrameDraft } from "./frameDraft";
+import { areDraftsEqual, type FrameDraft } from "./frameDraft";
 
 export interface FrameEditor {
   store: DraftStore;
@@ -31,6 +32,7 @@ export interface FrameEditor {
 export function useFrameEditor(createDraft: () => FrameDraft): FrameEditor {
   const { clock } = useServices();
   const { frames, saveFrame } = useFrames();
+  const { projects } = useProjects();
   const { isSubscriber } = useEntitlement();
   const showToast = useShowToast();
   const [firstDraft] = useState(createDraft);
@@ -40,8 +42,20 @@ export function useFrameEditor(createDraft: () => FrameDraft): FrameEditor {
   const baseline = savedFrame ?? firstDraft;
 
   const [saveDraft, isSaving] = useAsyncAction(async () => {
-    await saveFrame({ ...draft, savedAt: new Date(clock.getNowMs()).toISOString() });
-    showToast({ message: "Saved. You will find it in the Plan tab." });
+    // A project logs hours by panel number, so the frame that it uses must keep its grid.
+    const needsCopy = projects.some(
+      ({ frameId, mosaicCols, mosaicRows }) =>
+        frameId === draft.id &&
+        (mosaicCols !== draft.mosaicCols || mosaicRows !== draft.mosaicRows),
+    );
+    const id = needsCopy ? randomUUID() : draft.id;
+    await saveFrame({ ...draft, id, savedAt: new Date(clock.getNowMs()).toISOString() });
+    store.commitChanges({ id });
+    showToast({
+      message: needsCopy
+        ? "Saved as a new frame. Your project keeps its own panels."
+        : "Saved to the Plan tab",
+    });
   });
 
   return {

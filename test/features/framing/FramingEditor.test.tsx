@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { listFrames } from "@/storage/frameRepository";
 
@@ -9,6 +10,7 @@ import {
   slideAngle,
   typeAngle,
 } from "../../support/framing";
+import { createProject } from "../../support/projects";
 import { pressButton, renderApp } from "../../support/renderApp";
 import { createRig, createSavedFrame } from "../../support/rigs";
 
@@ -37,6 +39,22 @@ describe("position angle", () => {
     await renderSavedFrame(createSavedFrame());
     await pressButton("Best fit");
     expect(screen.getByLabelText("Position angle: 125°")).toBeOnTheScreen();
+  });
+
+  it("determines the stated fit", async () => {
+    await renderSavedFrame(createSavedFrame());
+    expect(screen.getByText("Cropped: try Best fit")).toBeOnTheScreen();
+    await slideAngle(125);
+    expect(screen.getByText("Fills 94% of your frame")).toBeOnTheScreen();
+  });
+
+  it("is typed on a keyboard with a minus key", async () => {
+    await renderSavedFrame(createSavedFrame());
+    await pressButton(/^Position angle/);
+    expect(await screen.findByLabelText("Degrees east of north")).toHaveProp(
+      "keyboardType",
+      Platform.select({ ios: "numbers-and-punctuation", android: "numeric" }),
+    );
   });
 
   it("does not carry over to the next frame opened", async () => {
@@ -76,6 +94,18 @@ describe("saving", () => {
     await slideAngle(30);
     await pressButton("Save");
     expect(await listFrames(userDatabase)).toMatchObject([{ dsoId: "M 31", paDeg: 30 }]);
+  });
+
+  it("stores a changed grid as a new frame when a project uses the old one", async () => {
+    const project = createProject({ frameId: SAVED_MOSAIC.id, mosaicCols: 2, mosaicRows: 2 });
+    const { userDatabase } = await renderApp({
+      states: { billing: "active" },
+      rows: { frames: [SAVED_MOSAIC], projects: [project] },
+    });
+    await openSavedFrame();
+    await pressButton("Single");
+    await pressButton("Save");
+    expect(await listFrames(userDatabase)).toMatchObject([{ mosaicCols: 1 }, SAVED_MOSAIC]);
   });
 
   it("asks before leaving with unsaved changes", async () => {

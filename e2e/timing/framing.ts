@@ -1,0 +1,43 @@
+import { test } from "../support/fixtures";
+import { getCanvasCenter, launchWithRigs, openFraming, selectRig } from "../support/framing";
+import { openObject } from "../support/navigation";
+import { reportDragTiming, waitUntilIdle } from "../support/sky";
+
+/** Returns the time from a click on `button` until the sky has drawn its first frame. */
+function measureOpeningMs(button) {
+  return button.evaluate(async (element) => {
+    const { frameCount } = globalThis.glCounters;
+    const startMs = performance.now();
+    element.click();
+    while (globalThis.glCounters.frameCount === frameCount) {
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    return Math.round(performance.now() - startMs);
+  });
+}
+
+test("time from Frame to the first drawn frame", async ({ app, page }) => {
+  await launchWithRigs(app, { billing: "active" });
+  for (const title of ["Andromeda Galaxy", "North America Nebula", "NGC 5005"]) {
+    await openObject(app, title);
+    await page.waitForTimeout(1000);
+    console.log(`Open ${title}: ${await measureOpeningMs(app.getButton("Frame"))} ms`);
+    await waitUntilIdle(page);
+    await app.pressButton("Back");
+    await app.pressButton("Back");
+  }
+});
+
+test("script time per frame while dragging a 5 × 5 mosaic", async ({ app, page }) => {
+  await launchWithRigs(app, { billing: "active" });
+  await openFraming(app, "North America Nebula");
+  await selectRig(app, "EdgeHD");
+  await app.pressButton("Mosaic");
+  await app.getText("25 panels").waitFor();
+  await app.pressButton("Done");
+
+  for (const rigName of ["EdgeHD", "Samyang"]) {
+    await selectRig(app, rigName);
+    await reportDragTiming(page, `5 × 5 mosaic, ${rigName}`, await getCanvasCenter(page));
+  }
+});
