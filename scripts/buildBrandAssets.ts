@@ -52,8 +52,8 @@ function drawMark(canvasFraction: number): string {
     .replaceAll(MARK_GOLD, "url(#gold)");
 }
 
-function drawSky(cornerRadiusPx: number): string {
-  return `<rect width="100%" height="100%" rx="${cornerRadiusPx}" fill="url(#sky)"/>`;
+function drawSky(): string {
+  return `<rect width="100%" height="100%" fill="url(#sky)"/>`;
 }
 
 function drawStarlight(): string {
@@ -84,7 +84,7 @@ function writeMarkPaths(): void {
 async function buildBrandAssets(): Promise<void> {
   const imageByFileName = {
     // The App Store rejects an icon that has an alpha channel.
-    "icon.png": renderLayers(drawSky(0), drawStarlight(), drawMark(0.64)).removeAlpha(),
+    "icon.png": renderLayers(drawSky(), drawStarlight(), drawMark(0.64)).removeAlpha(),
     "adaptive-icon.png": renderLayers(drawMark(ADAPTIVE_MARK_FRACTION)),
     // Android crops the splash image to a circle.
     "splash.png": renderLayers(drawMark(0.68)),
