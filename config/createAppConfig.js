@@ -32,6 +32,8 @@ function createAppConfig(rootPath, applicationId) {
       ],
     },
     plugins: [
+      // A mirrored layout would swap east and west under the charts.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-splash-screen",

@@ -22,6 +22,7 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 };
 
 interface AppTextProps extends TextProps {
+  "aria-live"?: "polite";
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];
@@ -39,6 +40,8 @@ export function AppText({
   const hasHyphen = typeof textProps.children === "string" && textProps.children.includes("-");
   return (
     <Text
+      // Unlike `View`, `Text` does not translate `aria-live` itself.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],

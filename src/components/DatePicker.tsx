@@ -31,6 +31,7 @@ export function DatePicker({ isOpen, date, onSelect, onClose }: DatePickerProps)
       themeVariant="dark"
       textColor={palette.title}
       buttonTextColorIOS={palette.accent}
+      pickerStyleIOS={{ alignItems: "center" }}
       pickerContainerStyleIOS={{ backgroundColor: palette.surface }}
       onConfirm={(selectedDate) => {
         onClose();

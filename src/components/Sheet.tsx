@@ -1,6 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   FadeIn,
@@ -59,6 +67,8 @@ export function Sheet(props: SheetProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const canPresent = useCanPresent();
+  // `KeyboardAvoidingView` does not notice a keyboard that is already open.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       visible={isFocused && canPresent}

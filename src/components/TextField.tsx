@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { AccessibilityInfo, TextInput, type TextInputProps } from "react-native";
 
+import { MAX_QUERY_LENGTH } from "@/catalog/search";
 import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
 import { FONT_FAMILY, TEXT_STYLES } from "@/theme/typography";
 import { createStylesHook, usePalette } from "@/theme/usePalette";
@@ -9,6 +10,9 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
+
+/** Android opens no keyboard for a field that takes focus before its modal window has. */
+const AUTO_FOCUS_DELAY_MS = 150;
 
 interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -21,6 +25,8 @@ function InputBox({
   leading,
   trailing,
   isInvalid,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -28,10 +34,20 @@ function InputBox({
   const palette = usePalette();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <Row gap="sm" style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
       <TextInput
+        ref={inputRef}
         autoCorrect={false}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -70,6 +86,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <Column gap="xs" isFlexible={isFlexible}>
       <AppText variant="caption" aria-hidden>
@@ -112,7 +132,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       aria-label={props.placeholder}
       autoCapitalize="none"
       returnKeyType="search"
-      maxLength={100}
+      maxLength={MAX_QUERY_LENGTH}
       leading={<Icon name="search-outline" size={18} color="secondary" />}
       trailing={
         props.value !== "" && (

@@ -31,6 +31,8 @@ export function TabNavigator(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      // Detaching the Sky tab destroys its GL context on Android.
+      detachInactiveScreens={false}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],

@@ -25,6 +25,16 @@ test("stores the value of one slider at its azimuth", async () => {
   expect(profile.altitudesDeg).toEqual(SAVED_ALTITUDES_DEG.with(9, 48));
 });
 
+test("raises a slider by one step on a screen reader's increment action", async () => {
+  await renderEditor();
+
+  fireEvent(screen.getByLabelText("Skyline height at azimuth 90°"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+
+  expect(screen.getByLabelText("Skyline: from 15° up to 16° in the E")).toBeOnTheScreen();
+});
+
 test("applies an imported file after its preview", async () => {
   const { fileExchange } = await renderEditor();
   fileExchange.setPickedFile("garden.hrz", "0 10\n180 40\n");
