@@ -13,17 +13,41 @@ export interface Clock {
   onTick(listener: () => void): () => void;
 }
 
+function readTimeZone(): string {
+  return getCalendars()[0].timeZone ?? "UTC";
+}
+
+/** Returns the function that stops the ticks. */
+function startTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  // Timers stop in the background, so the return to the foreground is a tick too.
+  const subscription = AppState.addEventListener("change", onTick);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
+/** All listeners share one timer, so that every part of a screen advances in the same render. */
 export function createDeviceClock(): Clock {
+  const listeners = new Set<() => void>();
+  let timeZone = readTimeZone();
+  let stopTicks: () => void;
+
+  function handleTick(): void {
+    timeZone = readTimeZone();
+    listeners.forEach((listener) => listener());
+  }
+
   return {
     getNowMs: () => Date.now(),
-    getTimeZone: () => getCalendars()[0].timeZone ?? "UTC",
+    getTimeZone: () => timeZone,
     onTick(listener) {
-      const timer = setInterval(listener, TICK_INTERVAL_MS);
-      // Timers stop in the background, so the return to the foreground is a tick too.
-      const subscription = AppState.addEventListener("change", listener);
+      if (listeners.size === 0) stopTicks = startTicks(handleTick);
+      listeners.add(listener);
       return () => {
-        clearInterval(timer);
-        subscription.remove();
+        listeners.delete(listener);
+        if (listeners.size === 0) stopTicks();
       };
     },
   };

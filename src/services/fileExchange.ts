@@ -38,7 +38,12 @@ export function createDeviceFileExchange(): FileExchange {
       const { assets } = await getDocumentAsync();
       if (!assets) return null;
       const file = new File(assets[0].uri);
-      return { fileName: assets[0].name, sizeBytes: file.size, readText: () => file.text() };
+      return {
+        fileName: assets[0].name,
+        sizeBytes: file.size,
+        // `file.text()` rejects the whole file on iOS for one byte that is not UTF-8.
+        readText: async () => new TextDecoder().decode(await file.bytes()),
+      };
     },
   };
 }

@@ -1,9 +1,13 @@
 import * as Location from "expo-location";
 
 import type { GeographicPosition } from "@/models/coordinates";
+import { runWithTimeout, TimeoutError } from "@/utils/runWithTimeout";
 import { MS_PER_SECOND } from "@/utils/time";
 
-const POSITION_TIMEOUT_MS = 20 * MS_PER_SECOND;
+import { convertPermissionResponse } from "./permission";
+
+/** Long enough for a first satellite fix without a network. */
+const POSITION_TIMEOUT_MS = 45 * MS_PER_SECOND;
 
 /** "blocked" is a denial that only the system settings can reverse. */
 export type LocationFailure = "denied" | "blocked" | "servicesOff" | "timeout" | "unavailable";
@@ -31,20 +35,17 @@ async function requestDevicePosition(): Promise<LocationResult> {
   // Checked first, because iOS reports the permission as denied while services are off.
   if (!(await Location.hasServicesEnabledAsync())) return { status: "servicesOff" };
 
-  const permission = await Location.requestForegroundPermissionsAsync();
-  if (!permission.granted) return { status: permission.canAskAgain ? "denied" : "blocked" };
+  const permission = convertPermissionResponse(await Location.requestForegroundPermissionsAsync());
+  if (permission !== "granted") return { status: permission };
 
-  // getCurrentPositionAsync has no timeout of its own.
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve({ status: "timeout" }), POSITION_TIMEOUT_MS);
-    readPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return runWithTimeout(readPosition, POSITION_TIMEOUT_MS);
 }
 
 export function createDeviceLocationSource(): LocationSource {
   return {
-    requestPosition: () => requestDevicePosition().catch(() => ({ status: "unavailable" })),
+    requestPosition: () =>
+      requestDevicePosition().catch((error: unknown) => ({
+        status: error instanceof TimeoutError ? "timeout" : "unavailable",
+      })),
   };
 }

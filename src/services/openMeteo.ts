@@ -1,5 +1,6 @@
 import type { Site } from "@/models/site";
 import { getZoneOffsetMs } from "@/utils/civilDate";
+import { runWithTimeout } from "@/utils/runWithTimeout";
 import { MS_PER_SECOND } from "@/utils/time";
 
 import {
@@ -47,26 +48,6 @@ function createStatusError(status: number): Error {
     : new Error(message);
 }
 
-/**
- * Aborts `request` and rejects after `timeoutMs`. Aborting alone is not enough: on Android, Expo's
- * `response.json()` never settles if the connection fails or is aborted during the body.
- */
-function runWithTimeout<Result>(
-  request: (signal: AbortSignal) => Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => {
-      reject(new Error(`Forecast request timed out after ${timeoutMs} ms`));
-      controller.abort();
-    }, timeoutMs);
-    request(controller.signal)
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
-  });
-}
-
 export function createOpenMeteoSource({
   baseUrl = "https://api.open-meteo.com",
   apiKey,
@@ -91,6 +72,7 @@ export function createOpenMeteoSource({
         throw new Error(`Retry-After blocks forecast requests for ${blockedUntilMs - nowMs} ms`);
       }
       const url = `${baseUrl}/v1/forecast?${createQuery(site, dayCount, apiKey)}`;
+      // An abort alone is not enough: on Android, `response.json()` never settles after one.
       const body = await runWithTimeout((signal) => fetchJson(url, signal), timeoutMs);
       return parseForecastResponse(body, getZoneOffsetMs(nowMs, site.tz));
     },

@@ -5,6 +5,7 @@ import type { Clock } from "@/services/clock";
 import type { Database } from "@/services/database";
 import { InvalidForecastRequestError, type ForecastSource } from "@/services/forecastSource";
 import { listForecastHours, saveForecastHours } from "@/storage/forecastRepository";
+import { createEmitter } from "@/utils/emitter";
 import { MS_PER_MINUTE } from "@/utils/time";
 
 /** The least time before a request that left the cache stale is repeated automatically. */
@@ -72,7 +73,7 @@ function isRetryDue(lastRequest: CompletedRequest, dayCount: number, nowMs: numb
 
 function createForecastStore(site: Site, dependencies: ForecastDependencies): ForecastStore {
   const { database, clock } = dependencies;
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let snapshot = INITIAL_FORECAST_SNAPSHOT;
   let lastRequest: CompletedRequest | undefined;
   // Tasks run one after another, starting with the cache read, so one request is in flight at most.
@@ -83,7 +84,7 @@ function createForecastStore(site: Site, dependencies: ForecastDependencies): Fo
 
   function updateSnapshot(changes: Partial<ForecastSnapshot>): void {
     snapshot = { ...snapshot, ...changes };
-    listeners.forEach((listener) => listener());
+    emitter.notifyListeners();
   }
 
   async function runRequest(dayCount: number): Promise<void> {
@@ -110,10 +111,7 @@ function createForecastStore(site: Site, dependencies: ForecastDependencies): Fo
 
   return {
     getSnapshot: () => snapshot,
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onChange: emitter.subscribe,
     refreshForecast(dayCount) {
       const requestAtCall = lastRequest;
       // A request that completes while this one is queued answers it too, if it is as long.
