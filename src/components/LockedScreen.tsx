@@ -20,7 +20,11 @@ export function LockedScreen({ header, label, icon, message }: LockedScreenProps
   return (
     <ScrollScreen header={header}>
       <Column isFlexible justify="center">
-        <EmptyState icon={icon} title="No active subscription" message={message}>
+        <EmptyState
+          icon={icon}
+          title="No active subscription"
+          message={`${message} Subscription is in the Menu tab.`}
+        >
           <SubscriberGate label={label} />
         </EmptyState>
       </Column>

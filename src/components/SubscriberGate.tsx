@@ -35,6 +35,11 @@ function Lock({ label, description, style }: LockProps): ReactNode {
   const { settings, updateSettings } = useSettings();
   const [dismissNotice] = useAsyncAction(() => updateSettings({ isLockNoticeDismissed: true }));
 
+  function openSubscription(): void {
+    void dismissNotice();
+    navigation.navigate("Subscription");
+  }
+
   function showNotice(): void {
     if (settings.isLockNoticeDismissed) return;
     showToast({
@@ -46,7 +51,7 @@ function Lock({ label, description, style }: LockProps): ReactNode {
         {
           label: "See subscription",
           role: "link",
-          onPress: () => navigation.navigate("Subscription"),
+          onPress: openSubscription,
         },
       ],
     });
@@ -56,6 +61,7 @@ function Lock({ label, description, style }: LockProps): ReactNode {
     <Touchable
       aria-label={`${label}, locked, for subscribers`}
       onPress={showNotice}
+      accessibilityHint="Subscription is in the Menu tab"
       style={[styles.lock, description !== undefined && styles.wideLock, style]}
     >
       <Column isFlexible={description !== undefined}>

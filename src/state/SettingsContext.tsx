@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from "react";
+import { useCallback, useMemo, useRef, type PropsWithChildren, type ReactNode } from "react";
 
 import type { Settings } from "@/models/settings";
 import { SETTINGS_RECORD } from "@/storage/settingsRecord";
@@ -17,14 +17,22 @@ export { useSettings };
 export function SettingsProvider({ children }: PropsWithChildren): ReactNode {
   const [settings, storeSettings] = useStoredRecord(SETTINGS_RECORD);
 
-  const state = useMemo<SettingsState | undefined>(
-    () =>
-      settings && {
-        settings,
-        updateSettings: (changes) => storeSettings({ ...settings, ...changes }),
-      },
+  // A caller such as a toast can hold `updateSettings` long after the render that gave it.
+  const latestSettingsRef = useRef<Settings>(undefined);
+
+  const updateSettings = useCallback(
+    async (changes: Partial<Settings>) => {
+      const latestSettings = latestSettingsRef.current ?? settings;
+      if (!latestSettings) return;
+      latestSettingsRef.current = { ...latestSettings, ...changes };
+      await storeSettings(latestSettingsRef.current);
+    },
     [settings, storeSettings],
   );
+  const state = useMemo(
+    () => (settings ? { settings, updateSettings } : null),
+    [settings, updateSettings],
+  );
 
-  return state && <SettingsContext value={state}>{children}</SettingsContext>;
+  return settings && <SettingsContext value={state}>{children}</SettingsContext>;
 }
