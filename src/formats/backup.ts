@@ -1,8 +1,10 @@
 import { z } from "zod";
 
 import type { Settings } from "@/models/settings";
+import type { Site } from "@/models/site";
 import type { UserData } from "@/models/userData";
 
+import { isSupportedTimeZone } from "./siteForm";
 import { userDataSchema } from "./userDataSchema";
 
 const BACKUP_FORMAT = "alidade-backup";
@@ -51,6 +53,14 @@ function parseJson(text: string): unknown {
   }
 }
 
+function assertSupportedZone({ name, tz }: Site): void {
+  if (!isSupportedTimeZone(tz)) {
+    throw new BackupError(
+      `This phone does not know ${tz}, the time zone of ${name}. A system update may add it.`,
+    );
+  }
+}
+
 /** Throws a `BackupError` that names the cause if `text` is not a valid backup. */
 export function parseBackup(text: string): Backup {
   const json = parseJson(text);
@@ -61,7 +71,10 @@ export function parseBackup(text: string): Backup {
   }
 
   const backup = backupSchema.safeParse(json);
-  if (backup.success) return backup.data;
+  if (backup.success) {
+    backup.data.sites.forEach(assertSupportedZone);
+    return backup.data;
+  }
   const location = backup.error.issues[0].path
     .map((key) => (typeof key === "number" ? `entry ${key + 1}` : String(key)))
     .join(", ");

@@ -23,6 +23,10 @@ function removeSign(text: string): string {
   return normalizeMinusSigns(text).replace(SIGN_PATTERN, "").trim();
 }
 
+function containsSign(text: string): boolean {
+  return removeSign(text) !== text.trim();
+}
+
 /** A sign or a hemisphere letter in `text` also selects the hemisphere. */
 export function changeCoordinateText(
   axis: CoordinateAxis,
@@ -30,8 +34,10 @@ export function changeCoordinateText(
   text: string,
 ): CoordinateInput {
   const angleDeg = AXES[axis].parseText(text);
-  const hasSign = angleDeg !== null && removeSign(text) !== text.trim();
-  return { text, isNegative: hasSign ? angleDeg < 0 : input.isNegative };
+  const hasSign = angleDeg !== null && containsSign(text);
+  if (hasSign) return { text, isNegative: angleDeg < 0 };
+  const isSignDeleted = containsSign(input.text) && !containsSign(text);
+  return { text, isNegative: input.isNegative && !isSignDeleted };
 }
 
 /** Removes any sign from the text, so that it cannot contradict `isNegative`. */

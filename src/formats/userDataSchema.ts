@@ -5,7 +5,6 @@ import type { UserData } from "@/models/userData";
 import { OVERLAP_PCT_LIMITS, PANEL_COUNT_LIMITS } from "@/planning/mosaic";
 
 import { RIG_NUMBER_FIELDS } from "./rigForm";
-import { isSupportedTimeZone } from "./siteForm";
 
 function createRangeSchema({
   minimum,
@@ -29,7 +28,7 @@ const siteSchema = z.object({
   lon: z.number().min(-180).max(180),
   elevationM: z.number(),
   bortle: z.int().min(1).max(9),
-  tz: z.string().refine(isSupportedTimeZone),
+  tz: text,
   isActive: z.boolean(),
 });
 

@@ -28,7 +28,7 @@ test.each([
   [
     "an unknown time zone",
     createBackupText({ sites: [createSite({ tz: "Mars/Gale" })] }),
-    "sites, entry 1, tz",
+    "does not know Mars/Gale",
   ],
 ])("names the cause for %s", (_, text, expectedMessage) => {
   expect(() => parseBackup(text)).toThrow(expectedMessage);

@@ -58,3 +58,9 @@ test("round-trips an initial position", () => {
 
   expect(coordinateFormSchema.parse(createCoordinateFormInput(position))).toEqual(position);
 });
+
+test("returns to the positive hemisphere when the minus sign is deleted", () => {
+  const southernInput = changeCoordinateText("lat", BLANK_FORM.lat, "-33");
+
+  expect(changeCoordinateText("lat", southernInput, "33").isNegative).toBe(false);
+});

@@ -33,7 +33,9 @@ export function SiteFields({ form, isNewSite }: SiteFieldsProps): ReactNode {
   const nowMs = useNowMs();
   const { errors, dirtyFields } = useFormState({ control });
   const [lat, lon, tz, bortle] = useWatch({ control, name: ["lat", "lon", "tz", "bortle"] });
-  const [isBortleEstimated, setIsBortleEstimated] = useState(isNewSite);
+  const [bortleSource, setBortleSource] = useState<"saved" | "estimate" | "user">(
+    isNewSite ? "estimate" : "saved",
+  );
   const [openSheet, setOpenSheet] = useState<"coordinates" | "timeZone" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -42,7 +44,10 @@ export function SiteFields({ form, isNewSite }: SiteFieldsProps): ReactNode {
       const draft = await createDraftFromPosition(placesDatabase, position);
       setValue("tz", draft.tz, USER_EDIT);
       setValue("elevationM", draft.elevationM);
-      if (isBortleEstimated) setValue("bortle", draft.bortle);
+      if (bortleSource !== "user") {
+        setValue("bortle", draft.bortle);
+        setBortleSource("estimate");
+      }
       if (isNewSite && !dirtyFields.name) form.resetField("name", { defaultValue: draft.name });
     }
     setValue("lat", position.lat, USER_EDIT);
@@ -57,7 +62,7 @@ export function SiteFields({ form, isNewSite }: SiteFieldsProps): ReactNode {
 
   function changeBortle(nextBortle: number): void {
     setValue("bortle", nextBortle, USER_EDIT);
-    setIsBortleEstimated(false);
+    setBortleSource("user");
   }
 
   return (
@@ -66,7 +71,11 @@ export function SiteFields({ form, isNewSite }: SiteFieldsProps): ReactNode {
         <Notice message={errors.tz.message} icon="alert-circle-outline" color="bad" />
       )}
       <FormField control={control} name="name" label="Name" returnKeyType="done" />
-      <BortlePicker bortle={bortle} isEstimated={isBortleEstimated} onChange={changeBortle} />
+      <BortlePicker
+        bortle={bortle}
+        isEstimated={bortleSource === "estimate"}
+        onChange={changeBortle}
+      />
       <RowGroup>
         <ListRow
           icon="locate-outline"

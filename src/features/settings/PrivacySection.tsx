@@ -10,12 +10,12 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon="phone-portrait-outline"
           title="Your data stays with you"
-          detail="There is no account, advertising or tracking. What you save leaves the phone only in files that you share and in the phone's own backups. The camera view is never recorded."
+          detail="There is no account, advertising or tracking. What you save leaves the phone only in files that you share and in the phone’s own backups. The camera view is never recorded."
         />
         <ListRow
           icon="cloudy-night-outline"
           title="The forecast needs a position"
-          detail="The active site's coordinates go to Open-Meteo with your IP address. Its logs can keep them for 90 days."
+          detail="The active site’s coordinates go to Open-Meteo with your IP address. Its logs can keep them for 90 days."
         />
         <ListRow
           icon="card-outline"
