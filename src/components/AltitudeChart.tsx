@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line } from "react-native-svg";
 
 import type { Night } from "@/astronomy/night";
@@ -8,6 +8,7 @@ import { computeTargetPath, findPeakMs, getPathPosition } from "@/astronomy/targ
 import { formatCompassPoint } from "@/formats/compass";
 import { formatDegrees } from "@/formats/quantities";
 import type { EquatorialPosition } from "@/models/coordinates";
+import { MIN_USABLE_ALT_DEG } from "@/planning/horizon";
 import { computeVisibility } from "@/planning/visibility";
 import { useActiveSite } from "@/state/NightContext";
 import { useNowMs } from "@/state/useClock";
@@ -20,6 +21,7 @@ import { AltitudePlot, getAltitudeY, PLOT_HEIGHT } from "./AltitudePlot";
 import { AppText, Strong } from "./AppText";
 import { getChartRange, getTimeX } from "./chartGeometry";
 import { ChartLegend, type LegendEntry } from "./ChartLegend";
+import { createScrubGesture } from "./createScrubGesture";
 import { Column, Row } from "./Stack";
 import { TimeAxis } from "./TimeAxis";
 import { useLayoutWidth } from "./useLayoutWidth";
@@ -27,7 +29,7 @@ import { useLayoutWidth } from "./useLayoutWidth";
 const LEGEND: LegendEntry[] = [
   { label: "Target", color: "accent", mark: "line" },
   { label: "Moon", color: "moonLit", mark: "dashed" },
-  { label: "Your horizon, or 20°", color: "cloud", mark: "line" },
+  { label: `Your horizon, or ${MIN_USABLE_ALT_DEG}°`, color: "cloud", mark: "line" },
 ];
 
 interface AltitudeChartProps {
@@ -64,12 +66,7 @@ export function AltitudeChart({ target, night }: AltitudeChartProps): ReactNode 
   const cursorX = getTimeX(cursor.timeMs, range, width);
   const { altDeg, azDeg } = getPathPosition(path, night, cursor.timeMs);
 
-  const moveCursor = ({ x }: { x: number }): void => setTouchFraction(clamp(x / width, 0, 1));
-  // Only a sideways drag activates, so that the screen still scrolls over the chart.
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(moveCursor),
-    Gesture.Tap().runOnJS(true).onStart(moveCursor),
-  );
+  const gesture = createScrubGesture(({ x }) => setTouchFraction(clamp(x / width, 0, 1)));
 
   return (
     <Column accessible gap="sm" testID="altitude-chart">

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from "react-native-svg";
 
 import type { Night } from "@/astronomy/night";
+import { computeTargetPath, getPathAltitudeDeg } from "@/astronomy/targetPath";
 import { formatDegrees } from "@/formats/quantities";
 import type { EquatorialPosition } from "@/models/coordinates";
 import { sampleAltitudeCurve, type AltitudeSample } from "@/planning/altitudeCurve";
@@ -69,13 +70,7 @@ export const AltitudePlot = memo(function AltitudePlot({
   const range = getChartRange(night);
   const samples = sampleAltitudeCurve(target, night, horizon, range, SAMPLE_COUNT);
   const { usableIntervals, transitMs } = computeVisibility(target, night, horizon);
-  const [transit] = sampleAltitudeCurve(
-    target,
-    night,
-    horizon,
-    { startMs: transitMs, endMs: transitMs },
-    2,
-  );
+  const transitAltDeg = getPathAltitudeDeg(computeTargetPath(target, night), transitMs);
 
   const getPoint = (timeMs: number, altDeg: number): ChartPoint => [
     getTimeX(timeMs, range, width),
@@ -87,7 +82,7 @@ export const AltitudePlot = memo(function AltitudePlot({
   const horizonPoints = samples.map(({ timeMs, horizonAltDeg }) =>
     getPoint(timeMs, Math.max(horizonAltDeg, MIN_USABLE_ALT_DEG)),
   );
-  const [transitX, transitY] = getTargetPoint(transit);
+  const [transitX, transitY] = getPoint(transitMs, transitAltDeg);
 
   return (
     <>

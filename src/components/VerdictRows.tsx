@@ -29,7 +29,7 @@ const REASON_TEXTS: Record<VerdictReason, string> = {
   twilight: "Twilight never fully fades",
   faintTarget: "Faint for this sky, so it needs many hours",
   notEmission: "Not an emission object, so filters only dim it",
-  noUsableTime: "Never high enough while it is dark",
+  noUsableTime: "No usable time",
   noDarkness: "The sky does not get dark",
 };
 

@@ -54,7 +54,15 @@ export function hasCloudLoss({ clearHours, hoursInWindow }: TargetScore): boolea
   return formatHours(clearHours) !== formatHours(hoursInWindow);
 }
 
-function formatAltitudeReading({ status, peakAltDeg, usablePeakAltDeg }: TargetScore): string {
+function formatAltitudeReading(
+  { status, peakAltDeg, usablePeakAltDeg, transitMs }: TargetScore,
+  startMs = -Infinity,
+): string {
+  const isPastPeak = transitMs < startMs;
+  if (isPastPeak)
+    return usablePeakAltDeg === null
+      ? "Too low from now on"
+      : `${formatDegrees(usablePeakAltDeg)} at best from now`;
   if (status === "belowHorizon") return "Stays behind your horizon";
   if (usablePeakAltDeg === null) return `In view only below ${MIN_USABLE_ALT_DEG}°`;
   const usableText = formatDegrees(usablePeakAltDeg);
@@ -80,18 +88,20 @@ function formatSeasonReading({ transitMs }: TargetScore, night: Night): string {
 interface ReadingContext {
   night: Night;
   bortle: number;
+  /** Set when `score` covers only the window from this instant on. */
+  startMs?: number;
   formatTime(timeMs: number): string;
 }
 
 /** Returns a one-line reading of each factor of `score`. */
 export function formatFactorReadings(
   score: TargetScore,
-  { night, bortle, formatTime }: ReadingContext,
+  { night, bortle, startMs, formatTime }: ReadingContext,
 ): Record<FactorName, string> {
   const { moonSep, moonIllum, skyBright } = score.factors;
   const moonText = `${formatPercent(night.moonIlluminatedFraction)} lit, ${formatMoonTimes(night, formatTime)}`;
   return {
-    alt: formatAltitudeReading(score),
+    alt: formatAltitudeReading(score, startMs),
     windowHours: formatHoursReading(score),
     moonSep: `${formatDegrees(score.moonSeparationDeg)} away: ${selectPhrase(PENALTY_PHRASES, moonSep)}`,
     moonIllum: `${moonText}: ${selectPhrase(PENALTY_PHRASES, moonIllum)}`,
@@ -103,14 +113,23 @@ export function formatFactorReadings(
 /** Returns the factor that costs the most points, or `null` if none costs many. */
 function findWeakestFactor(factors: ScoreFactors): FactorName | null {
   const getLoss = (name: FactorName): number => SCORE_WEIGHTS[name] * (1 - factors[name]);
-  const [weakestName] = (Object.keys(factors) as FactorName[]).sort(
-    (a, b) => getLoss(b) - getLoss(a),
-  );
-  return getLoss(weakestName) >= MIN_NOTABLE_LOSS ? weakestName : null;
+  // The Moon is one drawback, although its cost is split over two factors.
+  const moonName = getLoss("moonSep") > getLoss("moonIllum") ? "moonSep" : "moonIllum";
+  const losses: { name: FactorName; loss: number }[] = [
+    { name: moonName, loss: getLoss("moonSep") + getLoss("moonIllum") },
+    ...(["alt", "windowHours", "skyBright", "season"] as const).map((name) => ({
+      name,
+      loss: getLoss(name),
+    })),
+  ];
+  const [{ name, loss }] = losses.sort((a, b) => b.loss - a.loss);
+  return loss >= MIN_NOTABLE_LOSS ? name : null;
 }
 
 /** Summarises `score` in one sentence that names its main drawback. */
-export function formatScoreSummary(score: TargetScore): string {
+export function formatScoreSummary(score: TargetScore, startMs?: number): string {
+  if (startMs !== undefined && score.status !== "usable")
+    return "It has no usable time in what is left of tonight.";
   if (score.status === "belowHorizon")
     return "It does not clear your horizon while the sky is dark.";
   if (score.status === "tooLow")
@@ -126,7 +145,7 @@ export function formatScoreSummary(score: TargetScore): string {
     moonSep: "the Moon is close by",
     moonIllum: "moonlight brightens the sky",
     skyBright: "it is small or faint for your sky",
-    season: "it is out of season",
+    season: "it is highest well away from midnight",
   };
   const rating = selectPhrase(SCORE_PHRASES, score.score);
   const weakestName = findWeakestFactor(score.factors);

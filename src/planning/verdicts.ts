@@ -21,7 +21,7 @@ const MIN_FAIR_SKY_BRIGHTNESS = 18.4;
 const NARROWBAND_GAIN_MAG = 2;
 /** The thresholds hold for this surface brightness, which is that of the Heart Nebula. */
 const TYPICAL_SURFACE_BRIGHTNESS = 22.5;
-const BRIGHTEST_SURFACE_BRIGHTNESS = 20;
+const FULL_GAIN_SURFACE_BRIGHTNESS = 20;
 /** Below 1, because imagers give a faint target more hours. */
 const SURFACE_BRIGHTNESS_WEIGHT = 0.5;
 const TYPICAL_TARGET_ALT_DEG = 60;
@@ -36,6 +36,14 @@ const EMISSION_TYPES: ReadonlySet<DsoType> = new Set<DsoType>([
   "planetary nebula",
   "supernova remnant",
 ]);
+
+/** Their light is in stars, which skyglow hides far less than it does a diffuse surface. */
+const STELLAR_TYPES: ReadonlySet<DsoType> = new Set<DsoType>([
+  "open cluster",
+  "globular cluster",
+  "asterism",
+]);
+const STELLAR_GAIN_MAG = 1.5;
 
 export type VerdictRating = "good" | "fair" | "poor";
 
@@ -132,6 +140,7 @@ function rateExposure(
 interface VerdictTarget {
   surfaceBrightness: number;
   isEmission: boolean;
+  isStellar: boolean;
   altDeg: number;
   moonSeparationDeg: number;
   moonUpFraction: number;
@@ -146,11 +155,13 @@ function computeVerdicts(target: VerdictTarget, context: VerdictContext): Verdic
   });
   const skyglowNanolamberts = convertMagArcsec2ToNanolamberts(context.moonlessSkyBrightness);
   const moonlightRatio = (target.moonUpFraction * moonlightNanolamberts) / skyglowNanolamberts;
-  const surfaceBrightness = Math.max(target.surfaceBrightness, BRIGHTEST_SURFACE_BRIGHTNESS);
+  const surfaceBrightness = Math.max(target.surfaceBrightness, FULL_GAIN_SURFACE_BRIGHTNESS);
   const exposure: Exposure = {
     skyBrightness: context.moonlessSkyBrightness - 2.5 * Math.log10(1 + moonlightRatio),
     skyReason: moonlightRatio > MIN_MOONLIGHT_REASON_RATIO ? "moonlight" : context.skyglowReason,
-    targetGainMag: SURFACE_BRIGHTNESS_WEIGHT * (TYPICAL_SURFACE_BRIGHTNESS - surfaceBrightness),
+    targetGainMag:
+      SURFACE_BRIGHTNESS_WEIGHT * (TYPICAL_SURFACE_BRIGHTNESS - surfaceBrightness) +
+      (target.isStellar ? STELLAR_GAIN_MAG : 0),
   };
   return {
     broadband: rateExposure(exposure, 0),
@@ -170,6 +181,7 @@ export function computeTargetVerdicts(
   const target = {
     surfaceBrightness: getSurfaceBrightness(dso),
     isEmission: EMISSION_TYPES.has(dso.type),
+    isStellar: STELLAR_TYPES.has(dso.type),
     altDeg: score.usablePeakAltDeg,
     moonSeparationDeg: score.moonSeparationDeg,
     moonUpFraction: score.moonUpFraction,
@@ -183,6 +195,7 @@ export function computeNightVerdicts(context: VerdictContext): Verdicts {
   const target = {
     surfaceBrightness: TYPICAL_SURFACE_BRIGHTNESS,
     isEmission: true,
+    isStellar: false,
     altDeg: TYPICAL_TARGET_ALT_DEG,
     moonSeparationDeg: TYPICAL_MOON_SEPARATION_DEG,
     moonUpFraction: context.moonUpFraction,

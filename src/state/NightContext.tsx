@@ -44,6 +44,13 @@ export function NightProvider({ children }: PropsWithChildren): ReactNode {
   }, [site, getHorizonAltitudesDeg]);
 
   const tonightDate = useMemo(() => site && getTonightDate(site, nowMs), [site, nowMs]);
+  const [previousTonightDate, setPreviousTonightDate] = useState(tonightDate);
+  if (tonightDate && tonightDate !== previousTonightDate) {
+    setPreviousTonightDate(tonightDate);
+    setIsWholeNight(false);
+    // Once the clock reaches the picked night, the selection follows the clock again.
+    if (pickedDate && pickedDate <= tonightDate) setPickedDate(undefined);
+  }
   const date = pickedDate ?? tonightDate;
   const night = useMemo(() => (site && date ? computeNight(site, date) : null), [site, date]);
 

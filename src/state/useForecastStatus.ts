@@ -31,11 +31,11 @@ export function useForecastStatus(): ForecastStatus {
     [hours, night],
   );
 
+  if (isBeyondForecast(getCivilDate(nowMs, tz), night.date)) {
+    return { kind: "beyondForecast", ageMs: null };
+  }
   if (fetchTimesMs.length === 0) {
     if (night.date < tonightDate) return { kind: "past", ageMs: null };
-    if (isBeyondForecast(getCivilDate(nowMs, tz), night.date)) {
-      return { kind: "beyondForecast", ageMs: null };
-    }
     return { kind: isRefreshing ? "loading" : "unavailable", ageMs: null };
   }
 

@@ -14,7 +14,7 @@ const catalog = loadCatalog();
 async function describeScore(
   dsoId: string,
   date: string,
-  { bortle = 5, altitudesDeg = FLAT_HORIZON_ALTITUDES_DEG } = {},
+  { bortle = 5, startMs = undefined, altitudesDeg = FLAT_HORIZON_ALTITUDES_DEG } = {},
 ) {
   const dso = (await catalog).find(({ id }) => id === dsoId)!;
   const night = computeNight(site, date);
@@ -23,12 +23,13 @@ async function describeScore(
     horizon: createHorizon(site, altitudesDeg),
     bortle,
     forecastHours: [],
+    startMs,
   })!;
   const formatTime = (timeMs: number) =>
     formatClockTime(timeMs, { tz: site.tz, is24HourClock: true });
   return {
-    summary: formatScoreSummary(score),
-    ...formatFactorReadings(score, { night, bortle, formatTime }),
+    summary: formatScoreSummary(score, startMs),
+    ...formatFactorReadings(score, { night, bortle, startMs, formatTime }),
   };
 }
 
@@ -63,4 +64,13 @@ test("names the costliest factor in the summary", async () => {
 
 test("gives the reason for a target that stays below 20 degrees", async () => {
   expect((await describeScore("M 7", "2027-07-03")).summary).toMatch(/only below 20°/);
+});
+
+test("attributes a target that has already set to the time left, not to the horizon", async () => {
+  const { summary, alt } = await describeScore("M 13", "2027-10-07", {
+    startMs: Date.parse("2027-10-08T01:30:00-06:00"),
+  });
+
+  expect(summary).toMatch(/what is left of tonight/);
+  expect(alt).toBe("Too low from now on");
 });

@@ -44,6 +44,13 @@ describe("computeTargetVerdicts", () => {
     });
   });
 
+  it("rates a bright cluster good in broadband under Bortle 8", () => {
+    expect(rateObject("M 13", NEW_MOON, 8).broadband).toEqual({
+      rating: "good",
+      reason: "brightTarget",
+    });
+  });
+
   it("rates M 33 poor in both at full Moon under Bortle 8", () => {
     expect(rateObject("M 33", FULL_MOON, 8)).toEqual({
       broadband: { rating: "poor", reason: "moonlight" },

@@ -43,6 +43,15 @@ describe("night", () => {
     expect(await screen.findByText("Wed 26 Aug")).toBeOnTheScreen();
   });
 
+  test("leaves a picked night once it has ended", async () => {
+    const { clock } = await renderApp();
+    await pressButton("Next night");
+
+    await act(async () => clock.setNow("2027-10-09T09:00:00-06:00"));
+
+    expect(await screen.findByText("Sat 9 Oct")).toBeOnTheScreen();
+  });
+
   test("ranks the date that the picker returns", async () => {
     await renderApp();
     await pressButton(/^Choose a date/);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { LeadCard } from "@/components/LeadCard";
 import { computeNightOutlook } from "@/planning/nightOutlook";
 import { getScoredRange } from "@/planning/ranking";
 import { useForecast } from "@/state/ForecastContext";
@@ -7,7 +8,6 @@ import { useScoringConditions } from "@/state/useScoringConditions";
 import { useTimeFormat } from "@/state/useTimeFormat";
 
 import { CloudStrip } from "./CloudStrip";
-import { LeadCard } from "./LeadCard";
 import { OUTLOOK_COLORS } from "./outlookColors";
 import { describeOutlook } from "./outlookText";
 import { WarningRows } from "./WarningRows";
@@ -23,8 +23,8 @@ export function ClearWindowCard(): ReactNode {
     return (
       <LeadCard
         label="No imaging window"
-        headline="Too light all night"
-        detail="Clear hours still suit the Moon and planets."
+        title="Too light all night"
+        message="Clear hours still suit the Moon and planets."
       >
         <CloudStrip />
       </LeadCard>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 
 import { findNextDarkDate } from "@/astronomy/night";
+import { NauticalNotice } from "@/components/NauticalNotice";
 import { Notice } from "@/components/Notice";
 import { formatDate } from "@/formats/time";
 import { useActiveSite, useNight } from "@/state/NightContext";
@@ -14,9 +15,7 @@ export function DarknessNotice(): ReactNode {
     [site, night],
   );
 
-  if (night.window?.kind === "astronomical") return null;
-  const message = nextDarkDate
-    ? `The next night dark enough for deep-sky imaging is ${formatDate(nextDarkDate)}.`
-    : "The sky never gets fully dark, so the window runs from nautical dusk to dawn.";
+  if (!nextDarkDate) return <NauticalNotice night={night} />;
+  const message = `The next night dark enough for deep-sky imaging is ${formatDate(nextDarkDate)}.`;
   return <Notice icon="sunny-outline" message={message} />;
 }

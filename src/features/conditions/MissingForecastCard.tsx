@@ -3,11 +3,10 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { LoadingState } from "@/components/EmptyState";
+import { LeadCard } from "@/components/LeadCard";
 import { useForecast } from "@/state/ForecastContext";
 import { useNight } from "@/state/NightContext";
 import type { MissingForecastKind } from "@/state/useForecastStatus";
-
-import { LeadCard } from "./LeadCard";
 
 /** Takes the place of the clear window when the cache has no hours for the selected night. */
 export function MissingForecastCard({ kind }: { kind: MissingForecastKind }): ReactNode {
@@ -27,8 +26,8 @@ export function MissingForecastCard({ kind }: { kind: MissingForecastKind }): Re
       <LeadCard
         label="No forecast"
         labelColor="caution"
-        headline="The forecast did not load"
-        detail="Check your connection and try again. The Moon and twilight times below work offline."
+        title="The forecast did not load"
+        message="Check your connection and try again. The Moon and twilight times below work offline."
       >
         <Button label="Retry" icon="refresh" variant="secondary" onPress={refreshForecast} />
       </LeadCard>
@@ -38,8 +37,8 @@ export function MissingForecastCard({ kind }: { kind: MissingForecastKind }): Re
   return (
     <LeadCard
       label="No forecast"
-      headline={kind === "past" ? "This night has passed" : "Too far ahead"}
-      detail="The forecast covers the next seven nights. The Moon and twilight times below hold for any date."
+      title={kind === "past" ? "This night has passed" : "Too far ahead"}
+      message="The forecast covers the next seven nights. The Moon and twilight times below hold for any date."
     >
       <Button label="Show tonight" variant="secondary" onPress={() => selectDate(tonightDate)} />
     </LeadCard>

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Column, Row } from "@/components/Stack";
+import { ZoneCaption } from "@/components/ZoneCaption";
 import { formatAge, formatDate, formatDateWithYear } from "@/formats/time";
 import { useForecast } from "@/state/ForecastContext";
 import { useNight } from "@/state/NightContext";
 import { useForecastStatus } from "@/state/useForecastStatus";
-import { useTimeFormat } from "@/state/useTimeFormat";
 import { SPACING } from "@/theme/metrics";
 
 /** Names the selected night, the age of its forecast, and the site's zone if the phone's differs. */
@@ -15,7 +15,6 @@ export function NightCaption(): ReactNode {
   const { night, isTonight } = useNight();
   const { isRefreshing } = useForecast();
   const { ageMs } = useForecastStatus();
-  const zoneName = useTimeFormat().formatForeignZone(night.solarMidnightMs);
   return (
     <Column>
       <Row justify="space-between" canWrap style={styles.row}>
@@ -28,7 +27,7 @@ export function NightCaption(): ReactNode {
           </AppText>
         )}
       </Row>
-      {zoneName !== null && <AppText variant="caption">Times are in {zoneName}</AppText>}
+      <ZoneCaption timeMs={night.solarMidnightMs} />
     </Column>
   );
 }

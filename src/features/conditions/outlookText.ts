@@ -5,8 +5,8 @@ import { sumDurationHours } from "@/utils/intervals";
 
 export interface OutlookText {
   label: string;
-  headline: string;
-  detail: string;
+  title: string;
+  message: string;
 }
 
 /** Describes a night in a cell of the week strip. `outlook` is `null` for a night without a window. */
@@ -42,20 +42,20 @@ export function describeOutlook(
     const spellText = clearIntervals.length > 1 ? `, in ${clearIntervals.length} spells` : "";
     return {
       label: clearIntervals.length > 1 ? "Longest clear window" : "Clear window",
-      headline: `${startText} – ${formatTime(clearWindow.endMs)}`,
-      detail: `Clear for ${shareText} ${darkText}${spellText}.${unknownText}`,
+      title: `${startText} – ${formatTime(clearWindow.endMs)}`,
+      message: `Clear for ${shareText} ${darkText}${spellText}.${unknownText}`,
     };
   }
   if (rating === "unknown") {
     return {
       label: "Incomplete forecast",
-      headline: "Outlook uncertain",
-      detail: `No forecast for ${formatHours(unknownHours)} of the ${darkText}.`,
+      title: "Outlook uncertain",
+      message: `No forecast for ${formatHours(unknownHours)} of the ${darkText}.`,
     };
   }
   return {
     label: "No clear window",
-    headline: "Clouded out",
-    detail: `Cloud or a risk of rain through the ${darkText}.${unknownText}`,
+    title: "Cloudy night",
+    message: `Cloud or a risk of rain through the ${darkText}.${unknownText}`,
   };
 }

@@ -6,17 +6,12 @@ import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { SubscriberGate } from "@/components/SubscriberGate";
 import { useIsCompact } from "@/components/useIsCompact";
-import { useRigs } from "@/state/RigsContext";
+import { useOpenFraming } from "@/components/useOpenFraming";
 
 export function DetailActions({ dsoId }: { dsoId: string }): ReactNode {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
-  const { activeRig } = useRigs();
-
-  function openFraming(): void {
-    if (activeRig) navigation.navigate("Framing", { dsoId });
-    else navigation.navigate("RigForm", { frameDsoId: dsoId });
-  }
+  const openFraming = useOpenFraming(dsoId);
 
   return (
     <Row gap="sm" align="stretch" canWrap>

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { ListRow, RowGroup } from "@/components/ListRow";
+import { useOpenFraming } from "@/components/useOpenFraming";
 import { formatFieldOfView, formatRigFit } from "@/formats/rigText";
 import type { Dso } from "@/models/dso";
 import { computeFieldOfView } from "@/planning/optics";
@@ -10,7 +10,7 @@ import { useRigs } from "@/state/RigsContext";
 
 /** How `dso` sits in the active rig's frame. Renders nothing without a rig. */
 export function RigFitRow({ dso }: { dso: Dso }): ReactNode {
-  const navigation = useNavigation();
+  const openFraming = useOpenFraming(dso.id);
   const { activeRig } = useRigs();
   return (
     activeRig && (
@@ -19,7 +19,7 @@ export function RigFitRow({ dso }: { dso: Dso }): ReactNode {
           icon="scan-outline"
           title={formatRigFit(computeRigFit(dso, activeRig))}
           detail={`${activeRig.name} · ${formatFieldOfView(computeFieldOfView(activeRig))}`}
-          onPress={() => navigation.navigate("Framing", { dsoId: dso.id })}
+          onPress={openFraming}
         />
       </RowGroup>
     )

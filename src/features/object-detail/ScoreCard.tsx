@@ -23,9 +23,9 @@ const FACTORS: readonly { name: keyof ScoreFactors; label: string }[] = [
 
 /** Explains `score`: one sentence, then a bar and a reading for each factor. */
 export function ScoreCard({ score }: { score: TargetScore }): ReactNode {
-  const { night, bortle } = useScoringConditions();
+  const { night, bortle, startMs } = useScoringConditions();
   const { formatTime } = useTimeFormat();
-  const readings = formatFactorReadings(score, { night, bortle, formatTime });
+  const readings = formatFactorReadings(score, { night, bortle, startMs, formatTime });
   return (
     <Card>
       <Column gap="xs">
@@ -34,7 +34,7 @@ export function ScoreCard({ score }: { score: TargetScore }): ReactNode {
             ? "Why it is not listed"
             : `Why it scores ${score.score}`}
         </AppText>
-        <AppText color="title">{formatScoreSummary(score)}</AppText>
+        <AppText color="title">{formatScoreSummary(score, startMs)}</AppText>
       </Column>
       {FACTORS.map(({ name, label }) => (
         <Column

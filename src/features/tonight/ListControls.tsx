@@ -17,9 +17,8 @@ import type { ListScope, TargetList } from "./useTargetList";
 
 /** Counts the filters that the sheet sets. "Fits my rig" shows its own state. */
 function countSheetFilters({ typeGroups, mustFitRig, ...limits }: TargetFilters): number {
-  return (
-    Object.values(limits).filter((limit) => limit !== null).length + Math.sign(typeGroups.length)
-  );
+  const limitCount = Object.values(limits).filter((limit) => limit !== null).length;
+  return limitCount + (typeGroups.length > 0 ? 1 : 0);
 }
 
 interface ListControlsProps extends FilterControls {
@@ -70,7 +69,10 @@ export function ListControls({
         <Notice
           icon="funnel-outline"
           message={`${formatCount(filterCount, "filter")}: ${formatInteger(list.targets.length)} of ${formatCount(list.unfilteredCount, "target")}`}
-          action={{ label: "Clear", onPress: () => onChangeFilters(NO_FILTERS) }}
+          action={{
+            label: "Clear",
+            onPress: () => onChangeFilters({ ...NO_FILTERS, mustFitRig: filters.mustFitRig }),
+          }}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { ForecastCredit } from "@/components/ForecastCredit";
 import { ForecastNotice } from "@/components/ForecastNotice";
+import { NauticalNotice } from "@/components/NauticalNotice";
 import { Notice } from "@/components/Notice";
 import { Column } from "@/components/Stack";
 import { formatDateWithYear } from "@/formats/time";
@@ -53,13 +54,7 @@ export const NightSummary = memo(function NightSummary(): ReactNode {
           <ForecastCredit />
         </Column>
       )}
-      {night.window?.kind === "nautical" && (
-        <Notice
-          icon="partly-sunny-outline"
-          color="caution"
-          message="The sky never gets fully dark on this night, so the window uses nautical twilight."
-        />
-      )}
+      <NauticalNotice night={night} />
       <RankedTimeNotice />
       {outlook && <ForecastNotice />}
     </>

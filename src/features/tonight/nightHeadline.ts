@@ -45,6 +45,10 @@ export function createNightHeadline(
   }
 
   const headline = formatDuration(outlook.clearHours, "clear dark") + suffix;
+  const cloudyHours = sumDurationHours([range]) - outlook.clearHours - outlook.unknownHours;
+  if (outlook.rating === "mixed" && outlook.unknownHours > cloudyHours) {
+    return { verdict: "Partial forecast", color: "accent", headline: `At least ${headline}` };
+  }
   if (outlook.rating === "mixed") return { verdict: "Partly clear", color: "caution", headline };
 
   const moonlitHours = sumDurationHours(

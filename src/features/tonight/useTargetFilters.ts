@@ -1,4 +1,5 @@
-import { useMemo, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
 
 import { NO_ADVANCED_FILTERS, NO_FILTERS, type TargetFilters } from "@/planning/targetFilters";
 import { useEntitlement } from "@/state/EntitlementContext";
@@ -14,6 +15,16 @@ export function useTargetFilters(): FilterControls {
   const { isSubscriber } = useEntitlement();
   const hasRig = useRigs().activeRig !== undefined;
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
+
+  // "Fits my rig" opens the rig form when there is no rig. Returning without one cancels the filter.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasRig)
+        setChosenFilters((current) =>
+          current.mustFitRig ? { ...current, mustFitRig: false } : current,
+        );
+    }, [hasRig]),
+  );
 
   return useMemo(
     () => ({

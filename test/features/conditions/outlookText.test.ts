@@ -29,7 +29,7 @@ test.each([
   [[90, 90], "No forecast for 3.0 h of the 4.3 h of darkness."],
   [[90, 90, 90, 90, 90], "Cloud or a risk of rain through the 4.3 h of darkness."],
 ])("describes cloud %j as: %s", (cloudPct, expectedText) => {
-  expect(describeOutlook(computeOutlook(cloudPct), RANGE, undefined, String).detail).toBe(
+  expect(describeOutlook(computeOutlook(cloudPct), RANGE, undefined, String).message).toBe(
     expectedText,
   );
 });
