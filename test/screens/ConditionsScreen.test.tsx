@@ -67,7 +67,7 @@ describe("forecast", () => {
 
     await pressButton("Sun 10 Oct: 0.0 h clear and dark");
 
-    expect(screen.getByText("Clouded out")).toBeOnTheScreen();
+    expect(screen.getByText("Cloudy night")).toBeOnTheScreen();
     await openTab("Tonight");
     expect(await screen.findByText("Night of Sun 10 Oct 2027")).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe("refresh", () => {
 
     await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
 
-    expect(await screen.findByText("Clouded out")).toBeOnTheScreen();
+    expect(await screen.findByText("Cloudy night")).toBeOnTheScreen();
   });
 
   test("refreshes on the first clock tick at which the cache is an hour old", async () => {
@@ -109,7 +109,7 @@ describe("refresh", () => {
 
     await act(async () => clock.setNow("2027-10-07T18:00:00-06:00"));
 
-    expect(await screen.findByText("Clouded out")).toBeOnTheScreen();
+    expect(await screen.findByText("Cloudy night")).toBeOnTheScreen();
   });
 
   test("loads the forecast on Retry", async () => {
