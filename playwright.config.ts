@@ -29,6 +29,7 @@ export default defineConfig<AppOptions>({
     launchOptions: {
       executablePath: findChromiumPath(),
       args: [
+        "--disable-lcd-text",
         "--enable-unsafe-swiftshader",
         "--use-fake-device-for-media-stream",
         "--use-fake-ui-for-media-stream",

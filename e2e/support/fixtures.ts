@@ -2,6 +2,7 @@ import { test as baseTest, expect, type Page } from "@playwright/test";
 
 import type { Scenario } from "../../dev/scenario";
 import { completeScenario } from "../../test/support/defaultScenario";
+import { countNonRedPixels, findAccessFaults } from "./screenAudit";
 
 export { expect };
 
@@ -54,7 +55,7 @@ export class AppDriver {
     await this.page.getByRole("textbox", { name: label, exact: true }).fill(text);
   }
 
-  /** Waits for pictures and transitions, then writes `<name>.png`. */
+  /** Waits for pictures and transitions, writes `<name>.png`, and checks its controls and red mode. */
   async saveScreenshot(name: string) {
     await this.page.waitForFunction(() =>
       [...document.images].every(
@@ -62,7 +63,9 @@ export class AppDriver {
       ),
     );
     await this.page.waitForTimeout(700);
-    await this.page.screenshot({ path: `${this.screenshotDirectory}/${name}.png` });
+    const png = await this.page.screenshot({ path: `${this.screenshotDirectory}/${name}.png` });
+    expect.soft(await findAccessFaults(this.page), name).toEqual([]);
+    if (this.isRedMode) expect.soft(await countNonRedPixels(png), name).toBe(0);
   }
 }
 

@@ -166,3 +166,15 @@ test("keeps red mode after a restart", async () => {
     color: RED_PALETTE.title,
   });
 });
+
+test("requests the system's dark keyboard and date picker", async () => {
+  await renderApp({ settings: { isRedMode: true } });
+
+  await pressButton("Search");
+
+  expect(screen.getByLabelText("Name or catalogue number")).toHaveProp(
+    "keyboardAppearance",
+    "dark",
+  );
+  expect(screen.UNSAFE_getByProps({ mode: "date" }).props.themeVariant).toBe("dark");
+});

@@ -1,0 +1,76 @@
+import { loadCatalog } from "../../test/support/loadCatalog";
+import { createCrowdedPlanRows } from "../../test/support/planScenarios";
+import { createSite } from "../../test/support/sites";
+import { test } from "../support/fixtures";
+import { waitForTargets } from "../support/navigation";
+import { reportResponseTime } from "../support/timing";
+
+const SEARCH_LABEL = "Name or catalogue number";
+const SITES = [
+  createSite(),
+  createSite({
+    id: "sydney",
+    name: "Sydney",
+    lat: -33.87,
+    lon: 151.21,
+    tz: "Australia/Sydney",
+    isActive: false,
+  }),
+];
+
+for (const scale of [0.1, 1]) {
+  test(`response times with ${200 * scale} favourites and ${50 * scale} projects`, async ({
+    app,
+    page,
+  }) => {
+    const reportPress = (stepName: string, name: string | RegExp, expectedText: RegExp) =>
+      reportResponseTime(page, stepName, () => app.pressButton(name), expectedText);
+    const reportSearch = (stepName: string, query: string, expectedText: RegExp) =>
+      reportResponseTime(page, stepName, () => app.typeText(SEARCH_LABEL, query), expectedText);
+    const reportTab = (name: string, expectedText: RegExp) =>
+      reportResponseTime(page, `Open ${name}`, () => app.openTab(name), expectedText);
+
+    const dsoIds = (await loadCatalog()).map(({ id }) => id);
+    await app.launch({
+      rows: { sites: SITES, ...createCrowdedPlanRows(dsoIds, scale) },
+      states: { billing: "active" },
+    });
+    await waitForTargets(app);
+    await page.reload({ waitUntil: "commit" });
+    const launchMs = await page.waitForFunction(
+      () => document.querySelector("[data-testid=target-card]") && Math.round(performance.now()),
+    );
+    console.log(`Launch to the first card: ${await launchMs.jsonValue()} ms`);
+
+    await reportPress("Next night", "Next night", /Peak 89°9\.6 h/);
+    await reportPress("Previous night", "Previous night", /Peak 89°9\.5 h/);
+    await reportPress("List all objects", "All", /M 110/);
+    await reportPress("Open filters", "Filters", /Minimum size/);
+    await reportPress("Filter all objects", "Planetary nebulae", /Little Dumbbell/);
+    await app.pressButton("Reset");
+    await app.pressButton("Close");
+    await app.pressButton("Top targets");
+
+    await app.pressButton("Search");
+    await reportSearch("Search by name", "horse", /Horsehead/);
+    await reportSearch("Search by number", "ngc 45", /NGC 4565/);
+    await reportPress("Open Object detail", /NGC 4565/, /Transit/);
+    await app.pressButton("Back");
+
+    await reportTab("Conditions", /Clear window/);
+    await reportTab("Plan", /Schedule tonight/);
+
+    await app.openTab("Menu");
+    await app.pressButton(/^Horizon/);
+    await app.pressButton("Set all");
+    await app.pressButton("Set all to 30°");
+    await reportPress("Save a horizon", "Save horizon", /Peak 81°8\.\d h/);
+
+    await app.pressButton(/^Sites/);
+    await reportPress("Switch site", /^Sydney/, /Sculptor Galaxy\s*NGC 253/);
+
+    await app.openTab("Sky");
+    await app.pressButton(/^Search/);
+    await reportSearch("Search the sky", "betel", /Betelgeuse/);
+  });
+}
