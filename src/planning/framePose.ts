@@ -3,7 +3,7 @@ import { combineRotations, rotateVector, type Rotation, type Vector } from "@/as
 import type { EquatorialPosition } from "@/models/coordinates";
 import type { Frame } from "@/models/frame";
 import type { FieldOfView } from "@/models/rig";
-import { RADIANS_PER_DEGREE } from "@/utils/math";
+import { RADIANS_PER_ARCMIN, RADIANS_PER_DEGREE } from "@/utils/math";
 
 /** The position and angle of a frame. A change of pose rotates all its panels as one rigid shape. */
 export type FramePose = Pick<Frame, "centerRa" | "centerDec" | "paDeg">;
@@ -33,7 +33,7 @@ export function isInsideField(
   fieldOfView: FieldOfView,
 ): boolean {
   const { x, y, z } = rotateVector(computeJ2000ToFrameRotation(pose), direction);
-  const limitPerArcmin = (x * RADIANS_PER_DEGREE) / 120;
+  const limitPerArcmin = (x * RADIANS_PER_ARCMIN) / 2;
   return (
     Math.abs(y) <= fieldOfView.widthArcmin * limitPerArcmin &&
     Math.abs(z) <= fieldOfView.heightArcmin * limitPerArcmin

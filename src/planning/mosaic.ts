@@ -8,7 +8,12 @@ import { invertRotation, rotateVector } from "@/astronomy/vector";
 import type { EquatorialPosition } from "@/models/coordinates";
 import type { Frame } from "@/models/frame";
 import type { FieldOfView } from "@/models/rig";
-import { DEGREES_PER_RADIAN, normalizeDegrees, RADIANS_PER_DEGREE } from "@/utils/math";
+import {
+  ARCMIN_PER_DEGREE,
+  DEGREES_PER_RADIAN,
+  normalizeDegrees,
+  RADIANS_PER_DEGREE,
+} from "@/utils/math";
 
 import { getFrameCenter } from "./framePose";
 
@@ -29,8 +34,6 @@ export const PANEL_COUNT_LIMITS = { minimum: 1, maximum: 5 } as const;
 export const OVERLAP_PCT_LIMITS = { minimum: 5, maximum: 50 } as const;
 export const DEFAULT_OVERLAP_PCT = 20;
 export const SINGLE_PANEL_GRID: MosaicGrid = { mosaicCols: 1, mosaicRows: 1 };
-
-const ARCMIN_PER_DEGREE = 60;
 
 /** The finite-difference step that measures the direction of a grid column. */
 const DIRECTION_STEP_ARCMIN = 0.01;

@@ -2,12 +2,13 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Slider } from "@/components/Slider";
+import { formatPositionAngle } from "@/formats/coordinates";
 import { SPACING } from "@/theme/metrics";
 
 import type { DraftStore } from "./draftStore";
 
 export function AngleSlider({ store, paDeg }: { store: DraftStore; paDeg: number }): ReactNode {
-  // A screen reader changes the value without starting or completing a slide.
+  // On Android, arrow keys change the value without starting or completing a slide.
   const isSlidingRef = useRef(false);
 
   function applyAngle(value: number): void {
@@ -18,6 +19,7 @@ export function AngleSlider({ store, paDeg }: { store: DraftStore; paDeg: number
   return (
     <Slider
       label="Rotate the frame"
+      valueText={formatPositionAngle(paDeg)}
       hasRuler
       minimumValue={0}
       maximumValue={359}

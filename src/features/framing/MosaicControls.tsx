@@ -51,6 +51,7 @@ export function MosaicControls({
         </AppText>
         <Slider
           label="Overlap"
+          valueText={`${draft.overlapPct}%`}
           minimumValue={OVERLAP_PCT_LIMITS.minimum}
           maximumValue={OVERLAP_PCT_LIMITS.maximum}
           step={OVERLAP_STEP_PCT}

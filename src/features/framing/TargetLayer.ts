@@ -5,7 +5,7 @@ import { computePointsPerDegree, projectDirection } from "@/astronomy/projection
 import { intersectsCircle } from "@/astronomy/viewCuller";
 import type { Dso, DsoType } from "@/models/dso";
 import { createSymbolSprite } from "@/renderer/deepSkySymbols";
-import { computeDsoRadius } from "@/renderer/marks";
+import { computeDsoRadius, getRadiusDeg } from "@/renderer/marks";
 import { parseColor } from "@/renderer/materials";
 import type { SkyLayer } from "@/renderer/skyLayer";
 import type { SkyScene } from "@/renderer/skyScene";
@@ -49,7 +49,7 @@ function createTargetLayer(scene: SkyScene, dso: Dso, { core, halo }: ObjectColo
     objects: [glow.mesh],
     update({ projection, view }) {
       glow.clear();
-      if (!intersectsCircle(view, { direction, radiusDeg: dso.majArcmin / 120 })) return;
+      if (!intersectsCircle(view, { direction, radiusDeg: getRadiusDeg(dso) })) return;
       const center = projectDirection(projection, direction);
       const radius = computeDsoRadius(dso, computePointsPerDegree(projection, center));
       const sprite = createSymbolSprite(projection, { dso, direction }, center, radius);

@@ -1,4 +1,5 @@
 import type { FramePose } from "@/planning/framePose";
+import { createEmitter } from "@/utils/emitter";
 
 import type { FrameDraft } from "./frameDraft";
 
@@ -18,13 +19,13 @@ export interface DraftStore {
 }
 
 export function createDraftStore(initialDraft: FrameDraft): DraftStore {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createEmitter();
   let committedDraft = initialDraft;
   let liveDraft = initialDraft;
 
   function setLiveDraft(draft: FrameDraft): void {
     liveDraft = draft;
-    for (const listener of listeners) listener();
+    notifyListeners();
   }
 
   return {
@@ -35,9 +36,6 @@ export function createDraftStore(initialDraft: FrameDraft): DraftStore {
       committedDraft = { ...liveDraft, ...changes };
       setLiveDraft(committedDraft);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

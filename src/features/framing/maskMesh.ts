@@ -4,7 +4,7 @@ import type { FieldOfView } from "@/models/rig";
 import { formatGlslColor } from "@/renderer/materials";
 import { createFullScreenMesh, type SkyUniforms } from "@/renderer/skyMaterials";
 import { skyColors } from "@/theme/skyColors";
-import { RADIANS_PER_DEGREE } from "@/utils/math";
+import { RADIANS_PER_ARCMIN } from "@/utils/math";
 
 const FRAGMENT_SHADER = /* glsl */ `
   uniform vec2 uHalfSize;
@@ -32,7 +32,7 @@ export function createMaskMesh(
   return createFullScreenMesh(uniforms, "j2000", {
     fragmentShader: FRAGMENT_SHADER,
     uniforms: {
-      uHalfSize: { value: sizeArcmin.multiplyScalar(RADIANS_PER_DEGREE / 120) },
+      uHalfSize: { value: sizeArcmin.multiplyScalar(RADIANS_PER_ARCMIN / 2) },
       uIsMosaic: { value: Number(isMosaic) },
     },
   });

@@ -1,6 +1,7 @@
 import { convertEquatorialToVector, convertVectorToEquatorial } from "@/astronomy/frames";
 import {
   computeScreenAngleRad,
+  computeScreenDistance,
   projectDirection,
   unprojectPoint,
   type Projection,
@@ -17,7 +18,7 @@ import {
 } from "@/planning/framePose";
 import { computeMosaicFieldOfView, computePositionAngleDeg } from "@/planning/mosaic";
 import { SPACING } from "@/theme/metrics";
-import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
+import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_ARCMIN } from "@/utils/math";
 
 import type { FrameDraft } from "./frameDraft";
 
@@ -37,12 +38,6 @@ const GRAB_RADIUS = 28;
 
 /** A target larger than the frame widens the view by at most this factor. */
 const MAX_CONTEXT_FACTOR = 1.8;
-
-const RADIANS_PER_ARCMIN = RADIANS_PER_DEGREE / 60;
-
-function computeDistance(a: ScreenPoint, b: ScreenPoint): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
 
 export function projectFrameCenter(projection: Projection, pose: FramePose): ScreenPoint {
   return projectDirection(projection, convertEquatorialToVector(getFrameCenter(pose)));
@@ -72,8 +67,8 @@ export function findDragTarget(
   draft: FrameDraft,
   point: ScreenPoint,
 ): DragTarget {
-  const knobDistance = computeDistance(point, computeHandle(projection, draft).knob);
-  const centerDistance = computeDistance(point, projectFrameCenter(projection, draft));
+  const knobDistance = computeScreenDistance(point, computeHandle(projection, draft).knob);
+  const centerDistance = computeScreenDistance(point, projectFrameCenter(projection, draft));
   if (knobDistance < Math.min(GRAB_RADIUS, centerDistance)) return "handle";
   const totalField = computeMosaicFieldOfView(draft, draft);
   const isInside = isInsideField(unprojectPoint(projection, point), draft, totalField);

@@ -29,7 +29,7 @@ describe("position angle", () => {
     expect(await sendFrame(services)).toContain("PA 347.5°");
   });
 
-  it("exports a slider step that a screen reader makes without sliding", async () => {
+  it("exports a slider value that changes without a slide", async () => {
     const services = await renderSavedFrame(createSavedFrame());
     await act(async () => fireEvent(screen.getByLabelText("Rotate the frame"), "valueChange", 18));
     expect(await sendFrame(services)).toContain("PA 18°");
