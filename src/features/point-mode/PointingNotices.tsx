@@ -9,7 +9,7 @@ import type { MotionFailure, Pointing } from "./usePointing";
 
 const MOTION_MESSAGES: Record<MotionFailure, string> = {
   denied: "Motion access is off, so the sky cannot follow you.",
-  blocked: "Motion access is off, so the sky cannot follow you.",
+  blocked: "Motion access is off under Privacy & Security › Motion & Fitness.",
   unavailable: "This phone lacks the gyroscope or compass needed to follow its movement.",
   timeout: "The motion sensors are not responding.",
 };

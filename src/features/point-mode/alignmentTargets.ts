@@ -19,7 +19,10 @@ export function isMoon(target: SkyTarget): boolean {
   return target.kind === "body" && target.name === "Moon";
 }
 
-/** Lists what the user can see and align on: the Moon, then planets and stars by brightness. */
+/**
+ * Lists what the user can align on: the Moon, then planets and stars by brightness. A Moon behind the
+ * horizon profile comes last, since it may be visible from a few steps away.
+ */
 export function listAlignmentTargets(
   snapshot: SkySnapshot,
   namedStars: readonly NamedStar[],
@@ -34,7 +37,8 @@ export function listAlignmentTargets(
     );
   }
 
-  const moonTargets = getTargetHorizontalPosition(MOON, snapshot).altDeg > 0 ? [MOON] : [];
+  const moonPosition = getTargetHorizontalPosition(MOON, snapshot);
+  const moonTargets = moonPosition.altDeg > 0 && moonPosition.altDeg <= MAX_ALT_DEG ? [MOON] : [];
   if (getTargetHorizontalPosition(SUN, snapshot).altDeg > MAX_SUN_ALT_DEG) return moonTargets;
 
   const candidates: { target: SkyTarget; mag: number }[] = [
@@ -47,6 +51,9 @@ export function listAlignmentTargets(
   const brightTargets = candidates
     .filter(({ target, mag }) => mag <= FAINTEST_MAG && isWellPlaced(target))
     .sort((a, b) => a.mag - b.mag)
+    .slice(0, MAX_TARGET_COUNT - moonTargets.length)
     .map(({ target }) => target);
-  return [...moonTargets, ...brightTargets].slice(0, MAX_TARGET_COUNT);
+  return computeClearanceDeg(moonPosition, horizonAltitudesDeg) > 0
+    ? [...moonTargets, ...brightTargets]
+    : [...brightTargets, ...moonTargets];
 }

@@ -12,8 +12,8 @@ const STARS = [
   { name: "Menkar", raDeg: 45.57, decDeg: 4.09, mag: 2.54 },
 ];
 
-function listTargetNames(instant, horizonAltDeg = 0) {
-  const snapshot = computeSkySnapshot(createSite(), Date.parse(instant));
+function listTargetNames(instant, horizonAltDeg = 0, site = createSite()) {
+  const snapshot = computeSkySnapshot(site, Date.parse(instant));
   return listAlignmentTargets(snapshot, STARS, Array(36).fill(horizonAltDeg)).map(getTargetTitle);
 }
 
@@ -27,6 +27,17 @@ test("omits bodies that are down, faint or near the zenith", () => {
 
 test("omits a star behind the horizon profile", () => {
   expect(listTargetNames(MOONLIT_EVENING.now, 15)).not.toContain("Capella");
+});
+
+test("lists a Moon behind the horizon profile last", () => {
+  expect(listTargetNames(MOONLIT_EVENING.now, 30)).toEqual(["Mirach", "Moon"]);
+});
+
+test("omits the Moon near the zenith, where its azimuth cannot be aimed at", () => {
+  const orlando = { lat: 28.54, lon: -81.38 };
+
+  expect(listTargetNames("2027-01-20T00:00:00Z", 0, orlando)).toContain("Moon");
+  expect(listTargetNames("2027-01-20T03:00:00Z", 0, orlando)).not.toContain("Moon");
 });
 
 test("offers only the Moon by day", () => {
