@@ -30,16 +30,14 @@ interface EntitlementState {
 const [EntitlementContext, useEntitlement] = createRequiredContext<EntitlementState>("Entitlement");
 export { useEntitlement };
 
-/** Stands for a check that proved nothing, so only `lastCheckedAt` changes. */
-const INCONCLUSIVE_REPORT: EntitlementReport = { status: "noRecord" };
-
+/** `report` is null for a check that failed or is outdated, so only `lastCheckedAt` changes. */
 function mergeReport(
   cachedEntitlement: Entitlement | null,
-  report: EntitlementReport,
+  report: EntitlementReport | null,
   lastCheckedAt: string,
 ): Entitlement {
   const entitlement = { active: false, productId: "", ...cachedEntitlement, lastCheckedAt };
-  if (report.status === "noRecord") return entitlement;
+  if (!report || report.status === "noRecord") return entitlement;
   if (report.status === "pending") return { ...entitlement, active: false };
   return {
     active: report.status === "active",
@@ -58,11 +56,12 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
   const isCacheLoaded = entitlement !== undefined;
 
   const applyReport = useCallback(
-    (report: EntitlementReport) => {
+    (report: EntitlementReport | null) => {
       const checkedAt = new Date(clock.getNowMs()).toISOString();
       setEntitlement((cached = null) => mergeReport(cached, report, checkedAt));
+      if (!report) return;
       if (report.status !== "noRecord") conclusiveReportCountRef.current += 1;
-      // The App Store never reports a declined Ask to Buy request, so any later check ends the wait.
+      // The App Store never reports a declined Ask to Buy request, so a later answer ends the wait.
       setIsPurchasePending(report.status === "pending");
     },
     [clock],
@@ -82,10 +81,10 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
 
     async function checkEntitlement(): Promise<void> {
       const initialReportCount = conclusiveReportCountRef.current;
-      const report = await billing.getEntitlement().catch(() => INCONCLUSIVE_REPORT);
+      const report = await billing.getEntitlement().catch(() => null);
       // A slow response must not undo a purchase that completed in the meantime.
       const isOutdated = conclusiveReportCountRef.current !== initialReportCount;
-      applyReport(isOutdated ? INCONCLUSIVE_REPORT : report);
+      applyReport(isOutdated ? null : report);
     }
 
     void checkEntitlement();

@@ -128,6 +128,16 @@ test("clears a pending purchase that the store no longer reports", async () => {
   expect(result.current.isPurchasePending).toBe(false);
 });
 
+test("keeps a pending purchase when a check fails", async () => {
+  const billing = createFakeBilling("pending");
+  const { result } = await renderEntitlement(billing);
+
+  billing.setState("error");
+  await enterForeground();
+
+  expect(result.current.isPurchasePending).toBe(true);
+});
+
 test("treats an unreadable cache as no subscription", async () => {
   await AsyncStorage.setItem(ENTITLEMENT_RECORD.key, '{"active":"yes"}');
 

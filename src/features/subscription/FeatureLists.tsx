@@ -39,7 +39,7 @@ const SUBSCRIBER_FEATURES: ListRowProps[] = [
     detail: "Magnitude, surface brightness and constellation",
   },
   {
-    icon: "planet-outline",
+    icon: "infinite-outline",
     title: "Universe view",
     detail: "The catalogue in 3D, from nearby clusters to far galaxies",
   },

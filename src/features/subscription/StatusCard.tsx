@@ -63,9 +63,9 @@ function useStatusText(): StatusText {
   }
   if (entitlement?.productId) {
     return {
-      label: "Lapsed",
+      label: "Plan ended",
       color: "caution",
-      title: "Your plan has ended",
+      title: "Your work is safe",
       message: "Nothing was deleted. Saved mosaics still open, and the rest returns if you renew.",
     };
   }
