@@ -5,13 +5,11 @@ import type { SkyTarget } from "@/models/skyTarget";
 import { computeClearanceDeg } from "@/planning/targetPass";
 import { ConstellationLayer } from "@/renderer/layers/ConstellationLayer";
 import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
-import { GroundLayer } from "@/renderer/layers/GroundLayer";
+import { GroundLayer, TRANSLUCENT_GROUND_OPACITY } from "@/renderer/layers/GroundLayer";
 import { PictureLayer } from "@/renderer/layers/PictureLayer";
 import { SelectionLayer } from "@/renderer/layers/SelectionLayer";
 import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
-
-const TRANSLUCENT_GROUND_OPACITY = 0.55;
 
 interface TargetLayersProps {
   target: SkyTarget | null;

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { isInTier } from "@/catalog/tiers";
 import type { SkyTarget } from "@/models/skyTarget";
 import { useCatalog } from "@/state/CatalogContext";
 import { useEntitlement } from "@/state/EntitlementContext";
@@ -14,6 +15,6 @@ export function useSelectedTarget(
     const dso = initialDsoId && findObject(initialDsoId);
     return dso ? { kind: "dso", dso } : null;
   });
-  const isLocked = !isSubscriber && target?.kind === "dso" && target.dso.tier === "pro";
+  const isLocked = target?.kind === "dso" && !isInTier(target.dso, isSubscriber);
   return [isLocked ? null : target, setTarget];
 }
