@@ -18,7 +18,7 @@ export async function renderNewFrame(title: string, scenario: Scenario = {}) {
 }
 
 /** Opens the frame whose row in the Plan tab matches `summary`. */
-export async function openSavedFrame(summary: RegExp = /· PA \d/) {
+export async function openSavedFrame(summary: RegExp = /PA \d/) {
   await openTab("Plan");
   await pressButton(summary);
 }

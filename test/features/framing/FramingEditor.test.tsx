@@ -65,7 +65,7 @@ describe("position angle", () => {
     await pressButton("Back");
     await pressButton("Back");
 
-    await openSavedFrame(/· PA 0°/);
+    await openSavedFrame(/PA 0°/);
     expect(screen.getByLabelText("Position angle: 0°")).toBeOnTheScreen();
     expect(await sendFrame(services)).toMatch(/^Target: M 33\n.*PA 0°/);
   });
