@@ -53,6 +53,20 @@ async function measureOffset(page, point) {
   return Math.hypot(centroid.x - point.x, centroid.y - point.y);
 }
 
+async function tapNearSirius(page) {
+  const { x, y } = await computeExpectedPoint(page, SIRIUS, WINTER_NIGHT);
+  await page.touchscreen.tap(x - 8, y + 8);
+}
+
+/** Leaves the Sky tab, returns to it and waits until it has drawn a frame. */
+async function reopenSky(page) {
+  // A dispatched click skips the checks for a stable layout, each of which waits for frames.
+  await page.getByLabel("Menu tab").dispatchEvent("click");
+  const { frameCount } = await readCounters(page);
+  await page.getByLabel("Sky tab").dispatchEvent("click");
+  await page.waitForFunction((count) => globalThis.glCounters.frameCount > count, frameCount);
+}
+
 async function toggleLayer(app, name) {
   await app.pressButton("Layers");
   await app.page.getByRole("switch", { name }).tap();
@@ -119,8 +133,7 @@ test("aligns the stars of a picture with the catalogue stars within 2 px", async
 
 test("selects the star under a tap", async ({ app, page }) => {
   await openSky(app, { now: WINTER_NIGHT });
-  const { x, y } = await computeExpectedPoint(page, SIRIUS, WINTER_NIGHT);
-  await page.touchscreen.tap(x - 8, y + 8);
+  await tapNearSirius(page);
   await expect(page.getByRole("heading", { name: "Sirius" })).toBeVisible();
 });
 
@@ -139,7 +152,7 @@ test("drags with no React commit and at most 40 draw calls per frame", async ({ 
   await openSky(app, { now: WINTER_NIGHT, states: { billing: "active" } });
   await flyToResult(app, "m42", "Orion Nebula");
   const before = await readCounters(page);
-  await performDrag(page, { x: 100, y: 150 }, { x: 200, y: 450 });
+  await performDrag(page, { x: 100, y: 150 }, { x: 200, y: 450 }, 10);
   const after = await readCounters(page);
   expect(after.frameCount).toBeGreaterThan(before.frameCount + 5);
   expect(before.reactCommitCount).toBeGreaterThan(0);
@@ -149,7 +162,9 @@ test("drags with no React commit and at most 40 draw calls per frame", async ({ 
 
 test("draws no frame while idle", async ({ app, page }) => {
   await openSky(app, { now: WINTER_NIGHT });
-  await flyToResult(app, "Sirius");
+  await tapNearSirius(page);
+  await page.getByRole("heading", { name: "Sirius" }).waitFor();
+  await waitUntilIdle(page);
   const { frameCount } = await readCounters(page);
   await page.waitForTimeout(1500);
   expect(await readCounters(page)).toMatchObject({ frameCount });
@@ -164,12 +179,10 @@ test("draws no frame for a clock change while another tab has focus", async ({ a
 });
 
 test("holds the same textures after 20 openings", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openSky(app, { now: WINTER_NIGHT });
   const { textureBytes } = await readCounters(page);
-  for (let openingCount = 0; openingCount < 20; openingCount++) {
-    await app.openTab("Menu");
-    await app.openTab("Sky");
-  }
+  for (let openingCount = 0; openingCount < 20; openingCount++) await reopenSky(page);
   await waitUntilIdle(page);
   expect(await readCounters(page)).toMatchObject({ textureBytes });
 });

@@ -8,6 +8,7 @@ import {
   setClock,
   waitUntilIdle,
 } from "../support/sky";
+import { performDrag } from "../support/touch";
 
 const HILLY_HORIZON_DEG = [
   8, 8, 9, 10, 9, 7, 5, 4, 3, 3, 4, 6, 9, 11, 11, 9, 6, 5, 5, 6, 6, 7, 9, 11, 12, 11, 10, 11, 14,
@@ -16,13 +17,20 @@ const HILLY_HORIZON_DEG = [
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
+async function turnFromSouthToWest(page) {
+  const { width } = page.viewportSize();
+  for (let dragCount = 0; dragCount < 2; dragCount++) {
+    await performDrag(page, { x: 0.9 * width, y: 200 }, { x: 0.25 * width, y: 200 }, 4);
+  }
+}
+
 test("sky through the day", async ({ app, page }) => {
   await openSky(app, { now: "2027-10-07T14:00:00-06:00" });
   await app.saveScreenshot("sky-day");
-  await setClock(page, "2027-10-07T18:55:00-06:00");
-  await flyToResult(app, "Mars");
-  await app.pressButton("Clear selection");
+  await turnFromSouthToWest(page);
+  await setClock(page, "2028-02-28T18:12:00-07:00");
   await app.saveScreenshot("sky-dusk");
+  await setClock(page, "2027-10-07T18:55:00-06:00");
   await flyToResult(app, "Moon");
   await app.saveScreenshot("sky-moon");
   await flyToResult(app, "m45", "Pleiades");
@@ -37,6 +45,7 @@ test("sky at night", async ({ app, page }) => {
   await flyToResult(app, "Albireo");
   await app.saveScreenshot("sky-selection");
   await app.pressButton("Clear selection");
+  await waitUntilIdle(page);
   await app.saveScreenshot("sky-cygnus");
 });
 

@@ -144,12 +144,12 @@ export async function getSkyCenter(page: Page) {
 /** Pinches about the centre of the sky, from one distance between the fingers to another. */
 export async function pinchSky(page: Page, startSpan: number, endSpan: number) {
   const { x, y } = await getSkyCenter(page);
-  await performGesture(page, (fraction) =>
-    [-0.5, 0.5].map((side) => ({
-      x: x + side * (startSpan + (endSpan - startSpan) * fraction),
-      y,
-    })),
-  );
+  const getPoints = (fraction) => {
+    // Short steps activate the gesture and one long step ends it, because software GL is slow.
+    const span = startSpan + (endSpan - startSpan) * (fraction < 1 ? fraction / 4 : 1);
+    return [-0.5, 0.5].map((side) => ({ x: x + side * span, y }));
+  };
+  await performGesture(page, getPoints, 5);
   await waitUntilIdle(page);
 }
 

@@ -1,6 +1,6 @@
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 
-import { invertRotation, rotateVector, type Rotation, type Vector } from "./vector";
+import { rotateVector, type Rotation, type Vector } from "./vector";
 
 // Screen positions are in points from the top-left corner, with y down.
 
@@ -49,19 +49,32 @@ export function createUprightOrientation(forward: Vector): Rotation {
   ];
 }
 
+// The next two functions run hundreds of times per frame, so their rotations are written out.
+
 /** Projects a unit vector. The result is not finite for the direction opposite the view axis. */
-export function projectDirection(projection: Projection, direction: Vector): ScreenPoint {
-  const { x, y, z } = rotateVector(projection.orientation, direction);
-  const factor = (2 * projection.scale) / (1 + z);
-  return { x: projection.width / 2 + x * factor, y: projection.height / 2 - y * factor };
+export function projectDirection(projection: Projection, { x, y, z }: Vector): ScreenPoint {
+  const right = projection.orientation[0];
+  const up = projection.orientation[1];
+  const forward = projection.orientation[2];
+  const factor = (2 * projection.scale) / (1 + forward.x * x + forward.y * y + forward.z * z);
+  return {
+    x: projection.width / 2 + (right.x * x + right.y * y + right.z * z) * factor,
+    y: projection.height / 2 - (up.x * x + up.y * y + up.z * z) * factor,
+  };
 }
 
 export function unprojectPoint(projection: Projection, point: ScreenPoint): Vector {
+  const right = projection.orientation[0];
+  const up = projection.orientation[1];
+  const forward = projection.orientation[2];
   const x = (point.x - projection.width / 2) / (2 * projection.scale);
   const y = (projection.height / 2 - point.y) / (2 * projection.scale);
   const factor = 2 / (1 + x * x + y * y);
-  const viewVector = { x: x * factor, y: y * factor, z: factor - 1 };
-  return rotateVector(invertRotation(projection.orientation), viewVector);
+  return {
+    x: (right.x * x + up.x * y) * factor + forward.x * (factor - 1),
+    y: (right.y * x + up.y * y) * factor + forward.y * (factor - 1),
+    z: (right.z * x + up.z * y) * factor + forward.z * (factor - 1),
+  };
 }
 
 /** Returns the image scale at `point`, which grows away from the centre. */

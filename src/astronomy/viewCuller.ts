@@ -17,7 +17,13 @@ export interface Cullable extends SkyCircle {
   maxFovDeg: number;
 }
 
+type ViewQuery<Item> = (view: CulledView) => readonly Item[];
+
+/** The `maxFovDeg` of an item that is shown at every zoom. */
+export const FULL_SKY_FOV_DEG = 360;
+
 const MARGIN_FACTOR = 1.3;
+const REGION_MARGIN_DEG = 8;
 
 export function containsCircle(outer: SkyCircle, inner: SkyCircle): boolean {
   return computeAngleDeg(outer.direction, inner.direction) + inner.radiusDeg <= outer.radiusDeg;
@@ -28,29 +34,38 @@ export function intersectsCircle(a: SkyCircle, b: SkyCircle): boolean {
   return computeDotProduct(a.direction, b.direction) >= Math.cos(reachRad);
 }
 
+function padView(view: CulledView, extraRadiusDeg: number): CulledView {
+  return {
+    direction: view.direction,
+    radiusDeg: view.radiusDeg * MARGIN_FACTOR + extraRadiusDeg,
+    fovDeg: view.fovDeg / MARGIN_FACTOR,
+  };
+}
+
+/** Caches `listItems` for a padded view, until a view is requested that it does not contain. */
+function cacheByView<Item>(extraRadiusDeg: number, listItems: ViewQuery<Item>): ViewQuery<Item> {
+  let cachedView: CulledView | null = null;
+  let cachedItems: readonly Item[] = [];
+  return (view) => {
+    if (!cachedView || view.fovDeg < cachedView.fovDeg || !containsCircle(cachedView, view)) {
+      cachedView = padView(view, extraRadiusDeg);
+      cachedItems = listItems(cachedView);
+    }
+    return cachedItems;
+  };
+}
+
+function filterByView<Item extends Cullable>(items: readonly Item[], view: CulledView): Item[] {
+  return items.filter((item) => item.maxFovDeg > view.fovDeg && intersectsCircle(item, view));
+}
+
 /**
  * Returns a function that lists a superset of the `items` in a view, by descending `maxFovDeg`.
- * It scans all items only when the view leaves the margin around that of the previous scan.
+ * A small move scans nothing, and a larger one only the items of the surrounding region.
  */
-export function createViewCuller<Item extends Cullable>(
-  items: readonly Item[],
-): (view: CulledView) => readonly Item[] {
-  let scannedView: CulledView | null = null;
-  let candidates: Item[] = [];
-
-  return (view) => {
-    if (scannedView && view.fovDeg >= scannedView.fovDeg && containsCircle(scannedView, view)) {
-      return candidates;
-    }
-    const paddedView = {
-      direction: view.direction,
-      radiusDeg: view.radiusDeg * MARGIN_FACTOR,
-      fovDeg: view.fovDeg / MARGIN_FACTOR,
-    };
-    scannedView = paddedView;
-    candidates = items
-      .filter((item) => item.maxFovDeg > paddedView.fovDeg && intersectsCircle(item, paddedView))
-      .sort((a, b) => b.maxFovDeg - a.maxFovDeg);
-    return candidates;
-  };
+export function createViewCuller<Item extends Cullable>(items: readonly Item[]): ViewQuery<Item> {
+  const listRegionItems = cacheByView(REGION_MARGIN_DEG, (view) => filterByView(items, view));
+  return cacheByView(0, (view) =>
+    filterByView(listRegionItems(view), view).sort((a, b) => b.maxFovDeg - a.maxFovDeg),
+  );
 }

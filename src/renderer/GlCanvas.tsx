@@ -17,7 +17,7 @@ import { createStylesHook, useIsRedMode } from "@/theme/usePalette";
 
 import type { GlScene } from "./glScene";
 import { createRenderLoop, type RenderLoop } from "./renderLoop";
-import { useIsScreenVisible } from "./useIsScreenVisible";
+import { useAppState, useIsScreenVisible } from "./useIsScreenVisible";
 
 interface GlCanvasProps {
   scene: GlScene;
@@ -54,7 +54,9 @@ function GlSurface({
 }: GlCanvasProps & { setHasFailed(hasFailed: boolean): void }): ReactNode {
   const isRedMode = useIsRedMode();
   const { textureImages } = useServices();
-  const isVisible = useIsScreenVisible();
+  const appState = useAppState();
+  // expo-gl stops flushing while iOS is inactive, so a GL query would block the JavaScript thread.
+  const canDraw = useIsScreenVisible() && appState !== "inactive";
   // Android destroys the context when the screen is detached and supplies a new one on return.
   const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
   const [{ width, height }, setViewport] = useState<Viewport>({ width: 0, height: 0 });
@@ -70,10 +72,10 @@ function GlSurface({
   }, [gl, scene, textureImages, setHasFailed]);
 
   useEffect(() => {
-    if (!isVisible || width === 0 || height === 0) return;
+    if (!canDraw || width === 0 || height === 0) return;
     loopRef.current?.resume({ viewport: { width, height }, isRedMode });
     return loopRef.current?.pause;
-  }, [gl, scene, textureImages, isVisible, width, height, isRedMode]);
+  }, [gl, scene, textureImages, canDraw, width, height, isRedMode]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -8,7 +8,8 @@ import {
   type ScreenRect,
   type Viewport,
 } from "@/astronomy/projection";
-import type { Glyph, GlyphAtlas, LabelFont } from "@/models/glyphAtlas";
+import type { GlyphAtlas, LabelFont } from "@/models/glyphAtlas";
+import { FADE_DURATION_MS } from "@/theme/metrics";
 import { skyColors } from "@/theme/skyColors";
 import { clamp } from "@/utils/math";
 import glyphAtlasJson from "@assets/textures/glyph-atlas.json";
@@ -16,7 +17,7 @@ import glyphImage from "@assets/textures/glyphs.png";
 
 import type { GlScene } from "./glScene";
 import { formatGlslColor } from "./materials";
-import { SpriteBatch } from "./spriteBatch";
+import { SpriteBatch, type Sprite } from "./spriteBatch";
 
 export interface LabelStyle {
   /** `display` has only capitals and digits. */
@@ -33,8 +34,14 @@ export interface Label extends Omit<LabelRequest, "width" | "height"> {
   style: LabelStyle;
 }
 
+interface ShapedGlyph {
+  advance: number;
+  /** The glyph's cell in atlas pixels: x, y, width and height. */
+  cell: readonly number[];
+}
+
 interface ShapedText {
-  glyphs: Glyph[];
+  glyphs: ShapedGlyph[];
   advancePx: number;
 }
 
@@ -47,12 +54,11 @@ interface VisibleLabel {
 const ATLAS: GlyphAtlas = glyphAtlasJson;
 const MAX_LABEL_COUNT = 48;
 const MAX_GLYPH_COUNT = 768;
-const MAX_FONT_SCALE = 1.3;
+const MAX_LABEL_FONT_SCALE = 1.3;
 const LINE_HEIGHT = 1.25;
-const FADE_MS = 260;
 const RENDER_ORDER = 1000;
 
-// vParameters is the glyph's cell in atlas pixels: x, y, width and height.
+// vParameters is the glyph's cell.
 const FRAGMENT_SHADER = /* glsl */ `
   uniform sampler2D uGlyphs;
 
@@ -82,7 +88,7 @@ function removeDuplicateLabels(labels: readonly Label[]): Label[] {
 export class LabelBatch {
   readonly mesh: Mesh;
   private readonly sprites: SpriteBatch;
-  private readonly fontScale = clamp(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
+  private readonly fontScale = clamp(PixelRatio.getFontScale(), 1, MAX_LABEL_FONT_SCALE);
   private readonly shapedTexts: Record<LabelFont, Map<string, ShapedText>> = {
     body: new Map(),
     display: new Map(),
@@ -114,7 +120,7 @@ export class LabelBatch {
     for (const { request, side, rect } of placements) {
       const { label } = request;
       const firstFrameTimeMs = previousLabels.get(label.key)?.firstFrameTimeMs ?? frameTimeMs;
-      const opacity = Math.min((frameTimeMs - firstFrameTimeMs) / FADE_MS, 1);
+      const opacity = Math.min((frameTimeMs - firstFrameTimeMs) / FADE_DURATION_MS, 1);
       if (opacity < 1) this.scene.requestRender();
       this.visibleLabels.set(label.key, { side, rect, firstFrameTimeMs });
       this.addGlyphs(label, rect, opacity);
@@ -133,7 +139,12 @@ export class LabelBatch {
   private shapeText({ text, style: { font } }: Label): ShapedText {
     const cachedText = this.shapedTexts[font].get(text);
     if (cachedText) return cachedText;
-    const glyphs = Array.from(text).flatMap((character) => ATLAS.glyphs[font][character] ?? []);
+    const glyphs = Array.from(text)
+      .flatMap((character) => ATLAS.glyphs[font][character] ?? [])
+      .map(({ x, y, advance }) => ({
+        advance,
+        cell: [x, y, advance + 2 * ATLAS.paddingPx, ATLAS.cellHeightPx],
+      }));
     const shapedText = { glyphs, advancePx: glyphs.reduce((sum, glyph) => sum + glyph.advance, 0) };
     this.shapedTexts[font].set(text, shapedText);
     return shapedText;
@@ -157,19 +168,23 @@ export class LabelBatch {
   private addGlyphs(label: Label, rect: ScreenRect, opacity: number): void {
     const { fontSize, letterSpacing = 0, color } = label.style;
     const pointsPerPx = (fontSize * this.fontScale) / ATLAS.fontSizePx;
+    // `add` copies its argument, so one sprite serves every glyph.
+    const sprite: Sprite = {
+      x: 0,
+      y: rect.y + rect.height / 2,
+      halfWidth: 0,
+      halfHeight: (ATLAS.cellHeightPx * pointsPerPx) / 2,
+      color,
+      opacity,
+      parameters: [],
+    };
     let penX = rect.x;
-    for (const glyph of this.shapeText(label).glyphs) {
-      const cellWidthPx = glyph.advance + 2 * ATLAS.paddingPx;
-      this.sprites.add({
-        x: penX + (glyph.advance * pointsPerPx) / 2,
-        y: rect.y + rect.height / 2,
-        halfWidth: (cellWidthPx * pointsPerPx) / 2,
-        halfHeight: (ATLAS.cellHeightPx * pointsPerPx) / 2,
-        color,
-        opacity,
-        parameters: [glyph.x, glyph.y, cellWidthPx, ATLAS.cellHeightPx],
-      });
-      penX += glyph.advance * pointsPerPx + letterSpacing;
+    for (const { advance, cell } of this.shapeText(label).glyphs) {
+      sprite.x = penX + (advance * pointsPerPx) / 2;
+      sprite.halfWidth = (advance / 2 + ATLAS.paddingPx) * pointsPerPx;
+      sprite.parameters = cell;
+      this.sprites.add(sprite);
+      penX += advance * pointsPerPx + letterSpacing;
     }
   }
 }

@@ -14,11 +14,14 @@ export interface RenderSettings {
 }
 
 export interface RenderLoop {
-  /** Draws one frame, and then one per request of the scene until `pause`. */
+  /** Draws the scene, and then one frame per request of the scene until `pause`. */
   resume(settings: RenderSettings): void;
   pause(): void;
   dispose(): void;
 }
+
+/** expo-gl resizes its buffers asynchronously and sends no event, so one frame could be lost. */
+const RESUME_FRAME_COUNT = 3;
 
 /** A phone has no canvas element. This has the members of one that `WebGLRenderer` uses. */
 function createCanvasAdapter(gl: ExpoWebGLRenderingContext): HTMLCanvasElement {
@@ -53,9 +56,12 @@ export function createRenderLoop(
   let renderer: WebGLRenderer | null = null;
   let settings: RenderSettings | null = null;
   let frameRequestId: number | null = null;
+  let frameCountSinceResume = 0;
 
   function drawFrame({ viewport, isRedMode }: RenderSettings, frameTimeMs: number): void {
     if (gl.isContextLost()) throw new Error("The GL context was lost");
+    // A context that Android has destroyed is not reported as lost, but its queries return undefined.
+    if (!renderer && gl.getParameter(gl.VERSION) === undefined) return;
     renderer ??= createRenderer(gl);
     scene.screenUniforms.uViewport.value.set(viewport.width, viewport.height);
     scene.screenUniforms.uPixelRatio.value = renderer.getPixelRatio();
@@ -66,6 +72,8 @@ export function createRenderLoop(
     renderer.render(scene.root, scene.renderCamera);
     scene.finishFrame?.();
     gl.endFrameEXP();
+    frameCountSinceResume++;
+    if (frameCountSinceResume < RESUME_FRAME_COUNT) scheduleFrame();
   }
 
   function scheduleFrame(): void {
@@ -91,6 +99,7 @@ export function createRenderLoop(
   return {
     resume(nextSettings) {
       settings = nextSettings;
+      frameCountSinceResume = 0;
       scheduleFrame();
     },
     pause,

@@ -3,7 +3,7 @@ import type { Object3D } from "three";
 import type { Projection } from "@/astronomy/projection";
 import type { SkySnapshot } from "@/astronomy/solarSystem";
 import type { Vector } from "@/astronomy/vector";
-import type { SkyCircle } from "@/astronomy/viewCuller";
+import type { CulledView } from "@/astronomy/viewCuller";
 import type { SkyTarget } from "@/models/skyTarget";
 
 import type { Label } from "./labelBatch";
@@ -45,7 +45,7 @@ export interface SkyFrame {
   snapshot: SkySnapshot | null;
   fovDeg: number;
   /** The J2000 circle through the corners of the viewport. */
-  view: SkyCircle;
+  view: CulledView;
   /** -90 when daylight is not shown. */
   sunAltDeg: number;
   /** 0 by day, 1 at night. */

@@ -55,6 +55,8 @@ export class SkyScene extends GlScene {
 
   constructor(private readonly camera: SkyCamera) {
     super();
+    // No shader of the sky reads an object's matrix.
+    this.root.matrixWorldAutoUpdate = false;
     this.removedObjects.visible = false;
     this.root.add(this.labelBatch.mesh, this.removedObjects);
   }
@@ -134,7 +136,11 @@ export class SkyScene extends GlScene {
       horizontalProjection: cameraProjection,
       snapshot,
       fovDeg,
-      view: { direction: orientation[2], radiusDeg: computeViewRadiusDeg(cameraProjection) },
+      view: {
+        direction: orientation[2],
+        radiusDeg: computeViewRadiusDeg(cameraProjection),
+        fovDeg,
+      },
       sunAltDeg,
       darkness,
       limitingMag: computeLimitingMag(fovDeg, darkness, extraDepthMag),

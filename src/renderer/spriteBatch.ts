@@ -98,7 +98,9 @@ export class SpriteBatch {
     values[offset + 2] = sprite.halfWidth;
     values[offset + 3] = sprite.halfHeight;
     values[offset + 4] = sprite.angleRad ?? 0;
-    sprite.color.toArray(values, offset + 5);
+    values[offset + 5] = sprite.color.r;
+    values[offset + 6] = sprite.color.g;
+    values[offset + 7] = sprite.color.b;
     values[offset + 8] = sprite.opacity;
     values.set(sprite.parameters, offset + 9);
   }

@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { computeSkySnapshot } from "@/astronomy/solarSystem";
 import { Column } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
+import { DarknessShortcut } from "@/features/sky/DarknessShortcut";
 import { DomeLayers } from "@/features/sky/DomeLayers";
 import { LAYER_SETTINGS_RECORD } from "@/features/sky/layerSettings";
 import { LayersSheet } from "@/features/sky/LayersSheet";
@@ -14,12 +15,12 @@ import { TargetSearchSheet } from "@/features/sky/TargetSearchSheet";
 import { TimePanel } from "@/features/sky/TimePanel";
 import { useDomeCamera } from "@/features/sky/useDomeCamera";
 import { useSkySelection } from "@/features/sky/useSkySelection";
+import { useSkyTime } from "@/features/sky/useSkyTime";
 import type { TabScreenProps } from "@/navigation/routes";
 import { SkyView } from "@/renderer/SkyView";
 import { useObstacles } from "@/renderer/useObstacles";
 import { useCatalog } from "@/state/CatalogContext";
 import { useActiveSite } from "@/state/NightContext";
-import { useNowMs } from "@/state/useClock";
 import { useStoredRecord } from "@/state/useStoredRecord";
 import { SPACING } from "@/theme/metrics";
 
@@ -28,24 +29,30 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
   const { site } = useActiveSite();
   const { obstacles, trackObstacle } = useObstacles();
   const [openSheet, setOpenSheet] = useState<"search" | "layers" | null>(null);
+  const [hasCanvasFailed, setHasCanvasFailed] = useState(false);
   const [layers, storeLayers] = useStoredRecord(LAYER_SETTINGS_RECORD);
   const [saveLayers] = useAsyncAction(storeLayers);
 
-  const nowMs = useNowMs();
-  const [pickedTimeMs, setPickedTimeMs] = useState<number | null>(null);
-  const timeMs = pickedTimeMs ?? nowMs;
+  const requestedDso = useCatalog().findObject(route.params?.dsoId ?? "");
+  const { timeMs, isNow, pickTime } = useSkyTime(requestedDso);
   const snapshot = useMemo(() => computeSkySnapshot(site, timeMs), [site, timeMs]);
 
   const camera = useDomeCamera();
   const { selection, selectTarget, flyToTarget } = useSkySelection(camera, snapshot, timeMs);
   const selectedDsoId = selection?.target.kind === "dso" ? selection.target.dso.id : undefined;
 
-  const requestedDso = useCatalog().findObject(route.params?.dsoId ?? "");
   useEffect(() => {
     if (!requestedDso) return;
     flyToTarget({ kind: "dso", dso: requestedDso });
     navigation.setParams({ dsoId: undefined });
   }, [requestedDso, flyToTarget, navigation]);
+
+  const edgeStyle = [styles.edge, hasCanvasFailed && styles.hidden];
+
+  function openUniverse(): void {
+    setOpenSheet(null);
+    navigation.navigate("Universe");
+  }
 
   return (
     <Column isFlexible justify="space-between">
@@ -57,18 +64,25 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
           hasDaylight={layers.hasDaylight}
           obstacles={obstacles}
           onSelectTarget={selectTarget}
+          onFailureChange={setHasCanvasFailed}
         >
           <DomeLayers layers={layers} selection={selection} />
         </SkyView>
       )}
-      <View onLayout={trackObstacle("top")} style={[styles.edge, { paddingTop: top + SPACING.md }]}>
+      <Column
+        gap="sm"
+        onLayout={trackObstacle("top")}
+        style={[edgeStyle, { paddingTop: top + SPACING.md }]}
+      >
         <SkyTopBar
           onOpenSearch={() => setOpenSheet("search")}
           onOpenLayers={() => setOpenSheet("layers")}
           onOpenPointMode={() => navigation.navigate("PointMode", { dsoId: selectedDsoId })}
+          onOpenUniverse={openUniverse}
         />
-      </View>
-      <Column gap="sm" onLayout={trackObstacle("bottom")} style={[styles.edge, styles.bottom]}>
+        {isNow && !selection && <DarknessShortcut nowMs={timeMs} onPickTime={pickTime} />}
+      </Column>
+      <Column gap="sm" onLayout={trackObstacle("bottom")} style={[edgeStyle, styles.bottom]}>
         {selection && (
           <SelectionCard
             selection={selection}
@@ -80,9 +94,9 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
         )}
         <TimePanel
           timeMs={timeMs}
-          isNow={pickedTimeMs === null}
+          isNow={isNow}
           isCollapsible={selection !== null}
-          onChange={setPickedTimeMs}
+          onChange={pickTime}
         />
       </Column>
 
@@ -100,10 +114,7 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
         <LayersSheet
           layers={layers}
           onChange={saveLayers}
-          onOpenUniverse={() => {
-            setOpenSheet(null);
-            navigation.navigate("Universe");
-          }}
+          onOpenUniverse={openUniverse}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -113,5 +124,6 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
 
 const styles = StyleSheet.create({
   edge: { paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
+  hidden: { display: "none" },
   bottom: { paddingBottom: SPACING.md },
 });

@@ -44,6 +44,6 @@ export const atmosphereColors: readonly AtmosphereColors[] = [
   { sunAltDeg: -12, zenith: "#07102C", horizon: "#1D3164", glow: "#2A2320" },
   { sunAltDeg: -6, zenith: "#0C1D4A", horizon: "#434F8C", glow: "#D0621A" },
   { sunAltDeg: -1, zenith: "#15346F", horizon: "#8482AC", glow: "#FF8A1E" },
-  { sunAltDeg: 5, zenith: "#174487", horizon: "#6690C2", glow: "#C98A3A" },
-  { sunAltDeg: 15, zenith: "#12428C", horizon: "#5C97D2", glow: "#1C1A12" },
+  { sunAltDeg: 5, zenith: "#174487", horizon: "#5681B8", glow: "#C98A3A" },
+  { sunAltDeg: 15, zenith: "#12428C", horizon: "#4783C4", glow: "#1C1A12" },
 ];

@@ -28,4 +28,17 @@ describe("createViewCuller", () => {
   it("returns an item whose edge enters the view after a pan", () => {
     expect(listCandidates({ ...createCircle(55, 20), fovDeg: 20 })).toEqual([FAR_ITEM]);
   });
+
+  it("lists the centred item at every step of a long pan in a narrow view", () => {
+    const items = Array.from({ length: 40 }, (_, raDeg) => ({
+      ...createCircle(raDeg, 0),
+      maxFovDeg: 5,
+    }));
+    const listItems = createViewCuller(items);
+    const missedItems = items.filter(
+      (item) =>
+        !listItems({ direction: item.direction, radiusDeg: 0.5, fovDeg: 0.5 }).includes(item),
+    );
+    expect(missedItems).toEqual([]);
+  });
 });

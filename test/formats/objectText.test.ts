@@ -21,6 +21,7 @@ test.each([
   ["Bode's Galaxy", "Bode's Galaxy"],
   ["Cocoon Galaxy", "Cocoon Galaxy"],
   ["Double Cluster", "Double Cluster"],
+  ["Saturn Nebula", "Saturn Nebula"],
 ])("getObjectShortName maps %s to %s", (commonName, expectedName) => {
   expect(getObjectShortName({ designation: "NGC 1", commonName })).toBe(expectedName);
 });

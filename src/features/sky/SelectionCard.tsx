@@ -9,6 +9,7 @@ import { Fact } from "@/components/Fact";
 import { GlassPanel } from "@/components/GlassPanel";
 import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { formatDegrees } from "@/formats/quantities";
 import { formatSkyPosition, formatTargetSubtitle, getTargetTitle } from "@/formats/skyTargetText";
 import type { Peak } from "@/planning/targetPass";
@@ -32,7 +33,6 @@ export function SelectionCard({
   onCenter,
   onClose,
 }: SelectionCardProps): ReactNode {
-  const navigation = useNavigation();
   const { formatTime } = useTimeFormat();
   const { target, position, isBelowHorizon, pass } = selection;
   const { transit, darkPeak, isTransitDark } = pass;
@@ -50,12 +50,7 @@ export function SelectionCard({
           </AppText>
           <AppText variant="caption">{formatTargetSubtitle(target, snapshot)}</AppText>
         </Column>
-        {target.kind === "dso" && (
-          <Chip
-            label="Details"
-            onPress={() => navigation.navigate("ObjectDetail", { dsoId: target.dso.id })}
-          />
-        )}
+        {target.kind === "dso" && <DetailsButton dsoId={target.dso.id} />}
         <IconButton
           icon="locate-outline"
           label="Centre and zoom"
@@ -83,6 +78,22 @@ export function SelectionCard({
         </AppText>
       )}
     </GlassPanel>
+  );
+}
+
+/** An icon on a narrow screen, where a wrapped title would make the card cover its target. */
+function DetailsButton({ dsoId }: { dsoId: string }): ReactNode {
+  const navigation = useNavigation();
+  const openDetail = (): void => navigation.navigate("ObjectDetail", { dsoId });
+  return useIsCompact() ? (
+    <IconButton
+      icon="information-circle-outline"
+      label="Details"
+      variant="plain"
+      onPress={openDetail}
+    />
+  ) : (
+    <Chip label="Details" onPress={openDetail} />
   );
 }
 

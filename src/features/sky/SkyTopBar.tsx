@@ -5,6 +5,8 @@ import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
+import { useIsCompact } from "@/components/useIsCompact";
+import { useEntitlement } from "@/state/EntitlementContext";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
@@ -12,22 +14,29 @@ interface SkyTopBarProps {
   onOpenSearch(): void;
   onOpenLayers(): void;
   onOpenPointMode(): void;
+  onOpenUniverse(): void;
 }
 
 export function SkyTopBar({
   onOpenSearch,
   onOpenLayers,
   onOpenPointMode,
+  onOpenUniverse,
 }: SkyTopBarProps): ReactNode {
   const styles = useStyles();
+  const { isSubscriber } = useEntitlement();
+  const isCompact = useIsCompact();
   return (
     <Row gap="sm">
       <Touchable aria-label="Search the sky" onPress={onOpenSearch} style={styles.search}>
         <Icon name="search-outline" size={18} color="value" />
         <AppText numberOfLines={1} style={styles.placeholder}>
-          Search the sky
+          {isCompact ? "Search" : "Search the sky"}
         </AppText>
       </Touchable>
+      {isSubscriber && (
+        <IconButton icon="infinite-outline" label="Open Universe view" onPress={onOpenUniverse} />
+      )}
       <IconButton icon="layers-outline" label="Layers" onPress={onOpenLayers} />
       <IconButton icon="compass-outline" label="Point mode" onPress={onOpenPointMode} />
     </Row>

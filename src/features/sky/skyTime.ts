@@ -20,15 +20,17 @@ function clampToSupportedYears(timeMs: number, tz: string): number {
   return clamp(timeMs, minimumMs, maximumMs);
 }
 
-/** Adds to a field of the wall clock in zone `tz`, so a day later is at the same clock time. */
+/** Adds to the wall clock in zone `tz`, so a day later is at the same clock time. */
 function addToWallClock(
   timeMs: number,
-  field: "Minutes" | "Date" | "FullYear",
+  unit: Exclude<TimeUnit, "hour">,
   count: number,
   tz: string,
 ): number {
   const wallClock = getWallClock(timeMs, tz);
-  wallClock[`setUTC${field}`](wallClock[`getUTC${field}`]() + count);
+  if (unit === "minute") wallClock.setUTCMinutes(wallClock.getUTCMinutes() + count);
+  if (unit === "day") wallClock.setUTCDate(wallClock.getUTCDate() + count);
+  if (unit === "year") wallClock.setUTCFullYear(wallClock.getUTCFullYear() + count);
   const hour = wallClock.getUTCHours() + wallClock.getUTCMinutes() / 60;
   return Math.round(getCivilTimeMs(wallClock.toISOString().slice(0, 10), hour, tz));
 }
@@ -38,7 +40,7 @@ export function stepTime(timeMs: number, unit: TimeUnit, count: number, tz: stri
   const steppedMs =
     unit === "minute" || unit === "hour"
       ? timeMs + count * (unit === "hour" ? MS_PER_HOUR : MS_PER_MINUTE)
-      : addToWallClock(timeMs, unit === "day" ? "Date" : "FullYear", count, tz);
+      : addToWallClock(timeMs, unit, count, tz);
   return clampToSupportedYears(steppedMs, tz);
 }
 
@@ -69,5 +71,5 @@ export function getSliderPosition(timeMs: number, unit: TimeUnit, tz: string): S
 export function scrubTime(timeMs: number, unit: TimeUnit, value: number, tz: string): number {
   const count = value - getSliderPosition(timeMs, unit, tz).value;
   if (unit !== "hour") return stepTime(timeMs, unit, count, tz);
-  return clampToSupportedYears(addToWallClock(timeMs, "Minutes", count, tz), tz);
+  return clampToSupportedYears(addToWallClock(timeMs, "minute", count, tz), tz);
 }

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { MathUtils } from "three";
 
 import { convertEquatorialToVector } from "@/astronomy/frames";
 import { computeMaxFovDeg } from "@/astronomy/levelOfDetail";
@@ -13,6 +14,7 @@ import { getObjectShortName, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { skyColors } from "@/theme/skyColors";
+import { interpolateLinear } from "@/utils/math";
 import { runInChunks } from "@/utils/runInChunks";
 
 import { createSymbolSprite, SYMBOL_FRAGMENT_SHADER } from "../deepSkySymbols";
@@ -35,10 +37,11 @@ const LABEL_STYLE: LabelStyle = {
   color: parseColor(skyColors.deepSky),
 };
 const MAX_SYMBOL_COUNT = 48;
-/** A symbol closer than this many points to a more prominent one is omitted. */
-const MIN_SYMBOL_SPACING = 20;
+/** A symbol too near a more prominent one is omitted. The spacing, in points, grows with the field. */
+const SYMBOL_SPACING = [20, 46] as const;
+const SPACING_FOV_DEG = [4, 40] as const;
 /** A symbol fades in over this fraction of the field of view at which it appears. */
-const FADE_FRACTION = 0.1;
+const FADE_FRACTION = 0.04;
 
 function createEntry(dso: Dso): DeepSkyEntry {
   const shortName = getObjectShortName(dso);
@@ -51,11 +54,15 @@ function createEntry(dso: Dso): DeepSkyEntry {
   };
 }
 
-function isCrowded({ x, y }: ScreenPoint, labels: readonly SkyLabel[]): boolean {
-  return labels.some(
-    ({ anchor }) =>
-      Math.abs(anchor.y - y) < MIN_SYMBOL_SPACING && Math.abs(anchor.x - x) < MIN_SYMBOL_SPACING,
-  );
+function computeSymbolSpacing(fovDeg: number): number {
+  return interpolateLinear(...SYMBOL_SPACING, MathUtils.smoothstep(fovDeg, ...SPACING_FOV_DEG));
+}
+
+function isCrowded({ x, y }: ScreenPoint, labels: readonly SkyLabel[], spacing: number): boolean {
+  for (const { anchor } of labels) {
+    if (Math.abs(anchor.y - y) < spacing && Math.abs(anchor.x - x) < spacing) return true;
+  }
+  return false;
 }
 
 function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): SkyLayer {
@@ -68,13 +75,15 @@ function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): 
     objects: [symbols.mesh],
     update({ projection, fovDeg, view }) {
       const labels: SkyLabel[] = [];
+      const spacing = computeSymbolSpacing(fovDeg);
       symbols.clear();
-      for (const entry of listCandidates({ ...view, fovDeg })) {
+      for (const entry of listCandidates(view)) {
         const { dso, text, direction, maxFovDeg } = entry;
         if (maxFovDeg <= fovDeg || labels.length === MAX_SYMBOL_COUNT) break;
         const anchor = projectDirection(projection, direction);
         const markRadius = computeDsoRadius(dso, computePointsPerDegree(projection, anchor));
-        if (!isInViewport(projection, anchor, markRadius) || isCrowded(anchor, labels)) continue;
+        if (!isInViewport(projection, anchor, markRadius)) continue;
+        if (isCrowded(anchor, labels, spacing)) continue;
 
         const fade = Math.min((1 - fovDeg / maxFovDeg) / FADE_FRACTION, 1);
         const sprite = createSymbolSprite(projection, entry, anchor, markRadius);

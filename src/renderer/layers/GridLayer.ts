@@ -30,12 +30,12 @@ const DEGREE_STEPS = [30, 15, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_LINES_PER_VIEW = 2.5;
 const LABEL_OFFSETS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
 
-function formatDegrees(angleDeg: number): string {
+function formatDegreeLabel(angleDeg: number): string {
   return `${Number(angleDeg.toFixed(1))}°`.replace("-", "−");
 }
 
-function formatHourAngle(angleDeg: number): string {
-  const minutes = Math.round((normalizeDegrees(angleDeg) / DEGREES_PER_HOUR) * 60);
+function formatRaLabel(raDeg: number): string {
+  const minutes = Math.round((normalizeDegrees(raDeg) / DEGREES_PER_HOUR) * 60);
   return `${Math.floor(minutes / 60)}h${minutes % 60 ? ` ${minutes % 60}m` : ""}`;
 }
 
@@ -43,12 +43,12 @@ const GRIDS: Record<CoordinateFrame, Grid> = {
   horizontal: {
     style: { font: "body", fontSize: 12, color: parseColor(skyColors.horizontalGrid) },
     longitudeStepsDeg: DEGREE_STEPS,
-    formatLongitude: (longitudeDeg) => formatDegrees(normalizeDegrees(90 - longitudeDeg)),
+    formatLongitude: (longitudeDeg) => formatDegreeLabel(normalizeDegrees(90 - longitudeDeg)),
   },
   j2000: {
     style: { font: "body", fontSize: 12, color: parseColor(skyColors.equatorialGrid) },
     longitudeStepsDeg: [30, 15, 7.5, 5, 2.5, 1.25, 0.5, 0.25],
-    formatLongitude: formatHourAngle,
+    formatLongitude: formatRaLabel,
   },
 };
 
@@ -96,7 +96,7 @@ function listGridLabels(
     ),
     ...LABEL_OFFSETS.map((offset) => row + offset)
       .filter((index) => Math.abs(index * steps.y) < 90)
-      .map((index) => createLabel(formatDegrees(index * steps.y), column + 0.5, index)),
+      .map((index) => createLabel(formatDegreeLabel(index * steps.y), column + 0.5, index)),
   ];
 }
 

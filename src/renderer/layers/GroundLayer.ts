@@ -2,13 +2,13 @@ import { useCallback } from "react";
 import { MathUtils } from "three";
 
 import { convertHorizontalToVector, convertVectorToHorizontal } from "@/astronomy/frames";
-import { projectDirection } from "@/astronomy/projection";
+import { isInViewport, projectDirection } from "@/astronomy/projection";
 import { COMPASS_POINTS, DEGREES_PER_COMPASS_POINT } from "@/formats/compass";
 import { HORIZON_POINT_COUNT } from "@/models/site";
 import { getHorizonAltitudeDeg } from "@/planning/horizon";
 import { computeClearanceDeg } from "@/planning/targetPass";
 import { skyColors } from "@/theme/skyColors";
-import { DEGREES_PER_RADIAN } from "@/utils/math";
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 
 import type { LabelStyle } from "../labelBatch";
 import { formatGlslColor, parseColor } from "../materials";
@@ -97,6 +97,7 @@ function createGroundLayer(
   altitudesDeg: readonly number[],
   opacity: number,
 ): SkyLayer {
+  const maxSkylineSine = Math.sin(Math.max(...altitudesDeg) * RADIANS_PER_DEGREE);
   const uDaylight = { value: 0 };
   const mesh = createFullScreenMesh(scene.uniforms, "horizontal", {
     fragmentShader: FRAGMENT_SHADER,
@@ -111,12 +112,13 @@ function createGroundLayer(
     objects: [mesh],
     update(frame) {
       uDaylight.value = MathUtils.smoothstep(frame.sunAltDeg, -8, 8);
-      return listCompassLabels(frame, altitudesDeg);
+      return listCompassLabels(frame, altitudesDeg).filter(({ anchor }) =>
+        isInViewport(frame.projection, anchor),
+      );
     },
     isOccluding(direction) {
-      return (
-        opacity === 1 && computeClearanceDeg(convertVectorToHorizontal(direction), altitudesDeg) < 0
-      );
+      if (opacity < 1 || direction.z > maxSkylineSine) return false;
+      return computeClearanceDeg(convertVectorToHorizontal(direction), altitudesDeg) < 0;
     },
   };
 }

@@ -2,7 +2,7 @@ import { MathUtils, type Texture } from "three";
 
 import { convertEquatorialToVector } from "@/astronomy/frames";
 import { isInViewport, projectDirection } from "@/astronomy/projection";
-import { intersectsCircle } from "@/astronomy/viewCuller";
+import { createViewCuller, intersectsCircle } from "@/astronomy/viewCuller";
 import type { Picture } from "@/models/picture";
 import { listRegisteredPictures } from "@/storage/pictureLibrary";
 import { RADIANS_PER_DEGREE } from "@/utils/math";
@@ -20,6 +20,8 @@ const BYTES_PER_PIXEL = 16 / 3;
 const MAX_VISIBLE_COUNT = 16;
 /** A picture fades in as its radius on screen grows through this range, in points. */
 const FADE_RADIUS = [9, 24] as const;
+/** In a wider field, a picture is below `FADE_RADIUS` on a screen of up to 1,080 points. */
+const MAX_FOV_PER_RADIUS = 120;
 const FADE_MS = 400;
 /** A wide-field picture is a coarse blur in a close view, so it dims through this range of radius. */
 const WIDE_FIELD_RADIUS_DEG = 4;
@@ -49,18 +51,19 @@ function computeBrightness(picture: Picture, frame: SkyFrame): number {
 
 /** Returns a function that lists the largest pictures in view that fit the budget together. */
 function createPictureSelector(): (frame: SkyFrame) => Picture[] {
-  const entries = listRegisteredPictures()
-    .map((picture) => ({
+  const listCandidates = createViewCuller(
+    listRegisteredPictures().map((picture) => ({
       picture,
       direction: convertEquatorialToVector(picture.center),
       radiusDeg: picture.radiusDeg,
-    }))
-    .sort((a, b) => b.radiusDeg - a.radiusDeg);
+      maxFovDeg: picture.radiusDeg * MAX_FOV_PER_RADIUS,
+    })),
+  );
 
   return (frame) => {
     const { projection, view } = frame;
     const pictures: Picture[] = [];
-    for (const entry of entries) {
+    for (const entry of listCandidates(view)) {
       const radius = computeScreenRadius(entry.picture, frame);
       if (radius <= FADE_RADIUS[0] || pictures.length === MAX_VISIBLE_COUNT) break;
       const isSelected =

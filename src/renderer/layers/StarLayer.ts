@@ -2,6 +2,7 @@ import { useCallback } from "react";
 
 import { convertEquatorialToVector } from "@/astronomy/frames";
 import { isInViewport, projectDirection } from "@/astronomy/projection";
+import { createViewCuller, FULL_SKY_FOV_DEG } from "@/astronomy/viewCuller";
 import { getTargetKey, type SkyTarget } from "@/models/skyTarget";
 import type { StarChart } from "@/models/star";
 import { useStarChart } from "@/state/useStarChart";
@@ -30,17 +31,25 @@ const FAINTEST_LABELLED_MAG = 4.4;
 function createStarLayer(scene: SkyScene, chart: StarChart): SkyLayer {
   const entries = chart.namedStars.map((star) => {
     const target: SkyTarget = { kind: "star", star };
-    return { star, target, key: getTargetKey(target), direction: convertEquatorialToVector(star) };
+    return {
+      star,
+      target,
+      key: getTargetKey(target),
+      direction: convertEquatorialToVector(star),
+      radiusDeg: 0,
+      maxFovDeg: FULL_SKY_FOV_DEG,
+    };
   });
+  const listCandidates = createViewCuller(entries);
   return {
     order: "stars",
     objects: [createStarPoints(scene.uniforms, chart.domeStars)],
-    update({ projection, limitingMag }) {
+    update({ projection, limitingMag, view }) {
       const labels: SkyLabel[] = [];
-      for (const { star, target, key, direction } of entries) {
+      for (const { star, target, key, direction } of listCandidates(view)) {
         const excessMag = limitingMag - star.mag;
         const isBright = star.mag < BRIGHT_STAR_MAG;
-        if (excessMag < SELECTABLE_EXCESS_MAG && !isBright) break;
+        if (excessMag < SELECTABLE_EXCESS_MAG && !isBright) continue;
         const anchor = projectDirection(projection, direction);
         if (!isInViewport(projection, anchor)) continue;
         labels.push({
