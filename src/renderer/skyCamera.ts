@@ -11,6 +11,7 @@ import {
 } from "@/astronomy/projection";
 import { applyQuaternion, type Quaternion } from "@/astronomy/quaternion";
 import { computeAngleDeg, type Rotation, type Vector } from "@/astronomy/vector";
+import { createEmitter } from "@/utils/emitter";
 import { clamp, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 import { MS_PER_SECOND } from "@/utils/time";
 
@@ -50,7 +51,7 @@ export class SkyCamera {
   private trackedDirection: Vector | null = null;
   private animation: Animation | null = null;
   private animationStartMs: number | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
 
   constructor(
     private readonly options: SkyCameraOptions,
@@ -75,27 +76,26 @@ export class SkyCamera {
 
   /** Calls `listener` after every change, and returns a function that unsubscribes it. */
   subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.emitter.subscribe(listener);
   }
 
   setViewport(viewport: Viewport): void {
     if (viewport.width === this.viewport.width && viewport.height === this.viewport.height) return;
     this.viewport = viewport;
-    this.notifyListeners();
+    this.emitter.notifyListeners();
   }
 
   setFieldOfView(fovDeg: number): void {
     const { minFovDeg = DEFAULT_MIN_FOV_DEG, maxFovDeg = DEFAULT_MAX_FOV_DEG } = this.options;
     this.fovDeg = clamp(fovDeg, minFovDeg, maxFovDeg);
-    this.notifyListeners();
+    this.emitter.notifyListeners();
   }
 
   /** Sets the screen's right, up and forward axes, with any roll. */
   setOrientation(orientation: Rotation): void {
     this.trackedDirection = null;
     this.orientation = orientation;
-    this.notifyListeners();
+    this.emitter.notifyListeners();
   }
 
   /** Looks through the rear camera of a device, whose attitude maps its axes to the horizontal frame. */
@@ -203,10 +203,6 @@ export class SkyCamera {
   private startAnimation(animation: Animation): void {
     this.animation = animation;
     this.animationStartMs = null;
-    this.notifyListeners();
-  }
-
-  private notifyListeners(): void {
-    for (const listener of this.listeners) listener();
+    this.emitter.notifyListeners();
   }
 }

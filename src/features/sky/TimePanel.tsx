@@ -75,6 +75,7 @@ export function TimePanel({ timeMs, isNow, isCollapsible, onChange }: TimePanelP
 
 function TimeControls({ timeMs, unit, onChange, onChangeUnit }: TimeControlsProps): ReactNode {
   const { tz } = useActiveSite().site;
+  const { formatTime } = useTimeFormat();
   const position = getSliderPosition(timeMs, unit, tz);
   return (
     <>
@@ -82,6 +83,7 @@ function TimeControls({ timeMs, unit, onChange, onChangeUnit }: TimeControlsProp
         // A native slider clamps a new value to its old range, so each unit has its own.
         key={unit}
         label="Time"
+        valueText={`${formatTime(timeMs)}, ${formatDateWithYear(getCivilDate(timeMs, tz))}`}
         hasRuler
         step={1}
         minimumValue={0}
