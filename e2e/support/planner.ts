@@ -15,5 +15,5 @@ export async function changeTarget(app: AppDriver, title: string) {
   await app.pressButton("Change target");
   await app.typeText("Name or catalogue number", title);
   await app.page.getByRole("dialog").getByRole("button", { name: title }).first().tap();
-  await app.page.getByRole("heading", { name: title }).waitFor();
+  await app.page.getByRole("dialog").waitFor({ state: "hidden" });
 }

@@ -10,6 +10,8 @@ import { computeYearPlan, type YearPlanNight } from "./yearPlan";
 
 /** A best month has at least this fraction of the top month's mean dark hours per night. */
 const BEST_MONTH_FRACTION = 0.8;
+/** A month between two best months needs only this, so that short solstice nights split no season. */
+const ENCLOSED_MONTH_FRACTION = 0.7;
 const NEXT_BEST_NIGHT_COUNT = 3;
 /** One lunation, so that the search always contains a new Moon. */
 const SEARCH_DAY_COUNT = 30;
@@ -91,8 +93,16 @@ function findBestMonthsOfYear(nights: readonly YearPlanNight[]): Set<string> {
       meanHours: sumHours(monthNights.filter(isUsableDarkNight)).usableHours / monthNights.length,
     }),
   );
-  const minMeanHours = BEST_MONTH_FRACTION * Math.max(...months.map(({ meanHours }) => meanHours));
-  const bestMonths = months.filter(({ meanHours }) => meanHours > 0 && meanHours >= minMeanHours);
+  const maxMeanHours = Math.max(...months.map(({ meanHours }) => meanHours));
+  if (maxMeanHours === 0) return new Set();
+
+  const getFraction = (index: number): number =>
+    months[(index + months.length) % months.length].meanHours / maxMeanHours;
+  const bestMonths = months.filter((_, index) => {
+    const isEnclosed =
+      Math.min(getFraction(index - 1), getFraction(index + 1)) >= BEST_MONTH_FRACTION;
+    return getFraction(index) >= (isEnclosed ? ENCLOSED_MONTH_FRACTION : BEST_MONTH_FRACTION);
+  });
   return new Set(bestMonths.map(({ monthOfYear }) => monthOfYear));
 }
 

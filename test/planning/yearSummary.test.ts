@@ -83,6 +83,12 @@ describe("summarizeYear", () => {
     },
   );
 
+  it("does not split a season at a slightly shorter month", () => {
+    expect(listBestRanges(createSeason("2027-06-15", { 11: 10, 12: 7.5, 1: 9 }))).toEqual([
+      [11, 1],
+    ]);
+  });
+
   it("marks both parts of a split best month", () => {
     const { months } = summarizeYear(createSeason("2027-10-07", { 10: 8 }));
 

@@ -4,6 +4,7 @@ import { AppText, Strong } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ChartLegend } from "@/components/ChartLegend";
 import { Column } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { formatCount } from "@/formats/quantities";
 import { isUsableNauticalNight } from "@/planning/yearSummary";
 import { useActiveSite } from "@/state/NightContext";
@@ -13,6 +14,7 @@ import { formatBestMonths, formatTotalHours } from "./plannerText";
 import { YearChart, type YearChartProps } from "./YearChart";
 
 export function BestMonthsCard(props: YearChartProps): ReactNode {
+  const isCompact = useIsCompact();
   const { site } = useActiveSite();
   const { bestMonthRanges, usableHours, usableNightCount, nights } = props.summary;
   const hasNauticalNights = nights.some(isUsableNauticalNight);
@@ -20,7 +22,7 @@ export function BestMonthsCard(props: YearChartProps): ReactNode {
     <Card isLead>
       <Column gap="xs">
         <AppText variant="label">Best months</AppText>
-        <AppText variant="title" role="heading">
+        <AppText variant={isCompact ? "heading" : "title"} role="heading">
           {formatBestMonths(bestMonthRanges)}
         </AppText>
         <AppText variant="detail">

@@ -30,16 +30,16 @@ export const BestNights = memo(function BestNights({
     const nightIndex = summary.nights.indexOf(planNight);
     const night = nights[nightIndex];
     const { usableIntervals } = computeVisibility(dso, night, horizon);
-    const dateText = nightIndex === 0 ? "Tonight" : formatDateWithYear(night.date);
     const details = [
       `${formatHours(planNight.moonFreeHours)} Moon-free`,
       ...subtractIntervals(usableIntervals, night.moonUpIntervals).map(formatInterval),
     ];
     if (planNight.isNauticalOnly) details.push("twilight only");
+    if (planNight === yearBestNight) details.push("year’s best");
     return (
       <ListRow
         key={night.date}
-        title={planNight === yearBestNight ? `${dateText} · year’s best` : dateText}
+        title={nightIndex === 0 ? "Tonight" : formatDateWithYear(night.date)}
         detail={details.join(" · ")}
         leading={<MoonDisc moon={night} size={28} />}
         onPress={() => onOpenNight(night.date)}

@@ -59,7 +59,7 @@ export function MonthCalendar({ onOpenNight, ...headerProps }: MonthCalendarProp
       </Column>
       {month.usableNightCount > 0 && (
         <Column gap="xs">
-          <AppText variant="caption">Usable hours each night. More gold, less Moon.</AppText>
+          <AppText variant="caption">Usable hours, tinted by Moon-free time</AppText>
           {month.nauticalNightCount > 0 && <ChartLegend entries={NAUTICAL_LEGEND} />}
         </Column>
       )}

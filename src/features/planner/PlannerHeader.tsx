@@ -5,7 +5,8 @@ import { Icon } from "@/components/Icon";
 import { ObjectImage } from "@/components/ObjectImage";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Touchable } from "@/components/Touchable";
-import { getObjectTitle } from "@/formats/objectText";
+import { useIsCompact } from "@/components/useIsCompact";
+import { getObjectShortName, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { RADIUS } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
@@ -18,10 +19,11 @@ interface PlannerHeaderProps {
 
 export function PlannerHeader({ dso, onChangeTarget }: PlannerHeaderProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <ScreenHeader
       eyebrow="Twelve-month plan"
-      title={getObjectTitle(dso)}
+      title={isCompact ? getObjectShortName(dso) : getObjectTitle(dso)}
       hasBackButton
       trailing={
         onChangeTarget && (

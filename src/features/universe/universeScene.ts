@@ -123,12 +123,11 @@ export class UniverseScene extends GlScene {
     let nearestDso: Dso | undefined;
     let minCost = TAP_RADIUS;
     for (const { dso, position, radius } of this.objects) {
-      if (this.view.computeEmphasis(radius) < MIN_TAP_EMPHASIS) continue;
       const center = this.view.projectPosition(position);
-      if (!center) continue;
+      if (!center || Math.abs(center.x - point.x) >= minCost) continue;
       const cost =
         computeScreenDistance(center, point) + (dso.isFeatured ? 0 : SMALL_SYMBOL_PENALTY);
-      if (cost >= minCost) continue;
+      if (cost >= minCost || this.view.computeEmphasis(radius) < MIN_TAP_EMPHASIS) continue;
       nearestDso = dso;
       minCost = cost;
     }
