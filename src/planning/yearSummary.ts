@@ -73,7 +73,7 @@ function getMonthOfYear(date: string): string {
   return date.slice(5, 7);
 }
 
-function sumHours(nights: readonly YearPlanNight[]): HourTotals {
+function computeHourTotals(nights: readonly YearPlanNight[]): HourTotals {
   return {
     usableHours: nights.reduce((sum, night) => sum + night.usableHours, 0),
     moonFreeHours: nights.reduce((sum, night) => sum + night.moonFreeHours, 0),
@@ -90,7 +90,8 @@ function findBestMonthsOfYear(nights: readonly YearPlanNight[]): Set<string> {
     groupByKey(nights, ({ date }) => getMonthOfYear(date)),
     ([monthOfYear, monthNights]) => ({
       monthOfYear,
-      meanHours: sumHours(monthNights.filter(isUsableDarkNight)).usableHours / monthNights.length,
+      meanHours:
+        computeHourTotals(monthNights.filter(isUsableDarkNight)).usableHours / monthNights.length,
     }),
   );
   const maxMeanHours = Math.max(...months.map(({ meanHours }) => meanHours));
@@ -129,13 +130,18 @@ export function summarizeYear(nights: readonly YearPlanNight[]): YearSummary {
   const bestMonthsOfYear = findBestMonthsOfYear(nights);
   const nightsByMonth = groupByKey(nights, ({ date }) => date.slice(0, 7));
   const months = Array.from(nightsByMonth.values(), (monthNights) => ({
-    ...sumHours(monthNights),
+    ...computeHourTotals(monthNights),
     startDate: monthNights[0].date,
     nights: monthNights,
     nauticalNightCount: monthNights.filter(isUsableNauticalNight).length,
     isBest: bestMonthsOfYear.has(getMonthOfYear(monthNights[0].date)),
   }));
-  return { ...sumHours(nights), nights, months, bestMonthRanges: findBestMonthRanges(months) };
+  return {
+    ...computeHourTotals(nights),
+    nights,
+    months,
+    bestMonthRanges: findBestMonthRanges(months),
+  };
 }
 
 function sortByQuality(nights: readonly YearPlanNight[]): YearPlanNight[] {

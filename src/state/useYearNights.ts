@@ -3,6 +3,7 @@ import { useSyncExternalStore } from "react";
 import type { Night } from "@/astronomy/night";
 import type { Site } from "@/models/site";
 import { computeYearNights } from "@/planning/yearPlan";
+import { createEmitter } from "@/utils/emitter";
 import { isAbortError } from "@/utils/runInChunks";
 
 import { useActiveSite, useNight } from "./NightContext";
@@ -24,19 +25,20 @@ let cachedStore: YearNightsStore | undefined;
 
 /** The computation starts with the first listener, and is cancelled if the last one leaves early. */
 function createStore(key: string, site: Site, startDate: string): YearNightsStore {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createEmitter();
+  let listenerCount = 0;
   let snapshot: YearNights = {};
   let progress = 0;
   let controller: AbortController | undefined;
 
   function publishSnapshot(nextSnapshot: YearNights): void {
     snapshot = nextSnapshot;
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function publishProgress(fraction: number): void {
     progress = fraction;
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function startComputation(): void {
@@ -58,11 +60,13 @@ function createStore(key: string, site: Site, startDate: string): YearNightsStor
     getSnapshot: () => snapshot,
     getProgress: () => progress,
     onChange(listener) {
-      if (listeners.size === 0 && !snapshot.nights) startComputation();
-      listeners.add(listener);
+      if (listenerCount === 0 && !snapshot.nights) startComputation();
+      listenerCount++;
+      const unsubscribe = subscribe(listener);
       return () => {
-        listeners.delete(listener);
-        if (listeners.size === 0) controller?.abort();
+        unsubscribe();
+        listenerCount--;
+        if (listenerCount === 0) controller?.abort();
       };
     },
   };

@@ -4,15 +4,15 @@ import type { ReactNode } from "react";
 import { createMoonSeparationFunction, getMoonPhaseName } from "@/astronomy/moon";
 import { computeTargetPath } from "@/astronomy/targetPath";
 import { AltitudeChart } from "@/components/AltitudeChart";
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Fact } from "@/components/Fact";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { MoonDisc } from "@/components/MoonDisc";
-import { Notice } from "@/components/Notice";
+import { NauticalNotice } from "@/components/NauticalNotice";
 import { Sheet } from "@/components/Sheet";
 import { Row } from "@/components/Stack";
+import { ZoneCaption } from "@/components/ZoneCaption";
 import { formatMoonTimes } from "@/formats/moonText";
 import { formatDegrees, formatPercent } from "@/formats/quantities";
 import { formatDateWithYear, formatHours } from "@/formats/time";
@@ -31,16 +31,15 @@ interface NightSheetProps {
 export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightSheetProps): ReactNode {
   const navigation = useNavigation();
   const { selectDate } = useNight();
-  const { formatTime, formatForeignZone } = useTimeFormat();
+  const { formatTime } = useTimeFormat();
   const { dso, nights } = year;
   const night = nights[nightIndex];
-  const { usableHours, moonFreeHours, isNauticalOnly } = year.summary.nights[nightIndex];
+  const { usableHours, moonFreeHours } = year.summary.nights[nightIndex];
   const { transitMs, raDeg, decDeg } = computeTargetPath(dso, night);
   const computeMoonSeparationDeg = createMoonSeparationFunction(
     night.ephemeris,
     night.solarMidnightMs,
   );
-  const zoneName = formatForeignZone(night.solarMidnightMs);
 
   function showOnTonight(): void {
     selectDate(night.date);
@@ -51,7 +50,7 @@ export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightShee
     <Row gap="sm">
       <IconButton
         icon="chevron-back"
-        label="Night before"
+        label="Previous night"
         hasHaptic
         disabled={nightIndex === 0}
         onPress={() => onOpenNight(nights[nightIndex - 1].date)}
@@ -59,7 +58,7 @@ export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightShee
       <Button label="Show on Tonight" isFlexible onPress={showOnTonight} />
       <IconButton
         icon="chevron-forward"
-        label="Night after"
+        label="Next night"
         hasHaptic
         disabled={nightIndex === nights.length - 1}
         onPress={() => onOpenNight(nights[nightIndex + 1].date)}
@@ -76,19 +75,13 @@ export function NightSheet({ year, nightIndex, onOpenNight, onClose }: NightShee
         <Fact label="Transit" value={formatTime(transitMs)} />
       </Row>
       <AltitudeChart target={dso} night={night} />
-      {isNauticalOnly && (
-        <Notice
-          icon="partly-sunny-outline"
-          color="caution"
-          message="It never gets fully dark on this night, so the hours run from nautical dusk to dawn."
-        />
-      )}
+      <NauticalNotice night={night} />
       <ListRow
         leading={<MoonDisc moon={night} size={36} />}
         title={getMoonPhaseName(night)}
         detail={`${formatPercent(night.moonIlluminatedFraction)} lit, ${formatMoonTimes(night, formatTime)}`}
       />
-      {zoneName && <AppText variant="caption">Times are in {zoneName}.</AppText>}
+      <ZoneCaption timeMs={night.solarMidnightMs} />
     </Sheet>
   );
 }

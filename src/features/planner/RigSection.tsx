@@ -6,9 +6,11 @@ import { Section } from "@/components/Card";
 import { FactRow } from "@/components/Fact";
 import { ListRow, RowGroup } from "@/components/ListRow";
 import { Column } from "@/components/Stack";
+import { useOpenFraming } from "@/components/useOpenFraming";
 import { formatFieldOfView, formatRigFit } from "@/formats/rigText";
 import { formatMonth } from "@/formats/time";
 import type { Rig } from "@/models/rig";
+import { countGridPanels } from "@/planning/mosaic";
 import { computeFieldOfView } from "@/planning/optics";
 import { computeRigFit } from "@/planning/rigFit";
 import type { HourTotals, MonthSummary } from "@/planning/yearSummary";
@@ -50,9 +52,9 @@ function PanelHours({
   month,
   rig,
 }: RigSectionProps & { rig: Rig }): ReactNode {
-  const navigation = useNavigation();
+  const openFraming = useOpenFraming(dso.id);
   const fit = computeRigFit(dso, rig);
-  const panelCount = fit.kind === "mosaic" ? fit.mosaicCols * fit.mosaicRows : 1;
+  const panelCount = fit.kind === "mosaic" ? countGridPanels(fit) : 1;
   const formatPanelHours = ({ moonFreeHours }: HourTotals): string =>
     `${formatTotalHours(moonFreeHours / panelCount)} Moon-free`;
 
@@ -62,7 +64,7 @@ function PanelHours({
         icon={panelCount > 1 ? "grid-outline" : "scan-outline"}
         title={formatRigFit(fit)}
         detail={`${rig.name} · ${formatFieldOfView(computeFieldOfView(rig))}`}
-        onPress={() => navigation.navigate("Framing", { dsoId: dso.id })}
+        onPress={openFraming}
       />
       <Column gap="sm" style={styles.facts}>
         <FactRow label="Panels" value={String(panelCount)} />

@@ -1,10 +1,11 @@
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import Svg, { G, Rect } from "react-native-svg";
 
 import { ChartLabel } from "@/components/ChartLabel";
+import { createScrubGesture } from "@/components/createScrubGesture";
 import { useLayoutWidth } from "@/components/useLayoutWidth";
 import { formatMonth } from "@/formats/time";
 import type { MonthSummary, YearSummary } from "@/planning/yearSummary";
@@ -45,17 +46,8 @@ export function YearChart({ summary, selectedMonth, onSelectMonth }: YearChartPr
     onSelectMonth(month);
   }
 
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-6, 6])
-      .failOffsetY([-12, 12])
-      .onUpdate(selectMonthAt),
-    Gesture.Tap().runOnJS(true).onStart(selectMonthAt),
-  );
-
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={createScrubGesture(selectMonthAt)} touchAction="pan-y">
       <View
         accessible
         role="img"

@@ -3,9 +3,9 @@ import { View, type ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
+import { ZoneCaption } from "@/components/ZoneCaption";
 import { MIN_USABLE_ALT_DEG } from "@/planning/horizon";
 import { isUsableNight, type MonthSummary } from "@/planning/yearSummary";
-import { useTimeFormat } from "@/state/useTimeFormat";
 
 import { BestMonthsCard } from "./BestMonthsCard";
 import { BestNights } from "./BestNights";
@@ -26,7 +26,6 @@ export function YearOverview({ year, scrollRef }: YearOverviewProps): ReactNode 
   const { summary } = year;
   const { months, nights } = summary;
   const isMotionReduced = useReducedMotion();
-  const zoneName = useTimeFormat().formatForeignZone(year.nights[0].solarMidnightMs);
   const calendarYRef = useRef(0);
   // The date selects the calendar's month, and the sheet's night while that is open.
   const [date, setDate] = useState((nights.find(isUsableNight) ?? nights[0]).date);
@@ -64,8 +63,9 @@ export function YearOverview({ year, scrollRef }: YearOverviewProps): ReactNode 
       <MonthList months={months} onSelectMonth={showMonthCalendar} />
       <AppText variant="caption">
         Usable hours are dark, with the target above your horizon and {MIN_USABLE_ALT_DEG}°. The
-        plan ignores weather.{zoneName && ` Times are in ${zoneName}.`}
+        plan ignores weather.
       </AppText>
+      <ZoneCaption timeMs={year.nights[0].solarMidnightMs} />
       {isSheetOpen && nightIndex >= 0 && (
         <NightSheet
           year={year}

@@ -33,6 +33,7 @@ export function UniverseMap({ objects, onSelectObject }: UniverseMapProps): Reac
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const [camera] = useState(() => new OrbitCamera(INITIAL_POSE, isMotionReduced));
   const scene = useMemo(() => new UniverseScene(camera, objects), [camera, objects]);
   const scale = useSyncExternalStore(camera.subscribe, () =>
@@ -60,6 +61,7 @@ export function UniverseMap({ objects, onSelectObject }: UniverseMapProps): Reac
       <GlCanvas
         scene={scene}
         gesture={gesture}
+        onFailureChange={setHasFailed}
         label={`A map of ${formatCount(objects.length, "object")} by their distance from the Sun`}
       />
       <LinearGradient
@@ -86,11 +88,13 @@ export function UniverseMap({ objects, onSelectObject }: UniverseMapProps): Reac
         onLayout={({ nativeEvent }) => scene.setStage(nativeEvent.layout)}
       />
       <View style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
-        <ScalePanel
-          objects={objects}
-          scale={scale}
-          onSelectScale={(nextScale) => camera.flyTo(nextScale)}
-        />
+        {!hasFailed && (
+          <ScalePanel
+            objects={objects}
+            scale={scale}
+            onSelectScale={(nextScale) => camera.flyTo(nextScale)}
+          />
+        )}
       </View>
       {isGuideOpen && <GuideSheet onClose={() => setIsGuideOpen(false)} />}
     </Screen>

@@ -45,10 +45,6 @@ export const VIEW_GLSL = /* glsl */ `
   }
 `;
 
-export function computeScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
-
 /** The perspective of the current frame, for shaders and for script. */
 export class MapView {
   readonly camera: PerspectiveCamera = new PerspectiveCamera();

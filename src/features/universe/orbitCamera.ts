@@ -1,3 +1,4 @@
+import { createEmitter, type Emitter } from "@/utils/emitter";
 import { clamp, interpolateLinear } from "@/utils/math";
 import { MS_PER_SECOND } from "@/utils/time";
 
@@ -52,18 +53,14 @@ function interpolatePose(start: OrbitPose, end: OrbitPose, fraction: number): Or
 /** The mutable pose of Universe view. It lives outside React, so moving it renders no component. */
 export class OrbitCamera {
   private transition: Transition | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
+  /** Calls its listener after every change. */
+  readonly subscribe: Emitter["subscribe"] = this.emitter.subscribe;
 
   constructor(
     private pose: OrbitPose,
     private readonly isMotionReduced = false,
   ) {}
-
-  /** Calls `listener` after every change, and returns a function that unsubscribes it. */
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   getPose(): OrbitPose {
     return this.pose;
@@ -102,7 +99,7 @@ export class OrbitCamera {
 
   stopAnimation(): void {
     this.transition = null;
-    this.notifyListeners();
+    this.emitter.notifyListeners();
   }
 
   advanceAnimation(frameTimeMs: number): void {
@@ -116,7 +113,7 @@ export class OrbitCamera {
 
   private startTransition(endPose: OrbitPose, ease: Transition["ease"]): void {
     this.transition = { startPose: this.pose, endPose, ease };
-    this.notifyListeners();
+    this.emitter.notifyListeners();
   }
 
   private setPose({ longitudeDeg, elevationDeg, viewRadius }: OrbitPose): void {
@@ -125,10 +122,6 @@ export class OrbitCamera {
       elevationDeg: clamp(elevationDeg, -MAX_ELEVATION_DEG, MAX_ELEVATION_DEG),
       viewRadius: clamp(viewRadius, MIN_VIEW_RADIUS, MAX_VIEW_RADIUS),
     };
-    this.notifyListeners();
-  }
-
-  private notifyListeners(): void {
-    for (const listener of this.listeners) listener();
+    this.emitter.notifyListeners();
   }
 }

@@ -1,6 +1,11 @@
 import type { Camera } from "three";
 
-import type { ScreenPoint, ScreenRect, Viewport } from "@/astronomy/projection";
+import {
+  computeScreenDistance,
+  type ScreenPoint,
+  type ScreenRect,
+  type Viewport,
+} from "@/astronomy/projection";
 import type { MappedObject } from "@/astronomy/universeMap";
 import type { Dso } from "@/models/dso";
 import { GlScene } from "@/renderer/glScene";
@@ -16,7 +21,7 @@ import {
   type NamedObject,
 } from "./layers/objectLabels";
 import { createObjectPoints } from "./layers/objectPoints";
-import { computeScreenDistance, MapView } from "./mapView";
+import { MapView } from "./mapView";
 import type { OrbitCamera } from "./orbitCamera";
 
 const TAP_RADIUS = 22;

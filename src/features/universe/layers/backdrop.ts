@@ -27,9 +27,7 @@ const FRAGMENT_SHADER = /* glsl */ `
       ${formatGlslColor(universeColors.backdropCenter)},
       glow
     );
-    // Interleaved gradient noise hides the bands of a dark gradient.
-    float noise = fract(52.98292 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
-    color = (color + (noise - 0.5) / 255.0) * (1.0 - 0.85 * uRedMode);
+    color = addDither(color) * (1.0 - 0.85 * uRedMode);
     float sun = computeStroke(sunDistance, 6.0) + 0.9 * exp(-sunDistance / 7.0);
     gl_FragColor = encodePaint(color + sun * ${formatGlslColor(universeColors.sun)}, 1.0);
   }

@@ -1,6 +1,6 @@
 import { Color, MathUtils, type Mesh } from "three";
 
-import type { ScreenPoint } from "@/astronomy/projection";
+import { computeScreenDistance, type ScreenPoint } from "@/astronomy/projection";
 import type { MappedObject } from "@/astronomy/universeMap";
 import type { Dso } from "@/models/dso";
 import type { GlScene } from "@/renderer/glScene";
@@ -10,7 +10,7 @@ import { universeColors } from "@/theme/universeColors";
 import atlas from "@assets/textures/landmark-atlas.json";
 import atlasImage from "@assets/textures/landmarks.jpg";
 
-import { computeScreenDistance, type MapView } from "../mapView";
+import type { MapView } from "../mapView";
 
 /** A photograph as it was last drawn. */
 export interface VisibleLandmark {
