@@ -3,7 +3,7 @@ export const universeColors = {
   backdropCenter: "#0B1535",
   backdropEdge: "#02050F",
   ring: "#D9A84E",
-  ringLabel: "#E0BC78",
+  ringLabel: "#F5CE84",
   sun: "#FFE9B0",
   galacticDisc: "#4A6FE8",
   galacticCore: "#FFB25E",

@@ -28,6 +28,9 @@ const MIN_DEPTH = 0.45;
 const INNER_FADE = [0.3, 0.52] as const;
 const OUTER_FADE = [1.15, 1.45] as const;
 
+/** Red mode has one hue, so it dims the marks to keep labels legible among them. */
+export const MARK_BRIGHTNESS_GLSL = "(1.0 - 0.4 * uRedMode)";
+
 /** The uniforms of `MapView`, and its depth and emphasis for shaders. */
 export const VIEW_GLSL = /* glsl */ `
   #define MIN_DEPTH ${MIN_DEPTH}

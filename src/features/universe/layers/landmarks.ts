@@ -10,7 +10,7 @@ import { universeColors } from "@/theme/universeColors";
 import atlas from "@assets/textures/landmark-atlas.json";
 import atlasImage from "@assets/textures/landmarks.jpg";
 
-import type { MapView } from "../mapView";
+import { MARK_BRIGHTNESS_GLSL, type MapView } from "../mapView";
 
 /** A photograph as it was last drawn. */
 export interface VisibleLandmark {
@@ -37,7 +37,7 @@ const PHOTOGRAPH_SHADER = /* glsl */ `
   void main() {
     vec2 uv = (vParameters.xy + 0.5 + vec2(0.5, -0.5) * vCorner) / float(${atlas.columnCount});
     float mask = vColor.a * (1.0 - smoothstep(0.45, 1.0, length(vCorner)));
-    vec4 light = encodeLight(1.3 * mask * texture2D(uAtlas, uv).rgb);
+    vec4 light = encodeLight(1.3 * ${MARK_BRIGHTNESS_GLSL} * mask * texture2D(uAtlas, uv).rgb);
     // The extra alpha dims the symbols behind the photograph.
     gl_FragColor = vec4(light.rgb, mix(light.a, 1.0, 0.5 * mask * mask));
   }

@@ -9,7 +9,7 @@ import {
 } from "@/renderer/materials";
 import { universeColors } from "@/theme/universeColors";
 
-import { VIEW_GLSL, type MapView } from "../mapView";
+import { MARK_BRIGHTNESS_GLSL, VIEW_GLSL, type MapView } from "../mapView";
 import { GROUP_BY_TYPE, OBJECT_GROUPS, type ObjectGroup } from "../objectGroups";
 
 const ATTRIBUTE_SIZES = { position: 3, groupIndex: 1, isFeatured: 1 };
@@ -67,7 +67,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     vec2 offset = 2.0 * HALO_SCALE * abs(gl_PointCoord - 0.5);
     float symbol = clamp(0.5 - computeSymbolDistance(offset) * vRadius * uPixelRatio, 0.0, 1.0);
     float halo = max(1.0 - length(offset) / HALO_SCALE, 0.0);
-    gl_FragColor = encodeLight(vColor * max(symbol, 0.5 * halo * halo * halo));
+    gl_FragColor = encodeLight(${MARK_BRIGHTNESS_GLSL} * vColor * max(symbol, 0.5 * pow(halo, 3.0)));
   }
 `;
 
