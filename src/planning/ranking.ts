@@ -2,7 +2,7 @@ import type { Night } from "@/astronomy/night";
 import type { Dso } from "@/models/dso";
 import type { Interval } from "@/models/interval";
 import type { TargetScore } from "@/models/targetScore";
-import { type ChunkOptions, runInChunks } from "@/utils/runInChunks";
+import { type ChunkOptions, forEachInChunks, runInChunks } from "@/utils/runInChunks";
 
 import { MAX_SCORE } from "./scoreFactors";
 import { createTargetScorer, type ScoringConditions } from "./targetScorer";
@@ -75,12 +75,9 @@ export async function rankTargetsInChunks(
   // One sort of the whole catalogue can outlast a frame, so each score value is sorted separately.
   const groupsByScore = Array.from({ length: MAX_SCORE + 1 }, (): TargetScore[] => []);
   const scoreBatch = createBatchScorer(input);
-  await runInChunks(
+  await forEachInChunks(
     input.objects,
-    (objects) => {
-      scoreBatch(objects).forEach((score) => groupsByScore[score.score].push(score));
-      return [];
-    },
+    (objects) => scoreBatch(objects).forEach((score) => groupsByScore[score.score].push(score)),
     options,
   );
   return runInChunks(groupsByScore.reverse(), ([group]) => group.sort(compareTargetScores), {

@@ -26,15 +26,14 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /**
- * Passes `items` to `processBatch` in consecutive batches and concatenates the results. Each chunk
- * of about 8 ms, the first included, runs in a task of its own.
+ * Passes `items` to `processBatch` in consecutive batches. Each chunk of about 8 ms, the first
+ * included, runs in a task of its own.
  */
-export async function runInChunks<Item, Result>(
+export async function forEachInChunks<Item>(
   items: readonly Item[],
-  processBatch: (batch: Item[]) => readonly Result[],
+  processBatch: (batch: Item[]) => void,
   { signal, onProgress, maxBatchSize = DEFAULT_MAX_BATCH_SIZE }: ChunkOptions = {},
-): Promise<Result[]> {
-  const results: Result[] = [];
+): Promise<void> {
   let processedCount = 0;
   let batchSize = 1;
   while (processedCount < items.length) {
@@ -47,7 +46,7 @@ export async function runInChunks<Item, Result>(
     do {
       const batchStartMs = performance.now();
       const batch = items.slice(processedCount, processedCount + batchSize);
-      results.push(...processBatch(batch));
+      processBatch(batch);
       processedCount += batch.length;
       batchDurationMs = performance.now() - batchStartMs;
       if (batchDurationMs < MIN_BATCH_DURATION_MS)
@@ -55,5 +54,15 @@ export async function runInChunks<Item, Result>(
     } while (processedCount < items.length && performance.now() + batchDurationMs < deadlineMs);
     onProgress?.(processedCount / items.length);
   }
+}
+
+/** Like `forEachInChunks`, and concatenates the results of `processBatch`. */
+export async function runInChunks<Item, Result>(
+  items: readonly Item[],
+  processBatch: (batch: Item[]) => readonly Result[],
+  options?: ChunkOptions,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await forEachInChunks(items, (batch) => results.push(...processBatch(batch)), options);
   return results;
 }
