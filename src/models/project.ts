@@ -4,7 +4,7 @@ export interface Project {
   dsoId: string;
   /** `null` for a project without a frame, and after its frame is deleted. */
   frameId: string | null;
-  /** The frame's grid when the project started. It is a copy, because logged hours refer to it. */
+  /** The frame's grid when the project took it. It is a copy, because logged hours refer to it. */
   mosaicCols: number;
   mosaicRows: number;
   /** The total of all panels, which share it equally. */

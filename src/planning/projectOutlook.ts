@@ -41,15 +41,18 @@ export function findSeason(
     : { kind: "open" };
 }
 
-/** Returns when the goal is reached if every Moon-free hour is used, or `null` if not in `nights`. */
+/**
+ * Returns when the goal is reached if every Moon-free hour of astronomical darkness is used, or
+ * `null` if not in `nights`.
+ */
 export function estimateFinish(
   project: ProjectWithLog,
   nights: readonly YearPlanNight[],
 ): FinishEstimate | null {
   let { remainingHours } = computeProjectProgress(project);
   let nightCount = 0;
-  for (const { date, moonFreeHours } of nights) {
-    if (moonFreeHours === 0 || isNightLogged(project, date)) continue;
+  for (const { date, moonFreeHours, isNauticalOnly } of nights) {
+    if (moonFreeHours === 0 || isNauticalOnly || isNightLogged(project, date)) continue;
     remainingHours -= moonFreeHours;
     nightCount++;
     if (remainingHours <= 0) return { date, nightCount };

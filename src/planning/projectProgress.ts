@@ -1,9 +1,9 @@
 import type { LogEntry, LoggedHours, ProjectWithLog } from "@/models/project";
-import type { Schedule, ScheduleBlock } from "@/models/schedule";
+import type { Schedule, ScheduleBlock, ScheduleKey } from "@/models/schedule";
 import { addDays } from "@/utils/civilDate";
 import { groupByKey } from "@/utils/groupByKey";
 
-import type { MosaicGrid } from "./mosaic";
+import { countGridPanels, type MosaicGrid } from "./mosaic";
 
 export interface ProjectProgress {
   loggedHours: number;
@@ -22,10 +22,6 @@ function roundHours(hours: number): number {
 
 export function sumHours(hours: readonly number[]): number {
   return roundHours(hours.reduce((total, value) => total + value, 0));
-}
-
-export function countGridPanels({ mosaicCols, mosaicRows }: MosaicGrid): number {
-  return mosaicCols * mosaicRows;
 }
 
 function sumPanelHours(rows: readonly LoggedHours[], grid: MosaicGrid): number[] {
@@ -76,16 +72,25 @@ export function distributeHours(project: ProjectWithLog, hours: number): number[
   });
 }
 
-/** Returns the blocks of `dsoId` on the night of `date`, from the first schedule that has any. */
+/** True when `project` can take a frame of `grid` without renumbering a logged panel. */
+export function canUseGrid(project: ProjectWithLog, grid: MosaicGrid): boolean {
+  const isSameGrid =
+    grid.mosaicCols === project.mosaicCols && grid.mosaicRows === project.mosaicRows;
+  return isSameGrid || project.log.length === 0;
+}
+
+/** Returns the blocks of `dsoId` on the night of `date`: at `siteId`, or else at another site. */
 export function findScheduledBlocks(
   schedules: readonly Schedule[],
   dsoId: string,
-  date: string,
+  { siteId, date }: ScheduleKey,
 ): ScheduleBlock[] {
-  const blocksPerSite = schedules
-    .filter((schedule) => schedule.date === date)
-    .map(({ blocks }) => blocks.filter((block) => block.dsoId === dsoId));
-  return blocksPerSite.find((blocks) => blocks.length > 0) ?? [];
+  const isOwnBlock = (block: ScheduleBlock): boolean => block.dsoId === dsoId;
+  const matches = schedules.filter(
+    (schedule) => schedule.date === date && schedule.blocks.some(isOwnBlock),
+  );
+  const bestMatch = matches.find((schedule) => schedule.siteId === siteId) ?? matches.at(0);
+  return bestMatch?.blocks.filter(isOwnBlock) ?? [];
 }
 
 /** Returns tonight or last night if the project had a block that has begun and is not logged. */
@@ -95,9 +100,11 @@ export function findUnloggedDate(
   tonightDate: string,
   nowMs: number,
 ): string | undefined {
+  const hasBegun = ({ dsoId, startMs }: ScheduleBlock): boolean =>
+    dsoId === project.dsoId && startMs <= nowMs;
   return [tonightDate, addDays(tonightDate, -1)].find(
     (date) =>
       !isNightLogged(project, date) &&
-      findScheduledBlocks(schedules, project.dsoId, date).some(({ startMs }) => startMs <= nowMs),
+      schedules.some((schedule) => schedule.date === date && schedule.blocks.some(hasBegun)),
   );
 }

@@ -68,6 +68,12 @@ describe("estimateFinish", () => {
     expect(estimateFinish({ ...createProject(), log }, nights)?.date).toBe("2027-10-11");
   });
 
+  test("does not count a nautical-only night", () => {
+    const [firstNight, ...laterNights] = nights;
+    const mixedNights = [{ ...firstNight, isNauticalOnly: true }, ...laterNights];
+    expect(estimateFinish({ ...createProject(), log: [] }, mixedNights)?.date).toBe("2027-10-11");
+  });
+
   test("returns null when the nights hold too few hours", () => {
     expect(estimateFinish({ ...createProject({ goalHours: 17 }), log: [] }, nights)).toBeNull();
   });

@@ -1,11 +1,14 @@
 import {
+  canUseGrid,
   computeProjectProgress,
   distributeHours,
+  findScheduledBlocks,
   findUnloggedDate,
   listLogEntries,
 } from "@/planning/projectProgress";
 
 import {
+  createBlock,
   createLoggedHours,
   createProject,
   createSchedule,
@@ -79,6 +82,38 @@ describe("distributeHours", () => {
 
   test("preserves the total when the share is rounded", () => {
     expect(distributeHours({ ...MOSAIC, log: [] }, 7)).toEqual([2.33, 2.34, 2.33]);
+  });
+});
+
+describe("canUseGrid", () => {
+  test("accepts any grid while the log is empty", () => {
+    expect(canUseGrid({ ...MOSAIC, log: [] }, { mosaicCols: 2, mosaicRows: 2 })).toBe(true);
+  });
+
+  test("accepts the project's own grid once hours are logged", () => {
+    expect(canUseGrid(MOSAIC, { mosaicCols: 3, mosaicRows: 1 })).toBe(true);
+  });
+
+  test("rejects another grid once hours are logged", () => {
+    expect(canUseGrid(MOSAIC, { mosaicCols: 1, mosaicRows: 3 })).toBe(false);
+  });
+});
+
+describe("findScheduledBlocks", () => {
+  const key = { siteId: "boulder", date: "2027-10-07" };
+  const otherSchedule = createSchedule({
+    siteId: "aspen",
+    blocks: [createBlock("M 31", "22:00", "23:00")],
+  });
+
+  test("prefers the schedule of the given site", () => {
+    expect(findScheduledBlocks([otherSchedule, createSchedule()], "M 31", key)).toEqual(
+      createSchedule().blocks,
+    );
+  });
+
+  test("falls back to the schedule of another site", () => {
+    expect(findScheduledBlocks([otherSchedule], "M 31", key)).toEqual(otherSchedule.blocks);
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { listProjects } from "@/storage/projectRepository";
 
@@ -33,6 +33,16 @@ describe("a project", () => {
     expect(await screen.findByLabelText("Panel 4: 0 of 7.5 h")).toBeOnTheScreen();
   });
 
+  test("started without a frame takes the grid of a mosaic that is saved later", async () => {
+    const frames = [createSavedFrame({ mosaicCols: 2, mosaicRows: 2 })];
+    await renderApp({ rows: { frames, projects: [createProject()] } });
+    await openTab("Plan");
+    await pressButton(/0 of 10 h/);
+    await pressButton("Use a saved frame");
+    await act(async () => fireEvent.press(screen.getByText("Saved mosaic")));
+    expect(await screen.findByLabelText("Panel 4: 0 of 2.5 h")).toBeOnTheScreen();
+  });
+
   test("warns when its season ends within a month", async () => {
     await openProject({ rows: { projects: [createProject({ dsoId: "M 16" })] } });
     expect(await screen.findByText(/Its season ends on Sun 17 Oct/)).toBeOnTheScreen();
@@ -40,7 +50,12 @@ describe("a project", () => {
 
   test("shows a subscriber the earliest finish date", async () => {
     await openProject({ states: { billing: "active" } });
-    expect(await screen.findByText("Earliest finish Fri 8 Oct")).toBeOnTheScreen();
+    expect(await screen.findByText("Earliest finish Fri 8 Oct 2027")).toBeOnTheScreen();
+  });
+
+  test("does not count the night in progress towards the earliest finish", async () => {
+    await openProject({ now: "2027-10-29T04:30:00-06:00", states: { billing: "active" } });
+    expect(await screen.findByText("Earliest finish Fri 29 Oct 2027")).toBeOnTheScreen();
   });
 
   test("locks the earliest finish date for a free user", async () => {

@@ -4,14 +4,13 @@ import { useState, type ReactNode } from "react";
 
 import { ListRow, RowGroup } from "@/components/ListRow";
 import { getObjectShortName } from "@/formats/objectText";
-import { formatFrameSummary } from "@/formats/projectText";
 import type { Dso } from "@/models/dso";
-import { isMosaic } from "@/planning/mosaic";
-import { countGridPanels } from "@/planning/projectProgress";
+import { countGridPanels, SINGLE_PANEL_GRID } from "@/planning/mosaic";
 import { useFrames } from "@/state/FramesContext";
 import { useProjects } from "@/state/ProjectsContext";
 import { useServices } from "@/state/ServicesContext";
 
+import { FrameOption } from "./FrameOption";
 import { GoalSheet } from "./GoalSheet";
 
 const DEFAULT_GOAL_HOURS = 10;
@@ -23,10 +22,7 @@ export function NewProjectSheet({ dso, onClose }: { dso: Dso; onClose(): void })
   const { saveProject } = useProjects();
   const frames = useFrames().frames.filter((frame) => frame.dsoId === dso.id);
   const [selectedFrame, setSelectedFrame] = useState(frames.at(0));
-  const grid = {
-    mosaicCols: selectedFrame?.mosaicCols ?? 1,
-    mosaicRows: selectedFrame?.mosaicRows ?? 1,
-  };
+  const grid = selectedFrame ?? SINGLE_PANEL_GRID;
 
   async function startProject(goalHours: number): Promise<void> {
     const id = randomUUID();
@@ -34,7 +30,8 @@ export function NewProjectSheet({ dso, onClose }: { dso: Dso; onClose(): void })
       id,
       dsoId: dso.id,
       frameId: selectedFrame?.id ?? null,
-      ...grid,
+      mosaicCols: grid.mosaicCols,
+      mosaicRows: grid.mosaicRows,
       goalHours,
       createdAt: new Date(clock.getNowMs()).toISOString(),
       finishedAt: null,
@@ -54,11 +51,9 @@ export function NewProjectSheet({ dso, onClose }: { dso: Dso; onClose(): void })
       {frames.length > 0 && (
         <RowGroup>
           {frames.map((frame) => (
-            <ListRow
+            <FrameOption
               key={frame.id}
-              icon={isMosaic(frame) ? "grid-outline" : "scan-outline"}
-              title={isMosaic(frame) ? "Saved mosaic" : "Saved frame"}
-              detail={formatFrameSummary(frame)}
+              frame={frame}
               isSelected={frame.id === selectedFrame?.id}
               onPress={() => setSelectedFrame(frame)}
             />

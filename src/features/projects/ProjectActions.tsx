@@ -10,18 +10,22 @@ import { formatObjectSubtitle } from "@/formats/objectText";
 import { formatExactHours, formatFrameSummary } from "@/formats/projectText";
 import type { Dso } from "@/models/dso";
 import type { ProjectWithLog } from "@/models/project";
-import { countGridPanels } from "@/planning/projectProgress";
+import { countGridPanels } from "@/planning/mosaic";
+import { canUseGrid } from "@/planning/projectProgress";
 import { useFrames } from "@/state/FramesContext";
 import { useProjects } from "@/state/ProjectsContext";
 
 import { GoalSheet } from "./GoalSheet";
+import { ProjectFrameSheet } from "./ProjectFrameSheet";
 
-/** Links to the project's target and frame, and the actions that change its goal or delete it. */
+/** Links to the project's target and frame, and the actions that change or delete it. */
 export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso: Dso }): ReactNode {
   const navigation = useNavigation();
   const { saveProject, deleteProject } = useProjects();
-  const frame = useFrames().frames.find(({ id }) => id === project.frameId);
-  const [openSheet, setOpenSheet] = useState<"goal" | "delete">();
+  const frames = useFrames().frames.filter(({ dsoId }) => dsoId === dso.id);
+  const frame = frames.find(({ id }) => id === project.frameId);
+  const usableFrames = frames.filter((candidate) => canUseGrid(project, candidate));
+  const [openSheet, setOpenSheet] = useState<"goal" | "frame" | "delete">();
   const closeSheet = (): void => setOpenSheet(undefined);
   const [confirmDeletion] = useAsyncAction(() => {
     closeSheet();
@@ -51,6 +55,13 @@ export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso:
             onPress={() => navigation.navigate("Framing", { dsoId: dso.id, frameId: frame.id })}
           />
         )}
+        {usableFrames.some(({ id }) => id !== project.frameId) && (
+          <ListRow
+            icon={frame ? "swap-horizontal" : "scan-outline"}
+            title={frame ? "Use another frame" : "Use a saved frame"}
+            onPress={() => setOpenSheet("frame")}
+          />
+        )}
       </RowGroup>
       <Button label="Delete project" variant="destructive" onPress={() => setOpenSheet("delete")} />
       {openSheet === "goal" && (
@@ -62,6 +73,9 @@ export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso:
           onSubmit={(goalHours) => saveProject({ ...project, goalHours })}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === "frame" && (
+        <ProjectFrameSheet project={project} frames={usableFrames} onClose={closeSheet} />
       )}
       {openSheet === "delete" && (
         <ConfirmSheet

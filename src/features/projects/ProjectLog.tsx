@@ -30,7 +30,7 @@ export function ProjectLog({ project }: { project: ProjectWithLog }): ReactNode 
           <ListRow
             icon="moon-outline"
             title="No nights yet"
-            detail="Log each night's hours to watch the goal come closer."
+            detail="Log each night’s hours to watch the goal come closer."
           />
         )}
         {listLogEntries(project).map((entry) => (

@@ -5,13 +5,14 @@ import { ListRow, RowGroup } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { SubscriberGate } from "@/components/SubscriberGate";
 import { formatCount } from "@/formats/quantities";
-import { formatDate } from "@/formats/time";
+import { formatDate, formatDateWithYear } from "@/formats/time";
 import type { Dso } from "@/models/dso";
 import type { ProjectWithLog } from "@/models/project";
 import { estimateFinish } from "@/planning/projectOutlook";
 import { computeProjectProgress } from "@/planning/projectProgress";
 import { computeYearPlan } from "@/planning/yearPlan";
 import { useActiveSite } from "@/state/NightContext";
+import { useClockValue } from "@/state/useClock";
 import { useYearNights } from "@/state/useYearNights";
 
 import { useSeason } from "./useProjectOutlook";
@@ -57,9 +58,12 @@ function FinishEstimateRow({ project, dso }: ProjectOutlookProps): ReactNode {
   const navigation = useNavigation();
   const { horizon } = useActiveSite();
   const { nights } = useYearNights();
+  const hasTonightBegun = useClockValue(
+    (nowMs) => nowMs > (nights?.[0].window?.startMs ?? Infinity),
+  );
   const yearPlan = useMemo(
-    () => nights && computeYearPlan(dso, nights, horizon),
-    [dso, nights, horizon],
+    () => nights && computeYearPlan(dso, hasTonightBegun ? nights.slice(1) : nights, horizon),
+    [dso, nights, hasTonightBegun, horizon],
   );
 
   function describeEstimate(): { title: string; detail: string } {
@@ -69,10 +73,10 @@ function FinishEstimateRow({ project, dso }: ProjectOutlookProps): ReactNode {
     if (!estimate)
       return {
         title: "More than a year to finish",
-        detail: "The next twelve months have too few Moon-free hours",
+        detail: "The next twelve months have too few dark, Moon-free hours",
       };
     return {
-      title: `Earliest finish ${formatDate(estimate.date)}`,
+      title: `Earliest finish ${formatDateWithYear(estimate.date)}`,
       detail: `With every Moon-free hour of ${formatCount(estimate.nightCount, "clear night")}`,
     };
   }

@@ -19,7 +19,7 @@ interface LogDefaults {
 }
 
 export function useLogDefaults(project: ProjectWithLog): LogDefaults {
-  const { tz } = useActiveSite().site;
+  const { id: siteId, tz } = useActiveSite().site;
   const { schedules } = useSchedules();
   const latestEveningDate = useClockValue((nowMs) =>
     getCivilDate(nowMs - EVENING_HOUR * MS_PER_HOUR, tz),
@@ -27,7 +27,9 @@ export function useLogDefaults(project: ProjectWithLog): LogDefaults {
   return {
     defaultDate: useUnloggedDate(project) ?? latestEveningDate,
     createScheduledEntry(date) {
-      const hours = sumDurationHours(findScheduledBlocks(schedules, project.dsoId, date));
+      const hours = sumDurationHours(
+        findScheduledBlocks(schedules, project.dsoId, { siteId, date }),
+      );
       return { date, panelHours: distributeHours(project, hours) };
     },
   };

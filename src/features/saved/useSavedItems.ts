@@ -1,9 +1,11 @@
 import { useMemo } from "react";
 
+import { isInTier } from "@/catalog/tiers";
 import type { EquatorialPosition } from "@/models/coordinates";
 import type { Dso } from "@/models/dso";
 import type { SavedFrame } from "@/models/frame";
 import type { ProjectWithLog } from "@/models/project";
+import { getFrameCenter } from "@/planning/framePose";
 import { computeVisibility } from "@/planning/visibility";
 import { useCatalog } from "@/state/CatalogContext";
 import { useEntitlement } from "@/state/EntitlementContext";
@@ -60,15 +62,11 @@ export function useSavedItems(): SavedItemGroups {
       createItem(project.dsoId, { key: `project ${project.id}`, project }),
     );
     const frameItems = frames.flatMap((frame) =>
-      createItem(
-        frame.dsoId,
-        { key: `frame ${frame.id}`, frame },
-        { raDeg: frame.centerRa, decDeg: frame.centerDec },
-      ),
+      createItem(frame.dsoId, { key: `frame ${frame.id}`, frame }, getFrameCenter(frame)),
     );
     const favouriteItems = favourites
       .flatMap(({ dsoId }) => createItem(dsoId, { key: `favourite ${dsoId}` }))
-      .filter(({ dso }) => isSubscriber || dso.tier === "free");
+      .filter(({ dso }) => isInTier(dso, isSubscriber));
     return {
       projects: sortByUsableHours(projectItems.filter(({ project }) => !project?.finishedAt)),
       frames: sortByUsableHours(frameItems),
