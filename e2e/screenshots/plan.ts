@@ -1,6 +1,7 @@
 import { loadCatalog } from "../../test/support/loadCatalog";
 import { createCrowdedPlanRows, TYPICAL_PLAN_ROWS } from "../../test/support/planScenarios";
-import { createBlock, createScheduleRows } from "../../test/support/projects";
+import { createBlock, createProject, createScheduleRows } from "../../test/support/projects";
+import { createSavedFrame } from "../../test/support/rigs";
 import { createHorizonRow, createSite } from "../../test/support/sites";
 import { test, type AppDriver } from "../support/fixtures";
 import { scrollBy } from "../support/navigation";
@@ -14,7 +15,7 @@ async function addTarget(app: AppDriver, title: string) {
   await dialog.waitFor({ state: "hidden" });
 }
 
-test("plan: empty and clouded out", async ({ app }) => {
+test("plan: empty and cloudy", async ({ app }) => {
   await app.launch();
   await app.openTab("Plan");
   await app.getButton("Schedule tonight").tap({ trial: true });
@@ -23,12 +24,14 @@ test("plan: empty and clouded out", async ({ app }) => {
   await app.saveScreenshot("plan-top-targets");
   for (let nightCount = 0; nightCount < 3; nightCount++) await app.pressButton("Next night");
   await app.getText("The next clear night is").waitFor();
-  await app.saveScreenshot("plan-clouded-out");
+  await app.saveScreenshot("plan-cloudy");
 });
 
 test("plan: typical", async ({ app }) => {
   await app.launch({ rows: TYPICAL_PLAN_ROWS, states: { forecast: "clear" } });
   await app.openTab("Plan");
+  await app.getText("That leaves out").waitFor();
+  await app.saveScreenshot("plan-suggested");
   await app.pressButton("Schedule tonight");
   await app.getButton("Send").waitFor();
   await scrollBy(app, -4000);
@@ -45,6 +48,9 @@ test("plan: typical", async ({ app }) => {
   await addTarget(app, "Orion Nebula");
   await addTarget(app, "Carina Nebula");
   await app.saveScreenshot("plan-edit");
+  await app.pressButton("Delete this schedule");
+  await app.saveScreenshot("plan-delete");
+  await app.pressButton("Cancel");
   await app.pressButton("Times");
   await app.saveScreenshot("plan-times");
   await app.pressButton("Close");
@@ -89,6 +95,23 @@ test("plan: outdated during the night", async ({ app }) => {
   await app.saveScreenshot("plan-log-offer");
   await app.pressButton(/^Log Thu 7 Oct/);
   await app.saveScreenshot("project-log");
+  await app.pressButton("Close");
+  await app.pressButton("Edit");
+  await app.saveScreenshot("plan-edit-during-night");
+});
+
+test("plan: kept under cloud, and a project without a frame", async ({ app }) => {
+  const frames = [createSavedFrame(), createSavedFrame({ id: "mosaic", mosaicCols: 2 })];
+  await app.launch({
+    rows: { frames, projects: [createProject()], ...createScheduleRows() },
+    states: { forecast: "cloudy" },
+  });
+  await app.openTab("Plan");
+  await app.getText("The schedule is kept").waitFor();
+  await app.saveScreenshot("plan-kept-under-cloud");
+  await app.pressButton(/0 of 10 h/);
+  await app.pressButton("Use a saved frame");
+  await app.saveScreenshot("project-choose-frame");
 });
 
 test("plan: no darkness", async ({ app }) => {
@@ -98,10 +121,9 @@ test("plan: no darkness", async ({ app }) => {
     rows: { sites: [site], horizons: [createHorizonRow(Array(36).fill(90))] },
   });
   await app.openTab("Plan");
-  await app.getText("The next dark night is").waitFor();
+  await app.getText("The next night with a full dark hour is").waitFor();
   await app.saveScreenshot("plan-no-darkness");
   await app.pressButton(/^Plan \w+ \d+ Aug/);
-  await app.pressButton("Next night");
   await app.getText("No target is up for long enough").waitFor();
   await app.saveScreenshot("plan-blocked-horizon");
 });

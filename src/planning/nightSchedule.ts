@@ -1,10 +1,11 @@
-import type { Night } from "@/astronomy/night";
+import { computeNight, findNextDarkDate, type Night } from "@/astronomy/night";
 import { computeTargetPath, findPeakMs } from "@/astronomy/targetPath";
 import type { EquatorialPosition } from "@/models/coordinates";
 import type { Interval } from "@/models/interval";
 import type { ScheduleBlock, ScheduleLimits } from "@/models/schedule";
+import type { Site } from "@/models/site";
 import { intersectIntervals, mergeIntervals, subtractIntervals } from "@/utils/intervals";
-import { runInChunks } from "@/utils/runInChunks";
+import { forEachInChunks, runInChunks } from "@/utils/runInChunks";
 
 import type { Horizon } from "./horizon";
 import {
@@ -50,6 +51,22 @@ export function canHoldBlock(interval: Interval): boolean {
   return endMs - startMs >= MIN_BLOCK_SLOT_COUNT * SLOT_MS;
 }
 
+/** Returns the first date after `date` whose window can hold a block. */
+export function findNextSchedulableDate(site: Site, date: string): string {
+  const darkDate = findNextDarkDate(site, date);
+  return canHoldBlock(getSlotRange(computeNight(site, darkDate)))
+    ? darkDate
+    : findNextSchedulableDate(site, darkDate);
+}
+
+export function hasBlockEnded({ endMs }: Interval, nowMs: number): boolean {
+  return endMs <= nowMs;
+}
+
+export function isBlockRunning({ startMs, endMs }: Interval, nowMs: number): boolean {
+  return startMs < nowMs && nowMs < endMs;
+}
+
 /** Returns the whole slots of the night's window, or an empty range without a window. */
 export function getSlotRange({ window }: Night): Interval {
   return window ? alignToSlots(window) : { startMs: 0, endMs: 0 };
@@ -92,16 +109,18 @@ export function findBlockingConstraint(
   );
 }
 
-/** Elapsed time is available only to the target that had it in `currentBlocks`. */
+/** A running block of `currentBlocks` counts its elapsed time towards the minimum length. */
 function createCandidate(
   target: ScheduleTarget,
   conditions: ScheduleConditions,
   currentBlocks: readonly ScheduleBlock[] = [],
 ): ScheduleCandidate {
   const { night, nowMs } = conditions;
-  const ownBlocks = currentBlocks.filter(({ dsoId }) => dsoId === target.dsoId);
+  const runningBlocks = currentBlocks.filter(
+    (block) => block.dsoId === target.dsoId && isBlockRunning(block, nowMs),
+  );
   const intervals = mergeIntervals([
-    ...intersectIntervals(ownBlocks, [{ startMs: -Infinity, endMs: nowMs }]),
+    ...intersectIntervals(runningBlocks, [{ startMs: -Infinity, endMs: nowMs }]),
     ...findAvailableIntervals(conditions, target),
   ]);
   return {
@@ -116,24 +135,49 @@ export async function createBlocks(
   conditions: ScheduleConditions,
 ): Promise<ScheduleBlock[]> {
   let candidates: ScheduleCandidate[] = [];
-  await runInChunks(targets, (batch) => {
+  await forEachInChunks(targets, (batch) => {
     for (const target of batch)
       candidates = addUndominated(candidates, createCandidate(target, conditions));
-    return [];
   });
   return runInChunks([getSlotRange(conditions.night)], ([range]) =>
     scheduleBestTargets(candidates, range),
   );
 }
 
-/** Shares the rest of the night among `targets`, each with a block where that is possible. */
+function clipBlocks(blocks: readonly ScheduleBlock[], range: Interval): ScheduleBlock[] {
+  return blocks.flatMap((block) =>
+    intersectIntervals([block], [range]).map((interval) => ({ ...block, ...interval })),
+  );
+}
+
+function mergeAdjacentBlocks(blocks: readonly ScheduleBlock[]): ScheduleBlock[] {
+  const mergedBlocks: ScheduleBlock[] = [];
+  for (const block of blocks) {
+    const previous = mergedBlocks.at(-1);
+    if (previous?.dsoId === block.dsoId && previous.endMs === block.startMs) {
+      previous.endMs = block.endMs;
+    } else {
+      mergedBlocks.push({ ...block });
+    }
+  }
+  return mergedBlocks;
+}
+
+/**
+ * Shares the rest of the night among `targets`, each with a block where that is possible. The
+ * elapsed part of `currentBlocks` is returned unchanged, because it records what was imaged.
+ */
 export function reviseBlocks(
   currentBlocks: readonly ScheduleBlock[],
   targets: readonly ScheduleTarget[],
   conditions: ScheduleConditions,
 ): ScheduleBlock[] {
   const candidates = targets.map((target) => createCandidate(target, conditions, currentBlocks));
-  return scheduleEveryTarget(candidates, getSlotRange(conditions.night));
+  const nextBlocks = scheduleEveryTarget(candidates, getSlotRange(conditions.night));
+  return mergeAdjacentBlocks([
+    ...clipBlocks(currentBlocks, { startMs: -Infinity, endMs: conditions.nowMs }),
+    ...clipBlocks(nextBlocks, { startMs: conditions.nowMs, endMs: Infinity }),
+  ]);
 }
 
 /** True when part of `block` that is still to come is no longer usable or clear. */

@@ -1,4 +1,4 @@
-import { formatScheduleSummary } from "@/formats/scheduleText";
+import { formatOmittedProjects, formatScheduleSummary } from "@/formats/scheduleText";
 
 const HEART = { designation: "IC 1805", commonName: "Heart Nebula" };
 const ROSETTE = { designation: "NGC 2237", commonName: "Rosette Nebula" };
@@ -8,12 +8,24 @@ describe("formatScheduleSummary", () => {
   test("gives only the end of a block that follows without a gap", () => {
     expect(
       formatScheduleSummary([FIRST_BLOCK, { dso: ROSETTE, startMs: 2, endMs: 5 }], String),
-    ).toBe("Heart 1–2, then Rosette until 5");
+    ).toBe("Heart 1–\u20602, then Rosette until 5");
   });
 
   test("gives the start of a block that follows a gap", () => {
     expect(
       formatScheduleSummary([FIRST_BLOCK, { dso: ROSETTE, startMs: 3, endMs: 5 }], String),
-    ).toBe("Heart 1–2, then Rosette 3–5");
+    ).toBe("Heart 1–\u20602, then Rosette 3–\u20605");
   });
+
+  test("allows no line break inside a 12-hour range", () => {
+    expect(formatScheduleSummary([FIRST_BLOCK], (hour) => `${hour} PM`)).toBe(
+      "Heart 1\u00a0PM–\u20602\u00a0PM",
+    );
+  });
+});
+
+test("formatOmittedProjects names two projects and counts the rest", () => {
+  expect(formatOmittedProjects([HEART, ROSETTE, HEART, ROSETTE])).toContain(
+    "Heart, Rosette and 2 other projects",
+  );
 });

@@ -8,6 +8,7 @@ import {
   createBlocks,
   findBlockingConstraint,
   findMeridianCrossingMs,
+  findNextSchedulableDate,
   isBlockOutdated,
   moveTargetChange,
   reviseBlocks,
@@ -168,6 +169,36 @@ describe("reviseBlocks", () => {
       createBlock("M 31", "00:00", "05:30"),
     ]);
   });
+
+  test.each(["22:30", "20:45"])("keeps the elapsed time of a target swapped out at %s", (time) => {
+    const conditions = { ...CONDITIONS, nowMs: parseNightTime(time) };
+    expect(reviseBlocks([createBlock("NGC 7000", "20:15", "00:15")], [M31], conditions)).toEqual([
+      createBlock("NGC 7000", "20:15", time),
+      createBlock("M 31", time, "05:30"),
+    ]);
+  });
+
+  test("continues a running block that has under an hour left", () => {
+    const blocks = [createBlock("M 31", "20:15", "05:30")];
+    const conditions = { ...CONDITIONS, nowMs: parseNightTime("05:00") };
+    expect(reviseBlocks(blocks, [M31], conditions)).toEqual(blocks);
+  });
+
+  test("gives a new block to a target whose earlier block has ended", () => {
+    const blocks = [
+      createBlock("NGC 7000", "20:15", "22:00"),
+      createBlock("M 31", "22:00", "05:30"),
+    ];
+    const conditions = { ...CONDITIONS, nowMs: parseNightTime("00:00") };
+    expect(reviseBlocks(blocks, [M31, NGC7000], conditions)).toContainEqual(
+      createBlock("NGC 7000", "00:00", "01:00"),
+    );
+  });
+});
+
+test("findNextSchedulableDate skips a window that is too short for a block", () => {
+  const oslo = createSite({ lat: 59.91, lon: 10.75, tz: "Europe/Oslo" });
+  expect(findNextSchedulableDate(oslo, "2027-06-21")).toBe("2027-08-02");
 });
 
 describe("findBlockingConstraint", () => {

@@ -20,10 +20,19 @@ const TWO_BLOCK_ROWS = createScheduleRows({
   blocks: [createBlock("NGC 7000", "21:00", "23:00"), createBlock("M 31", "23:00", "04:00")],
 });
 
+// The schedule rounds the current time up to a quarter-hour.
+const DURING_FIRST_BLOCK = "2027-10-07T22:25:00-06:00";
+const AT_END_OF_FIRST_BLOCK = "2027-10-07T22:55:00-06:00";
+
 async function openPlan(scenario?: Scenario) {
   const services = await renderApp(scenario);
   await openTab("Plan");
   return services;
+}
+
+/** Finds the schedule's headline, ignoring its invisible word joiners. */
+function findSummary(text: string) {
+  return screen.findByText(text, { normalizer: (actual) => actual.replaceAll("\u2060", "") });
 }
 
 async function pickTarget(title: string) {
@@ -43,7 +52,9 @@ describe("a new schedule", () => {
     await restartApp(services);
     await openTab("Plan");
     await screen.findByText("Night schedule · 7 h");
-    expect(screen.getByText("North America 21:00–23:45, then Heart until 04:00")).toBeOnTheScreen();
+    expect(
+      await findSummary("North America 21:00–23:45, then Heart until 04:00"),
+    ).toBeOnTheScreen();
   });
 
   test("uses top targets that fit the rig when there are no favourites", async () => {
@@ -51,6 +62,21 @@ describe("a new schedule", () => {
     await pressButton("Schedule tonight");
     const [{ blocks }] = await listSchedules(userDatabase);
     expect(blocks.map(({ dsoId }) => dsoId)).not.toContain("M 31");
+  });
+
+  test("names an open project that it leaves out", async () => {
+    await openPlan({
+      rows: { projects: [createProject(), createProject({ id: "orion", dsoId: "M 42" })] },
+    });
+    expect(await screen.findByText(/That leaves out Orion/)).toBeOnTheScreen();
+  });
+
+  test("does not mention favourites that a lapse hides", async () => {
+    await openPlan({
+      states: { billing: "lapsed" },
+      rows: { favourites: createFavourites(["NGC 5"]) },
+    });
+    expect(await screen.findByText(/Add favourites to plan around your own/)).toBeOnTheScreen();
   });
 
   test("points to the next clear night when there is no clear time", async () => {
@@ -79,9 +105,7 @@ describe("a stored schedule", () => {
     await pressButton("Edit");
     await pressButton("Add target");
     await pickTarget("Eagle Nebula");
-    expect(
-      await screen.findByText("Eagle 20:15–21:15, then Andromeda until 05:30"),
-    ).toBeOnTheScreen();
+    expect(await findSummary("Eagle 20:15–21:15, then Andromeda until 05:30")).toBeOnTheScreen();
   });
 
   test("is unchanged, with the reason, when a swapped-in target can have no block", async () => {
@@ -98,21 +122,64 @@ describe("a stored schedule", () => {
     await pressButton("Edit");
     await pressButton("Swap Andromeda Galaxy");
     await pickTarget("Heart Nebula");
-    expect(await screen.findByText("Heart 21:00–04:00")).toBeOnTheScreen();
+    expect(await findSummary("Heart 21:00–04:00")).toBeOnTheScreen();
   });
 
   test("gives a removed target's time to the others", async () => {
     await openPlan({ rows: TWO_BLOCK_ROWS });
     await pressButton("Edit");
     await pressButton("Remove North America Nebula");
-    expect(await screen.findByText("Andromeda 21:00–04:00")).toBeOnTheScreen();
+    expect(await findSummary("Andromeda 21:00–04:00")).toBeOnTheScreen();
+  });
+
+  test("keeps the elapsed time of a target that is removed during its block", async () => {
+    await openPlan({ now: DURING_FIRST_BLOCK, rows: TWO_BLOCK_ROWS });
+    await pressButton("Edit");
+    await pressButton("Remove North America Nebula");
+    expect(
+      await findSummary("North America 21:00–22:30, then Andromeda until 04:00"),
+    ).toBeOnTheScreen();
+  });
+
+  test("gives no more time to a target whose block has ended", async () => {
+    await openPlan({ now: AT_END_OF_FIRST_BLOCK, rows: TWO_BLOCK_ROWS });
+    await pressButton("Edit");
+    await pressButton("Swap Andromeda Galaxy");
+    await pickTarget("Heart Nebula");
+    expect(
+      await findSummary("North America 21:00–23:00, then Heart until 04:00"),
+    ).toBeOnTheScreen();
+  });
+
+  test("is sent without the blocks that have ended", async () => {
+    const { fileExchange } = await openPlan({ now: AT_END_OF_FIRST_BLOCK, rows: TWO_BLOCK_ROWS });
+    await pressButton("Send");
+    await pressButton("Share file");
+    expect(fileExchange.sharedFiles[0].text.match(/Time: .*/g)).toEqual(["Time: 23:00–04:00"]);
+  });
+
+  test("offers no update when the whole night turns cloudy", async () => {
+    await openPlan({ rows: createScheduleRows(), states: { forecast: "cloudy" } });
+    await screen.findByText(/The schedule is kept/);
+    expect(screen.queryByText("Update")).toBeNull();
+  });
+
+  test("is deleted only after a confirmation", async () => {
+    const { userDatabase } = await openPlan({ rows: createScheduleRows() });
+    await pressButton("Edit");
+    await pressButton("Delete this schedule");
+    expect(await listSchedules(userDatabase)).toEqual([createSchedule()]);
+    await pressButton("Delete schedule");
+    expect(await listSchedules(userDatabase)).toEqual([]);
   });
 
   test("moves a change of target by one slot", async () => {
     await openPlan({ rows: TWO_BLOCK_ROWS });
     await pressButton("Edit");
     await pressButton("Change to Andromeda Galaxy later");
-    expect(await screen.findByText(/^North America 21:00–23:15/)).toBeOnTheScreen();
+    expect(
+      await findSummary("North America 21:00–23:15, then Andromeda until 04:00"),
+    ).toBeOnTheScreen();
   });
 
   test("ends at the user's end time", async () => {
@@ -121,7 +188,7 @@ describe("a stored schedule", () => {
     await pressButton("Times");
     await act(async () => fireEvent(screen.getByLabelText("End no later than"), "valueChange", 19));
     await pressButton("Save times");
-    expect(await screen.findByText("Andromeda 21:00–01:00")).toBeOnTheScreen();
+    expect(await findSummary("Andromeda 21:00–01:00")).toBeOnTheScreen();
   });
 
   test("offers an update when cloud is forecast in a block", async () => {
@@ -129,17 +196,17 @@ describe("a stored schedule", () => {
       rows: createScheduleRows({ blocks: [createBlock("M 31", "20:15", "05:30")] }),
     });
     await pressButton("Update");
-    expect(await screen.findByText("Andromeda 21:00–04:00")).toBeOnTheScreen();
+    expect(await findSummary("Andromeda 21:00–04:00")).toBeOnTheScreen();
   });
 
-  test("is sent in order, with its times and saved frames", async () => {
+  test("is sent in order, with its designations, times and saved frames", async () => {
     const { fileExchange } = await openPlan({
       rows: { ...TWO_BLOCK_ROWS, frames: [createSavedFrame({ paDeg: 125 })] },
     });
     await pressButton("Send");
     await pressButton("Share file");
     expect(fileExchange.sharedFiles[0].text).toMatch(
-      /North America Nebula\nTime: 21:00–23:00\n.*PA 0°[^]*Andromeda Galaxy\nTime: 23:00–04:00\n.*PA 125°/,
+      /NGC 7000\nTime: 21:00–23:00\n.*PA 0°[^]*M 31\nTime: 23:00–04:00\n.*PA 125°/,
     );
   });
 });

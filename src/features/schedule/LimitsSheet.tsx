@@ -89,7 +89,7 @@ function TimeSlider({ label, range, timeMs, onChange }: TimeSliderProps): ReactN
       </Row>
       <Slider
         label={label}
-        aria-valuetext={timeText}
+        valueText={timeText}
         hasRuler
         step={1}
         maximumValue={(range.endMs - range.startMs) / SLOT_MS}

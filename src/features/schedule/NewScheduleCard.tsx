@@ -2,8 +2,9 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
+import { LeadCard } from "@/components/LeadCard";
 import { useAsyncAction } from "@/components/useAsyncAction";
-import { formatScheduleSummary } from "@/formats/scheduleText";
+import { formatOmittedProjects, formatScheduleSummary } from "@/formats/scheduleText";
 import { createBlocks, type ScheduleConditions } from "@/planning/nightSchedule";
 import { useActiveSite, useNight } from "@/state/NightContext";
 import { useRigs } from "@/state/RigsContext";
@@ -11,7 +12,6 @@ import { useSchedules } from "@/state/SchedulesContext";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { useTimeFormat } from "@/state/useTimeFormat";
 
-import { LeadCard } from "./LeadCard";
 import { createPlannedBlocks } from "./plannedTarget";
 import { ScheduleFootnote } from "./ScheduleFootnote";
 import { ScheduleTimeline } from "./ScheduleTimeline";
@@ -20,6 +20,7 @@ import { useTargetSources } from "./useTargetSources";
 
 /** The scheduler weighs only altitude, so it is offered no more than the best few by score. */
 const TOP_TARGET_COUNT = 12;
+const OWN_TARGETS_TEXT = "The highest of your favourites and open projects.";
 
 /** Previews the best schedule for a night that has none, and stores it in one tap. */
 export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions }): ReactNode {
@@ -29,7 +30,8 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
   const { activeRig } = useRigs();
   const { formatTime } = useTimeFormat();
   const { saveSchedule } = useSchedules();
-  const { hasOwnTargets, listOwnTargets, listTopTargets } = useTargetSources(conditions);
+  const { hasOwnTargets, openProjectDsoIds, listOwnTargets, listTopTargets } =
+    useTargetSources(conditions);
 
   const createProposal = useCallback(async () => {
     const ownTargets = await listOwnTargets();
@@ -37,11 +39,13 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
     const targets = usesOwnTargets
       ? ownTargets
       : (await listTopTargets()).slice(0, TOP_TARGET_COUNT);
-    return {
-      usesOwnTargets,
-      blocks: createPlannedBlocks(await createBlocks(targets, conditions), targets),
-    };
-  }, [listOwnTargets, listTopTargets, conditions]);
+    const proposedBlocks = createPlannedBlocks(await createBlocks(targets, conditions), targets);
+    const omittedProjectObjects = ownTargets
+      .map(({ dso }) => dso)
+      .filter(({ id }) => openProjectDsoIds.has(id))
+      .filter(({ id }) => !proposedBlocks.some(({ dsoId }) => dsoId === id));
+    return { usesOwnTargets, blocks: proposedBlocks, omittedProjectObjects };
+  }, [listOwnTargets, listTopTargets, openProjectDsoIds, conditions]);
   // A hidden tab stays mounted, and would otherwise compete with the visible one for each frame.
   const { latestValue: proposal, isPending } = useRequiredAsyncResult(
     useIsFocused() ? createProposal : null,
@@ -52,7 +56,9 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
   );
 
   function describeSource(): string {
-    if (usesOwnTargets) return "Your favourites and open projects, each at its highest.";
+    if (proposal && proposal.omittedProjectObjects.length > 0)
+      return `${OWN_TARGETS_TEXT} ${formatOmittedProjects(proposal.omittedProjectObjects)}`;
+    if (usesOwnTargets) return OWN_TARGETS_TEXT;
     const topText = activeRig ? `top targets for your ${activeRig.name}` : "top targets";
     return hasOwnTargets
       ? `None of your favourites or projects has a usable hour, so this uses the ${topText}.`

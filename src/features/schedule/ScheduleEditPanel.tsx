@@ -3,13 +3,14 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { IconButton } from "@/components/IconButton";
 import { Divider } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { Column, Row } from "@/components/Stack";
 import { getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
-import type { ScheduleConditions } from "@/planning/nightSchedule";
+import { hasBlockEnded, type ScheduleConditions } from "@/planning/nightSchedule";
 import { MAX_BLOCK_COUNT } from "@/planning/schedule";
 
 import { BlockRow } from "./BlockRow";
@@ -18,7 +19,7 @@ import { TargetChangeStepper } from "./TargetChangeStepper";
 import { TargetPickerSheet } from "./TargetPickerSheet";
 import type { ScheduleEditor } from "./useScheduleEditor";
 
-type OpenSheet = { kind: "limits" } | { kind: "picker"; replacedDso?: Dso };
+type OpenSheet = { kind: "limits" | "delete" } | { kind: "picker"; replacedDso?: Dso };
 
 interface ScheduleEditPanelProps {
   editor: ScheduleEditor;
@@ -33,7 +34,8 @@ export function ScheduleEditPanel({
   onDone,
 }: ScheduleEditPanelProps): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>();
-  const sheetProps = { editor, conditions, onClose: () => setSheet(undefined) };
+  const closeSheet = (): void => setSheet(undefined);
+  const sheetProps = { editor, conditions, onClose: closeSheet };
   const isFull = editor.targets.length >= MAX_BLOCK_COUNT;
 
   return (
@@ -49,20 +51,22 @@ export function ScheduleEditPanel({
             <BlockRow
               block={block}
               control={
-                <Row>
-                  <IconButton
-                    icon="swap-horizontal"
-                    label={`Swap ${getObjectTitle(block.dso)}`}
-                    variant="plain"
-                    onPress={() => setSheet({ kind: "picker", replacedDso: block.dso })}
-                  />
-                  <IconButton
-                    icon="remove-circle-outline"
-                    label={`Remove ${getObjectTitle(block.dso)}`}
-                    variant="plain"
-                    onPress={() => editor.removeTarget(block.dsoId)}
-                  />
-                </Row>
+                !hasBlockEnded(block, conditions.nowMs) && (
+                  <Row>
+                    <IconButton
+                      icon="swap-horizontal"
+                      label={`Swap ${getObjectTitle(block.dso)}`}
+                      variant="plain"
+                      onPress={() => setSheet({ kind: "picker", replacedDso: block.dso })}
+                    />
+                    <IconButton
+                      icon="remove-circle-outline"
+                      label={`Remove ${getObjectTitle(block.dso)}`}
+                      variant="plain"
+                      onPress={() => editor.removeTarget(block.dsoId)}
+                    />
+                  </Row>
+                )
               }
             />
           </Fragment>
@@ -97,12 +101,12 @@ export function ScheduleEditPanel({
         </Row>
         <Row gap="sm" align="stretch">
           <Button
-            label="Clear"
-            aria-label="Clear schedule"
+            label="Delete"
+            aria-label="Delete this schedule"
             icon="trash-outline"
             variant="secondary"
             style={styles.button}
-            onPress={editor.clearSchedule}
+            onPress={() => setSheet({ kind: "delete" })}
           />
           <Button label="Done" icon="checkmark" style={styles.button} onPress={onDone} />
         </Row>
@@ -111,6 +115,18 @@ export function ScheduleEditPanel({
         <TargetPickerSheet {...sheetProps} replacedDso={sheet.replacedDso} />
       )}
       {sheet?.kind === "limits" && <LimitsSheet {...sheetProps} />}
+      {sheet?.kind === "delete" && (
+        <ConfirmSheet
+          title="Delete this schedule?"
+          message="Its targets and times will be deleted. Logged hours are kept."
+          confirmLabel="Delete schedule"
+          onConfirm={() => {
+            closeSheet();
+            editor.deleteSchedule();
+          }}
+          onCancel={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -2,31 +2,21 @@ import type { ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ForecastCredit } from "@/components/ForecastCredit";
+import { NauticalNotice } from "@/components/NauticalNotice";
 import { Notice } from "@/components/Notice";
+import { ZoneCaption } from "@/components/ZoneCaption";
 import { formatAge } from "@/formats/time";
 import { useForecast } from "@/state/ForecastContext";
 import { useNight } from "@/state/NightContext";
 import { useForecastStatus } from "@/state/useForecastStatus";
-import { useTimeFormat } from "@/state/useTimeFormat";
 
 /** States the darkness and forecast behind a schedule, and its zone if the phone's differs. */
 export function ScheduleFootnote(): ReactNode {
   const { night } = useNight();
-  const zoneText = useTimeFormat().formatForeignZone(night.solarMidnightMs);
   return (
     <>
-      {night.window?.kind === "nautical" && (
-        <Notice
-          icon="partly-sunny-outline"
-          color="caution"
-          message="It never gets fully dark, so this uses nautical twilight."
-        />
-      )}
-      {zoneText && (
-        <AppText variant="caption" align="center">
-          Times are in {zoneText}
-        </AppText>
-      )}
+      <NauticalNotice night={night} />
+      <ZoneCaption timeMs={night.solarMidnightMs} />
       <ForecastBasis />
     </>
   );

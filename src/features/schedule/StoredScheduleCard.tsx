@@ -1,21 +1,21 @@
 import { Fragment, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
+import { LeadCard } from "@/components/LeadCard";
 import { Divider } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
 import { SendSheet } from "@/components/SendSheet";
 import { Column, Row } from "@/components/Stack";
 import { formatExactHours } from "@/formats/projectText";
 import { formatScheduleSummary } from "@/formats/scheduleText";
 import type { Schedule } from "@/models/schedule";
-import { isBlockOutdated } from "@/planning/nightSchedule";
+import { hasBlockEnded } from "@/planning/nightSchedule";
 import { useNight } from "@/state/NightContext";
 import { useRigs } from "@/state/RigsContext";
 import { useTimeFormat } from "@/state/useTimeFormat";
 import { sumDurationHours } from "@/utils/intervals";
 
 import { BlockRow } from "./BlockRow";
-import { LeadCard } from "./LeadCard";
+import { OutdatedNotice } from "./OutdatedNotice";
 import { createExportTarget } from "./plannedTarget";
 import { ScheduleEditPanel } from "./ScheduleEditPanel";
 import { ScheduleFootnote } from "./ScheduleFootnote";
@@ -32,6 +32,8 @@ export function StoredScheduleCard({ schedule }: { schedule: Schedule }): ReactN
   const [isEditing, setIsEditing] = useState(false);
   const [isSending, setIsSending] = useState(false);
   const { blocks } = editor;
+  const remainingBlocks = blocks.filter((block) => !hasBlockEnded(block, conditions.nowMs));
+  const exportedBlocks = remainingBlocks.length > 0 ? remainingBlocks : blocks;
 
   return (
     <LeadCard
@@ -39,14 +41,7 @@ export function StoredScheduleCard({ schedule }: { schedule: Schedule }): ReactN
       title={formatScheduleSummary(blocks, formatTime)}
     >
       <ScheduleTimeline blocks={blocks} conditions={conditions} />
-      {blocks.some((block) => isBlockOutdated(block, conditions)) && (
-        <Notice
-          icon="alert-circle-outline"
-          color="caution"
-          message="Part of this schedule is no longer clear or above your horizon."
-          action={{ label: "Update", onPress: editor.updateBlocks }}
-        />
-      )}
+      <OutdatedNotice editor={editor} conditions={conditions} />
       {isEditing ? (
         <ScheduleEditPanel
           editor={editor}
@@ -86,7 +81,7 @@ export function StoredScheduleCard({ schedule }: { schedule: Schedule }): ReactN
       {isSending && (
         <SendSheet
           title={`Schedule ${schedule.date}`}
-          targets={blocks.map((block) => ({
+          targets={exportedBlocks.map((block) => ({
             ...createExportTarget(block, activeRig),
             timeRange: formatInterval(block),
           }))}

@@ -1,16 +1,15 @@
 import { useMemo, type ReactNode } from "react";
 
-import { findNextDarkDate } from "@/astronomy/night";
 import { Button } from "@/components/Button";
+import { LeadCard } from "@/components/LeadCard";
 import { formatDate, formatHours } from "@/formats/time";
 import { findNextClearNight } from "@/planning/nextClearNight";
-import type { ScheduleConditions } from "@/planning/nightSchedule";
+import { findNextSchedulableDate, type ScheduleConditions } from "@/planning/nightSchedule";
 import { useForecast } from "@/state/ForecastContext";
 import { useActiveSite, useNight } from "@/state/NightContext";
 import { useWeekForecast } from "@/state/useWeekForecast";
 import { addDays } from "@/utils/civilDate";
 
-import { LeadCard } from "./LeadCard";
 import { ScheduleFootnote } from "./ScheduleFootnote";
 import { ScheduleTimeline } from "./ScheduleTimeline";
 
@@ -28,7 +27,7 @@ function PlanDateButton({ date }: { date: string }): ReactNode {
 export function NoDarknessCard(): ReactNode {
   const { site } = useActiveSite();
   const { date, window } = useNight().night;
-  const darkDate = useMemo(() => findNextDarkDate(site, date), [site, date]);
+  const nextDate = useMemo(() => findNextSchedulableDate(site, date), [site, date]);
   const causeText = window
     ? "It is dark for less than the full hour that a block needs."
     : "The Sun stays too close to the horizon all night.";
@@ -37,9 +36,9 @@ export function NoDarknessCard(): ReactNode {
       label="No darkness"
       labelColor="caution"
       title="It stays too light to image"
-      message={`${causeText} The next dark night is ${formatDate(darkDate)}.`}
+      message={`${causeText} The next night with a full dark hour is ${formatDate(nextDate)}.`}
     >
-      <PlanDateButton date={darkDate} />
+      <PlanDateButton date={nextDate} />
     </LeadCard>
   );
 }
@@ -79,7 +78,7 @@ export function CloudyNightCard({ conditions }: { conditions: ScheduleConditions
 
   return (
     <LeadCard
-      label="Clouded out"
+      label="Cloudy night"
       labelColor="caution"
       title={isTonight ? "No clear hour tonight" : "No clear hour on this night"}
       message={describeClearNight()}

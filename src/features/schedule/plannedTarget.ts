@@ -1,11 +1,10 @@
 import type { ExportTarget } from "@/formats/exports/target";
-import { getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import type { SavedFrame } from "@/models/frame";
 import type { Project } from "@/models/project";
 import type { Rig } from "@/models/rig";
 import type { ScheduleBlock } from "@/models/schedule";
-import { DEFAULT_OVERLAP_PCT } from "@/planning/mosaic";
+import { DEFAULT_OVERLAP_PCT, SINGLE_PANEL_GRID } from "@/planning/mosaic";
 import type { ScheduleTarget } from "@/planning/nightSchedule";
 import { computeFieldOfView } from "@/planning/optics";
 import type { ColorName } from "@/theme/palettes";
@@ -60,7 +59,8 @@ export function createExportTarget(
   { dso, frame }: PlannedTarget,
   rig: Rig | undefined,
 ): ExportTarget {
-  const name = getObjectTitle(dso);
+  // Capture software files exposures by target name, so this must equal the name that Framing sends.
+  const name = dso.designation;
   if (frame) return { name, frame, fieldOfView: frame, rigName: frame.rigName };
   return {
     name,
@@ -68,8 +68,7 @@ export function createExportTarget(
       centerRa: dso.raDeg,
       centerDec: dso.decDeg,
       paDeg: 0,
-      mosaicCols: 1,
-      mosaicRows: 1,
+      ...SINGLE_PANEL_GRID,
       overlapPct: DEFAULT_OVERLAP_PCT,
     },
     fieldOfView: rig ? computeFieldOfView(rig) : { widthArcmin: 0, heightArcmin: 0 },

@@ -7,6 +7,8 @@ import type { Dso } from "@/models/dso";
 import type { Schedule, ScheduleLimits } from "@/models/schedule";
 import {
   findBlockingConstraint,
+  hasBlockEnded,
+  isBlockRunning,
   reviseBlocks,
   type ScheduleConditions,
 } from "@/planning/nightSchedule";
@@ -19,11 +21,12 @@ import { useTargetSources } from "./useTargetSources";
 /** The outcome of an edit, before it is stored. */
 export interface Revision extends Schedule {
   blocks: PlannedBlock[];
-  /** The targets that could not be given a block. */
+  /** The targets that are not being imaged now and could not be given a block. */
   droppedObjects: Dso[];
 }
 
 export interface ScheduleEditor {
+  /** The targets with a block that has not ended. */
   targets: PlannedTarget[];
   blocks: PlannedBlock[];
   /** Why the latest `addTarget` changed nothing. */
@@ -36,7 +39,11 @@ export interface ScheduleEditor {
   setBlocks(blocks: PlannedBlock[]): void;
   /** Fits the same targets to the current forecast and horizon. */
   updateBlocks(): void;
-  clearSchedule(): void;
+  deleteSchedule(): void;
+}
+
+function hasRemainingBlock(dsoId: string, blocks: Schedule["blocks"], nowMs: number): boolean {
+  return blocks.some((block) => block.dsoId === dsoId && !hasBlockEnded(block, nowMs));
 }
 
 export function useScheduleEditor(
@@ -48,22 +55,28 @@ export function useScheduleEditor(
   const { saveSchedule, deleteSchedule } = useSchedules();
   const { createTarget } = useTargetSources(conditions);
   const [refusalText, setRefusalText] = useState<string>();
+  const { nowMs } = conditions;
 
-  const { targets, blocks } = useMemo(() => {
+  const { storedTargets, targets, blocks } = useMemo(() => {
     const objects = new Set(schedule.blocks.flatMap(({ dsoId }) => findObject(dsoId) ?? []));
-    const storedTargets = [...objects].map(createTarget);
-    return { targets: storedTargets, blocks: createPlannedBlocks(schedule.blocks, storedTargets) };
-  }, [schedule, findObject, createTarget]);
+    const allTargets = [...objects].map(createTarget);
+    return {
+      storedTargets: allTargets,
+      targets: allTargets.filter(({ dsoId }) => hasRemainingBlock(dsoId, schedule.blocks, nowMs)),
+      blocks: createPlannedBlocks(schedule.blocks, allTargets),
+    };
+  }, [schedule, findObject, createTarget, nowMs]);
 
   function createRevision(nextTargets: PlannedTarget[], limits?: ScheduleLimits): Revision {
     const nextBlocks = reviseBlocks(schedule.blocks, nextTargets, { ...conditions, ...limits });
+    const runningDsoId = blocks.find((block) => isBlockRunning(block, nowMs))?.dsoId;
     const droppedObjects = nextTargets
       .map(({ dso }) => dso)
-      .filter(({ id }) => !nextBlocks.some(({ dsoId }) => dsoId === id));
+      .filter(({ id }) => id !== runningDsoId && !hasRemainingBlock(id, nextBlocks, nowMs));
     return {
       ...schedule,
       ...limits,
-      blocks: createPlannedBlocks(nextBlocks, nextTargets),
+      blocks: createPlannedBlocks(nextBlocks, [...nextTargets, ...storedTargets]),
       droppedObjects,
     };
   }
@@ -81,6 +94,7 @@ export function useScheduleEditor(
   }
 
   const [applyRevision] = useAsyncAction(storeRevision);
+  const [applyDeletion] = useAsyncAction(() => deleteSchedule(schedule));
 
   function addTarget(dso: Dso, replacedDsoId?: string): void {
     const target = createTarget(dso);
@@ -107,6 +121,6 @@ export function useScheduleEditor(
     setBlocks: (nextBlocks) =>
       applyRevision({ ...schedule, blocks: nextBlocks, droppedObjects: [] }),
     updateBlocks: () => applyRevision(createRevision(targets)),
-    clearSchedule: () => applyRevision(createRevision([])),
+    deleteSchedule: applyDeletion,
   };
 }

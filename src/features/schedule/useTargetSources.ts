@@ -19,7 +19,9 @@ import { runInChunks } from "@/utils/runInChunks";
 import { createPlannedTarget, type PlannedTarget } from "./plannedTarget";
 
 interface TargetSources {
+  /** True when the user's tier includes an open project or a favourite. */
   hasOwnTargets: boolean;
+  openProjectDsoIds: ReadonlySet<string>;
   createTarget(dso: Dso): PlannedTarget;
   /** The open projects and favourites that can have a block. */
   listOwnTargets(): Promise<PlannedTarget[]>;
@@ -38,20 +40,26 @@ export function useTargetSources(conditions: ScheduleConditions): TargetSources 
   const { activeRig } = useRigs();
 
   return useMemo(() => {
-    const ownRecords = [...projects.filter((project) => !project.finishedAt), ...favourites];
     const createTarget = (dso: Dso): PlannedTarget => createPlannedTarget(dso, frames, projects);
 
-    function listSchedulableTargets(records: { dsoId: string }[]): Promise<PlannedTarget[]> {
-      const objects = [...new Set(records.flatMap(({ dsoId }) => findObject(dsoId) ?? []))];
-      return runInChunks(filterObjectsByTier(objects, isSubscriber), (batch) =>
+    function listObjectsInTier(records: { dsoId: string }[]): readonly Dso[] {
+      const objects = new Set(records.flatMap(({ dsoId }) => findObject(dsoId) ?? []));
+      return filterObjectsByTier([...objects], isSubscriber);
+    }
+
+    function listSchedulableTargets(objects: readonly Dso[]): Promise<PlannedTarget[]> {
+      return runInChunks(objects, (batch) =>
         batch.map(createTarget).filter((target) => !findBlockingConstraint(conditions, target)),
       );
     }
 
+    const openProjects = projects.filter((project) => !project.finishedAt);
+    const ownObjects = listObjectsInTier([...openProjects, ...favourites]);
     return {
-      hasOwnTargets: ownRecords.length > 0,
+      hasOwnTargets: ownObjects.length > 0,
+      openProjectDsoIds: new Set(openProjects.map(({ dsoId }) => dsoId)),
       createTarget,
-      listOwnTargets: () => listSchedulableTargets(ownRecords),
+      listOwnTargets: () => listSchedulableTargets(ownObjects),
       async listTopTargets() {
         const { night, horizon, nowMs: startMs } = conditions;
         const scores = await rankTargetsInChunks({
@@ -62,7 +70,7 @@ export function useTargetSources(conditions: ScheduleConditions): TargetSources 
           forecastHours,
           startMs,
         });
-        const targets = await listSchedulableTargets(scores);
+        const targets = await listSchedulableTargets(listObjectsInTier(scores));
         const fittingTargets = targets.filter(
           ({ dso }) => activeRig && fitsFieldOfView(dso, computeFieldOfView(activeRig)),
         );
