@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 
 import { searchObjects, type Searchable, type SearchIndex } from "@/catalog/search";
 
@@ -25,7 +25,8 @@ export function SearchSheet<Item extends Searchable>({
   onClose,
 }: SearchSheetProps<Item>): ReactNode {
   const [typedQuery, setTypedQuery] = useState("");
-  const query = useDeferredValue(typedQuery.trim());
+  // Not deferred: FlashList keeps state from a render that React discards, then reads past its data.
+  const query = typedQuery.trim();
   const results = useMemo(
     () => (query === "" ? suggestions : searchObjects(index ?? [], query)),
     [index, query, suggestions],
