@@ -3,6 +3,9 @@ const moduleNameMapper = {
   "^@assets/(.*)$": "<rootDir>/assets/$1",
 };
 
+// Global lookups are slow inside Jest's sandbox, and the core makes millions of `Math` calls.
+const sandboxInjectedGlobals = ["Math"];
+
 const untranspiledPackages = [
   "react-native",
   "@react-native",
@@ -17,6 +20,7 @@ const untranspiledPackages = [
 function createPlatformProject(platform) {
   return {
     displayName: platform,
+    sandboxInjectedGlobals,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeMocks.ts"],
@@ -30,6 +34,7 @@ module.exports = {
   projects: [
     {
       displayName: "node",
+      sandboxInjectedGlobals,
       testMatch: ["<rootDir>/test/**/*.test.ts"],
       transform: {
         "\\.[jt]sx?$": "babel-jest",
