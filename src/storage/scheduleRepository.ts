@@ -2,7 +2,7 @@ import type { Schedule, ScheduleBlock, ScheduleKey, ScheduleLimits } from "@/mod
 import type { Database, SqlExecutor } from "@/services/database";
 import { groupByKey } from "@/utils/groupByKey";
 
-import { upsertRow, type Table } from "./rows";
+import { insertRows, upsertRow, type Table } from "./rows";
 
 export type ScheduleRow = ScheduleKey & ScheduleLimits;
 export type ScheduleBlockRow = ScheduleKey & ScheduleBlock;
@@ -23,30 +23,31 @@ function serializeKey({ siteId, date }: ScheduleKey): string {
 
 /** Returns the schedules of every site, latest night first. */
 export async function listSchedules(executor: SqlExecutor): Promise<Schedule[]> {
-  const [scheduleRows, blockRows] = await Promise.all([
-    executor.queryRows<ScheduleRow>("SELECT * FROM schedules ORDER BY date DESC, siteId"),
-    executor.queryRows<ScheduleBlockRow>("SELECT * FROM scheduleBlocks ORDER BY startMs"),
-  ]);
-  const blockRowsByKey = groupByKey(blockRows, serializeKey);
-  return scheduleRows.map((row) => ({
-    ...row,
-    blocks: (blockRowsByKey.get(serializeKey(row)) ?? []).map(({ dsoId, startMs, endMs }) => ({
-      dsoId,
-      startMs,
-      endMs,
-    })),
-  }));
+  const rows = await executor.queryRows<ScheduleRow & ScheduleBlockRow>(
+    `SELECT * FROM schedules JOIN scheduleBlocks USING (siteId, date)
+     ORDER BY date DESC, siteId, startMs`,
+  );
+  return Array.from(groupByKey(rows, serializeKey).values(), (scheduleRows) => {
+    const { siteId, date, earliestStartMs, latestEndMs } = scheduleRows[0];
+    const blocks = scheduleRows.map(({ dsoId, startMs, endMs }) => ({ dsoId, startMs, endMs }));
+    return { siteId, date, earliestStartMs, latestEndMs, blocks };
+  });
 }
 
 /** Replaces the schedule of the same site and night. */
 export function saveSchedule(database: Database, schedule: Schedule): Promise<void> {
   const { siteId, date, blocks } = schedule;
+  const blockRows = blocks.map(({ dsoId, startMs, endMs }) => ({
+    siteId,
+    date,
+    dsoId,
+    startMs,
+    endMs,
+  }));
   return database.runTransaction(async (transaction) => {
     await deleteSchedule(transaction, schedule);
     await upsertRow<ScheduleRow>(transaction, SCHEDULES_TABLE, schedule);
-    for (const block of blocks) {
-      await upsertRow(transaction, SCHEDULE_BLOCKS_TABLE, { siteId, date, ...block });
-    }
+    await insertRows(transaction, SCHEDULE_BLOCKS_TABLE, blockRows);
   });
 }
 
