@@ -46,7 +46,9 @@ test("plan: typical", async ({ app }) => {
   await app.pressButton("Close");
   await app.pressButton("Edit");
   await addTarget(app, "Orion Nebula");
+  await app.getButton("Remove Orion Nebula").waitFor();
   await addTarget(app, "Carina Nebula");
+  await app.getText("does not stay above your horizon").waitFor();
   await app.saveScreenshot("plan-edit");
   await app.pressButton("Delete this schedule");
   await app.saveScreenshot("plan-delete");
@@ -66,6 +68,7 @@ test("plan: crowded", async ({ app }) => {
   await app.launch({ rows, states: { billing: "active", forecast: "offline" } });
   await app.openTab("Plan");
   await app.pressButton("Schedule tonight");
+  await app.getButton("Send").waitFor();
   await app.saveScreenshot("plan-no-forecast");
   await scrollBy(app, 740);
   await app.saveScreenshot("plan-crowded");
@@ -97,6 +100,7 @@ test("plan: outdated during the night", async ({ app }) => {
   await app.saveScreenshot("project-log");
   await app.pressButton("Close");
   await app.pressButton("Edit");
+  await scrollBy(app, -4000);
   await app.saveScreenshot("plan-edit-during-night");
 });
 

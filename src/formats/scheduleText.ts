@@ -30,16 +30,14 @@ export function formatScheduleSummary(
   blocks: readonly (Interval & { dso: Pick<Dso, "commonName" | "designation"> })[],
   formatTime: FormatTime,
 ): string {
-  const formatNonBreakingTime: FormatTime = (timeMs) =>
-    formatTime(timeMs).replace(" ", NON_BREAKING_SPACE);
   return blocks
     .map(({ dso, startMs, endMs }, index) => {
       const prefix = index > 0 && index === blocks.length - 1 ? "then " : "";
       const startText =
         blocks[index - 1]?.endMs === startMs
-          ? "until "
-          : `${formatNonBreakingTime(startMs)}${NON_BREAKING_DASH}`;
-      return `${prefix}${getObjectShortName(dso)} ${startText}${formatNonBreakingTime(endMs)}`;
+          ? `until${NON_BREAKING_SPACE}`
+          : `${formatTime(startMs)}${NON_BREAKING_DASH}`;
+      return `${prefix}${getObjectShortName(dso)} ${startText}${formatTime(endMs)}`;
     })
     .join(", ");
 }

@@ -30,9 +30,11 @@ async function openPlan(scenario?: Scenario) {
   return services;
 }
 
-/** Finds the schedule's headline, ignoring its invisible word joiners. */
+/** Finds the schedule's headline, ignoring the characters that only prevent line breaks. */
 function findSummary(text: string) {
-  return screen.findByText(text, { normalizer: (actual) => actual.replaceAll("\u2060", "") });
+  return screen.findByText(text, {
+    normalizer: (actual) => actual.replaceAll("\u2060", "").replaceAll("\u00a0", " "),
+  });
 }
 
 async function pickTarget(title: string) {

@@ -4,19 +4,17 @@ import { AppText } from "@/components/AppText";
 import { ForecastCredit } from "@/components/ForecastCredit";
 import { NauticalNotice } from "@/components/NauticalNotice";
 import { Notice } from "@/components/Notice";
-import { ZoneCaption } from "@/components/ZoneCaption";
 import { formatAge } from "@/formats/time";
 import { useForecast } from "@/state/ForecastContext";
 import { useNight } from "@/state/NightContext";
 import { useForecastStatus } from "@/state/useForecastStatus";
 
-/** States the darkness and forecast behind a schedule, and its zone if the phone's differs. */
+/** States the darkness and forecast behind a schedule. */
 export function ScheduleFootnote(): ReactNode {
   const { night } = useNight();
   return (
     <>
       <NauticalNotice night={night} />
-      <ZoneCaption timeMs={night.solarMidnightMs} />
       <ForecastBasis />
     </>
   );

@@ -11,6 +11,7 @@ import { NightBands } from "@/components/NightBands";
 import { Column } from "@/components/Stack";
 import { TimeAxis } from "@/components/TimeAxis";
 import { useLayoutWidth } from "@/components/useLayoutWidth";
+import { ZoneCaption } from "@/components/ZoneCaption";
 import { formatMoonTimes } from "@/formats/moonText";
 import { formatPercent } from "@/formats/quantities";
 import type { Interval } from "@/models/interval";
@@ -69,58 +70,61 @@ export function ScheduleTimeline({
   if (cloudIntervals.length > 0) legend.push({ label: "Cloud", color: "muted", mark: "area" });
 
   return (
-    <Column
-      accessible
-      role="img"
-      aria-label={["Timeline of the night", moonText, ...cloudTexts].join(". ")}
-      gap="sm"
-    >
-      <View onLayout={handleLayout} style={width === 0 && styles.unmeasured}>
-        <View style={styles.plot}>
-          <Svg width={width} height={PLOT_HEIGHT}>
-            <NightBands night={night} range={range} width={width} height={PLOT_HEIGHT} />
-            <AltitudeGridLines width={width} />
-            {blocks.map((block) => (
-              <BlockCurve
-                key={block.startMs}
-                block={block}
-                night={night}
-                width={width}
-                isProposal={isProposal}
-              />
+    <>
+      <Column
+        accessible
+        role="img"
+        aria-label={["Timeline of the night", moonText, ...cloudTexts].join(". ")}
+        gap="sm"
+      >
+        <View onLayout={handleLayout} style={width === 0 && styles.unmeasured}>
+          <View style={styles.plot}>
+            <Svg width={width} height={PLOT_HEIGHT}>
+              <NightBands night={night} range={range} width={width} height={PLOT_HEIGHT} />
+              <AltitudeGridLines width={width} />
+              {blocks.map((block) => (
+                <BlockCurve
+                  key={block.startMs}
+                  block={block}
+                  night={night}
+                  width={width}
+                  isProposal={isProposal}
+                />
+              ))}
+              <AltitudeGridLabels width={width} />
+            </Svg>
+            {cloudIntervals.map(getSpan).map((span, index) => (
+              <View key={index} style={[styles.cloud, span]}>
+                {Array.from(
+                  { length: Math.round(span.width / CLOUD_ICON_SPACING) },
+                  (_, iconIndex) => (
+                    <Icon key={iconIndex} name="cloud" size={MARKER_SIZE} color="cloud" />
+                  ),
+                )}
+              </View>
             ))}
-            <AltitudeGridLabels width={width} />
-          </Svg>
-          {cloudIntervals.map(getSpan).map((span, index) => (
-            <View key={index} style={[styles.cloud, span]}>
-              {Array.from(
-                { length: Math.round(span.width / CLOUD_ICON_SPACING) },
-                (_, iconIndex) => (
-                  <Icon key={iconIndex} name="cloud" size={MARKER_SIZE} color="cloud" />
-                ),
-              )}
-            </View>
-          ))}
-          {isInRange(nowMs) && <View style={[styles.now, { left: getX(nowMs) }]} />}
+            {isInRange(nowMs) && <View style={[styles.now, { left: getX(nowMs) }]} />}
+          </View>
+          <View style={styles.moonLane}>
+            <View style={styles.moonTrack} />
+            {moonIntervals.map((interval) => (
+              <View key={interval.startMs} style={[styles.moonBar, getSpan(interval)]} />
+            ))}
+            {moonEventTimesMs.map((timeMs) => (
+              <View
+                key={timeMs}
+                style={[styles.moonMarker, { left: getX(timeMs) - MARKER_SIZE / 2 }]}
+              >
+                <MoonDisc moon={night} size={MARKER_SIZE} />
+              </View>
+            ))}
+          </View>
+          <TimeAxis range={range} width={width} />
         </View>
-        <View style={styles.moonLane}>
-          <View style={styles.moonTrack} />
-          {moonIntervals.map((interval) => (
-            <View key={interval.startMs} style={[styles.moonBar, getSpan(interval)]} />
-          ))}
-          {moonEventTimesMs.map((timeMs) => (
-            <View
-              key={timeMs}
-              style={[styles.moonMarker, { left: getX(timeMs) - MARKER_SIZE / 2 }]}
-            >
-              <MoonDisc moon={night} size={MARKER_SIZE} />
-            </View>
-          ))}
-        </View>
-        <TimeAxis range={range} width={width} />
-      </View>
-      <ChartLegend entries={legend} />
-    </Column>
+        <ChartLegend entries={legend} />
+      </Column>
+      <ZoneCaption timeMs={night.solarMidnightMs} />
+    </>
   );
 }
 
