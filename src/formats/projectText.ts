@@ -5,11 +5,7 @@ import { computeProjectProgress } from "@/planning/projectProgress";
 
 import { formatPositionAngle } from "./coordinates";
 import { formatMosaicGrid } from "./rigText";
-
-/** Formats hours that the user typed or scheduled, without rounding a quarter: "12 h", "4.25 h". */
-export function formatExactHours(hours: number): string {
-  return `${Number(hours.toFixed(2))} h`;
-}
+import { formatExactHours } from "./time";
 
 /** Formats as "12.5 of 20 h". */
 export function formatProjectProgress(project: ProjectWithLog): string {

@@ -90,6 +90,11 @@ export function formatHours(hours: number): string {
   return `${hours.toFixed(1)} h`;
 }
 
+/** Formats hours that the user typed or scheduled, without rounding a quarter: "12 h", "4.25 h". */
+export function formatExactHours(hours: number): string {
+  return `${Number(hours.toFixed(2))} h`;
+}
+
 /** Formats an elapsed time as "just now", "12 min ago", "3 h ago" or "2 days ago". */
 export function formatAge(ageMs: number): string {
   if (ageMs < MS_PER_MINUTE) return "just now";

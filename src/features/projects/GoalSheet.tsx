@@ -9,7 +9,7 @@ import { FormField } from "@/components/FormField";
 import { Sheet } from "@/components/Sheet";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import { goalFormSchema } from "@/formats/projectForms";
-import { formatExactHours } from "@/formats/projectText";
+import { formatExactHours } from "@/formats/time";
 
 const GOAL_OPTIONS = [5, 10, 20, 40].map((hours) => ({
   value: hours,

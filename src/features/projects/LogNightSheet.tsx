@@ -10,7 +10,7 @@ import { Sheet } from "@/components/Sheet";
 import { Row } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import { createLogFormInput, logFormSchema } from "@/formats/projectForms";
-import { formatExactHours } from "@/formats/projectText";
+import { formatExactHours } from "@/formats/time";
 import type { LogEntry, ProjectWithLog } from "@/models/project";
 import { isMosaic } from "@/planning/mosaic";
 import { isNightLogged, sumHours } from "@/planning/projectProgress";

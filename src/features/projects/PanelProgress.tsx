@@ -6,7 +6,7 @@ import { Card, Section } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
-import { formatExactHours } from "@/formats/projectText";
+import { formatExactHours } from "@/formats/time";
 import type { ProjectWithLog } from "@/models/project";
 import { computeProjectProgress } from "@/planning/projectProgress";
 import { RADIUS, SPACING } from "@/theme/metrics";
