@@ -82,8 +82,8 @@ export function useScheduleEditor(
   }
 
   async function storeRevision(revision: Revision): Promise<void> {
-    await (revision.blocks.length > 0 ? saveSchedule(revision) : deleteSchedule(revision));
     setRefusalText(undefined);
+    await (revision.blocks.length > 0 ? saveSchedule(revision) : deleteSchedule(revision));
     if (revision.droppedObjects.length > 0) {
       showToast({
         message: formatDroppedTargets(revision.droppedObjects),
