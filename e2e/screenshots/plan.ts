@@ -100,7 +100,7 @@ test("plan: outdated during the night", async ({ app }) => {
   await app.saveScreenshot("project-log");
   await app.pressButton("Close");
   await app.pressButton("Edit");
-  await scrollBy(app, -4000);
+  await scrollBy(app, -400);
   await app.saveScreenshot("plan-edit-during-night");
 });
 
