@@ -83,6 +83,15 @@ describe("presets", () => {
 });
 
 describe("rig form", () => {
+  test("names a rig after the typed focal length", async () => {
+    await openNewRigForm();
+    await selectPreset("camera", "ASI533MC");
+
+    await typeText("Focal length", "2,000");
+
+    expect(screen.getByLabelText("Rig name")).toHaveDisplayValue("2000 mm + ASI533MC Pro");
+  });
+
   test("shows the image scale before the other fields are valid", async () => {
     await openNewRigForm();
 

@@ -131,6 +131,15 @@ describe("typed coordinates", () => {
     expect(await listSites(userDatabase)).toMatchObject([expectedSite]);
   });
 
+  test("show their time zone when no town is near", async () => {
+    await renderApp(FRESH_INSTALL);
+    await pressButton("Enter coordinates");
+
+    await fillFields({ Latitude: "37.6", Longitude: "110" });
+
+    expect(await screen.findByText("Remote, on Shanghai time (UTC+8)")).toBeOnTheScreen();
+  });
+
   test("are required, so blank fields never become 0, 0", async () => {
     await renderApp(FRESH_INSTALL);
     await pressButton("Enter coordinates");

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import { useEffect, useRef, useState } from "react";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 
 import {
   createRigFormInput,
@@ -16,7 +16,7 @@ type PresetSelection = Partial<Record<EquipmentCategory, EquipmentPreset>>;
 export interface RigForm {
   form: UseFormReturn<RigFormInput, unknown, RigFormOutput>;
   presets: PresetSelection;
-  /** Fills the fields that `preset` has, and the name unless the user has given one. */
+  /** Fills the fields that `preset` has. */
   applyPreset(preset: EquipmentPreset): void;
 }
 
@@ -30,8 +30,28 @@ function addPreset(
     : { telescope, camera, [preset.category]: preset };
 }
 
-function suggestRigName({ smartTelescope, telescope, camera }: PresetSelection): string {
-  return [smartTelescope, telescope, camera].flatMap((preset) => preset?.model ?? []).join(" + ");
+function suggestRigName(
+  { smartTelescope, telescope, camera }: PresetSelection,
+  focalText: string,
+): string {
+  if (smartTelescope) return smartTelescope.model;
+  const focalMm = rigFormSchema.shape.focalMm.safeParse(focalText).data;
+  const telescopeName = telescope?.model ?? (focalMm && `${focalMm} mm`);
+  return [telescopeName, camera?.model].filter(Boolean).join(" + ");
+}
+
+/** Keeps the name field on the suggested name until the user types another. */
+function useSuggestedName(form: RigForm["form"], presets: PresetSelection): void {
+  const { control, getValues, setValue } = form;
+  const suggestedName = suggestRigName(presets, useWatch({ control, name: "focalMm" }));
+  const previousSuggestionRef = useRef(suggestedName);
+
+  useEffect(() => {
+    if (["", previousSuggestionRef.current].includes(getValues("name").trim())) {
+      setValue("name", suggestedName, { shouldDirty: true, shouldValidate: suggestedName !== "" });
+    }
+    previousSuggestionRef.current = suggestedName;
+  }, [getValues, setValue, suggestedName]);
 }
 
 export function useRigForm(storedRig: Rig | undefined): RigForm {
@@ -41,21 +61,18 @@ export function useRigForm(storedRig: Rig | undefined): RigForm {
     defaultValues: createRigFormInput(storedRig),
     mode: "onTouched",
   });
+  useSuggestedName(form, presets);
 
   function applyPreset(preset: EquipmentPreset): void {
-    const nextPresets = addPreset(presets, preset);
     const values: Partial<RigFormOutput> = { ...preset.optics, ...preset.sensor };
     if (preset.category === "smartTelescope") values.reducer = 1;
-    if (["", suggestRigName(presets)].includes(form.getValues("name").trim())) {
-      values.name = suggestRigName(nextPresets);
-    }
     for (const [field, value] of Object.entries(values)) {
       form.setValue(field as keyof RigFormInput, String(value), {
         shouldDirty: true,
         shouldValidate: true,
       });
     }
-    setPresets(nextPresets);
+    setPresets(addPreset(presets, preset));
   }
 
   return { form, presets, applyPreset };

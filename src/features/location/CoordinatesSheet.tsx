@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import lookUpTimeZone from "@photostructure/tz-lookup";
 import { useCallback, type ReactNode } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 
@@ -6,9 +7,11 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { coordinateFormSchema, createCoordinateFormInput } from "@/formats/coordinateForm";
+import { formatTimeZone } from "@/formats/time";
 import type { GeographicPosition } from "@/models/coordinates";
 import { useDatabases } from "@/state/DatabasesContext";
 import { useAsyncResult } from "@/state/useAsyncResult";
+import { useNowMs } from "@/state/useClock";
 import { findNearestPlace } from "@/storage/placeRepository";
 
 import { CoordinateField } from "./CoordinateField";
@@ -65,13 +68,15 @@ export function CoordinatesSheet({
   );
 }
 
-/** Names the place at the typed position, which reveals a wrong hemisphere at once. */
+/** Names the place or zone at the typed position, which reveals a wrong hemisphere at once. */
 function NearestPlaceText({ lat, lon }: GeographicPosition): string {
   const { placesDatabase } = useDatabases();
+  const nowMs = useNowMs();
   const { latestValue: place, error } = useAsyncResult(
     useCallback(() => findNearestPlace(placesDatabase, { lat, lon }), [placesDatabase, lat, lon]),
   );
   if (error) return "The nearest town could not be looked up.";
   if (place === undefined) return "Finding the nearest town…";
-  return place ? `Near ${place.name}, ${formatPlaceRegion(place)}` : "Far from any town.";
+  if (place) return `Near ${place.name}, ${formatPlaceRegion(place)}`;
+  return `Remote, on ${formatTimeZone(lookUpTimeZone(lat, lon), nowMs)}`;
 }
