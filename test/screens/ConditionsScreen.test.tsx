@@ -217,7 +217,7 @@ describe("Moon and twilight", () => {
 
     await openConditions({ now: "2020-06-16T17:00:00+02:00", rows: { sites: [site] } });
 
-    expect(screen.getByText(/window runs from nautical dusk/)).toBeOnTheScreen();
+    expect(screen.getByText(/window uses nautical twilight/)).toBeOnTheScreen();
     expect(
       screen.getByLabelText("Astronomical dusk: None. Astronomical dawn: None"),
     ).toBeOnTheScreen();
@@ -262,4 +262,10 @@ describe("subscription", () => {
     expect(await screen.findByLabelText("Good: 18:00–20:00")).toBeOnTheScreen();
     expect(screen.getByLabelText("Unknown: 20:00–08:00")).toBeOnTheScreen();
   });
+});
+
+test("counts only the remaining time of the night in progress in the week strip", async () => {
+  await openConditions({ now: "2027-10-08T01:30:00-06:00", states: { forecast: "clear" } });
+
+  expect(await screen.findByLabelText("Thu 7 Oct: 4.1 h clear and dark")).toBeOnTheScreen();
 });

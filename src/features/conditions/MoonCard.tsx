@@ -22,7 +22,7 @@ import { usePalette } from "@/theme/usePalette";
 import { getCivilDate } from "@/utils/civilDate";
 
 import { sampleBodyAltitudes } from "./bodyAltitudes";
-import { describeMoonFreeTime, listMoonEvents } from "./moonSummary";
+import { describeMoonFreeTime, findMoonPeakAltDeg, listMoonEvents } from "./moonSummary";
 import { NightChart, type GetX } from "./NightChart";
 
 const CHART_HEIGHT = 64;
@@ -33,7 +33,7 @@ export function MoonCard(): ReactNode {
   const { night } = useNight();
   const { formatTime } = useTimeFormat();
   const samples = useMemo(() => sampleBodyAltitudes(night, "moon"), [night]);
-  const peakAltDeg = Math.max(...samples.map(({ altDeg }) => altDeg));
+  const peakAltDeg = findMoonPeakAltDeg(night);
   const moonFreeText = describeMoonFreeTime(night);
   const isAboveHorizon = peakAltDeg > 0;
 

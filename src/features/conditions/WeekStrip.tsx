@@ -8,8 +8,10 @@ import { Touchable } from "@/components/Touchable";
 import { formatDate, formatWeekday } from "@/formats/time";
 import { FORECAST_NIGHT_COUNT } from "@/planning/forecastCoverage";
 import { computeNightOutlook } from "@/planning/nightOutlook";
+import { getScoredRange } from "@/planning/ranking";
 import { useForecast } from "@/state/ForecastContext";
 import { useActiveSite, useNight } from "@/state/NightContext";
+import { useNowMs } from "@/state/useClock";
 import { useWeekForecast } from "@/state/useWeekForecast";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
@@ -26,13 +28,14 @@ const CELL_HIT_SLOP = SPACING.xs;
 function NightCell({ date }: { date: string }): ReactNode {
   const styles = useStyles();
   const { site } = useActiveSite();
-  const { night: selectedNight, selectDate } = useNight();
+  const { night: selectedNight, isWholeNight, selectDate } = useNight();
   const { hours } = useForecast();
   const night = useMemo(() => computeNight(site, date), [site, date]);
-  const outlook = useMemo(
-    () => night.window && computeNightOutlook(night.window, hours),
-    [night, hours],
-  );
+  const nowMs = useNowMs();
+  const outlook = useMemo(() => {
+    const range = getScoredRange(night, isWholeNight ? undefined : nowMs);
+    return range && computeNightOutlook(range, hours);
+  }, [night, hours, isWholeNight, nowMs]);
   const { shortText, spokenText } = describeClearHours(outlook);
   const isSelected = date === selectedNight.date;
 

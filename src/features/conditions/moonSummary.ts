@@ -1,8 +1,11 @@
 import { computeNight, type Night } from "@/astronomy/night";
+import { getMoonReportRange } from "@/formats/moonText";
 import { formatHours } from "@/formats/time";
 import type { Site } from "@/models/site";
 import { addDays } from "@/utils/civilDate";
 import { subtractIntervals, sumDurationHours } from "@/utils/intervals";
+
+import { sampleBodyAltitudes } from "./bodyAltitudes";
 
 interface MoonEvent {
   name: "Moonrise" | "Moonset";
@@ -28,4 +31,10 @@ export function describeMoonFreeTime({ window, moonUpIntervals }: Night): string
   if (!window) return null;
   const moonFreeHours = sumDurationHours(subtractIntervals([window], moonUpIntervals));
   return `${moonFreeHours > 0 ? `${formatHours(moonFreeHours)} of` : "No"} Moon-free darkness`;
+}
+
+/** Excludes daylight, so that a Moon that is "down all night" has no positive peak. */
+export function findMoonPeakAltDeg(night: Night): number {
+  const samples = sampleBodyAltitudes(night, "moon", getMoonReportRange(night));
+  return Math.max(...samples.map(({ altDeg }) => altDeg));
 }

@@ -17,11 +17,13 @@ export function describeClearHours(outlook: NightOutlook | null): {
   if (!outlook) return { shortText: "0 h", spokenText: "too light to image" };
   if (outlook.rating === "unknown") return { shortText: "–", spokenText: "no forecast" };
   const { clearHours, unknownHours } = outlook;
+  // Rounding up could promise more clear time than the night has darkness.
+  const wholeHours = Math.floor(clearHours);
   const isUnderOneHour = clearHours > 0 && clearHours < 1;
   const spokenText = `${formatHours(clearHours)} clear and dark`;
   return unknownHours > 0
-    ? { shortText: `${Math.floor(clearHours)}+ h`, spokenText: `at least ${spokenText}` }
-    : { shortText: isUnderOneHour ? "<1 h" : `${Math.round(clearHours)} h`, spokenText };
+    ? { shortText: `${wholeHours}+ h`, spokenText: `at least ${spokenText}` }
+    : { shortText: isUnderOneHour ? "<1 h" : `${wholeHours} h`, spokenText };
 }
 
 /** Describes `outlook` over `range`: the imaging window, or what is left of it at `progressMs`. */

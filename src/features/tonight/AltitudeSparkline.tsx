@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import Svg, { Line, Path } from "react-native-svg";
 
-import type { Night } from "@/astronomy/night";
 import {
   createAreaPath,
   createLinePath,
@@ -9,22 +8,27 @@ import {
   getTimeX,
   type ChartPoint,
 } from "@/components/chartGeometry";
-import type { Dso } from "@/models/dso";
 import { sampleAltitudeCurve } from "@/planning/altitudeCurve";
 import { computeVisibility } from "@/planning/visibility";
 import { useActiveSite } from "@/state/NightContext";
 import { usePalette } from "@/theme/usePalette";
+import { intersectIntervals } from "@/utils/intervals";
+
+import type { ListedTarget } from "./useTargetList";
 
 const WIDTH = 220;
 const HEIGHT = 20;
 const SAMPLE_COUNT = 17;
 
-/** The target's altitude during its usable time, on an axis from sunset to sunrise. */
-export function AltitudeSparkline({ dso, night }: { dso: Dso; night: Night }): ReactNode {
+/** The target's altitude during the usable time that was scored, on an axis from sunset to sunrise. */
+export function AltitudeSparkline({ target }: { target: ListedTarget }): ReactNode {
+  const { dso, night, startMs = night.startMs } = target;
   const palette = usePalette();
   const { horizon } = useActiveSite();
   const range = getChartRange(night);
-  const curves = computeVisibility(dso, night, horizon).usableIntervals.map((interval) =>
+  const { usableIntervals } = computeVisibility(dso, night, horizon);
+  const scoredIntervals = intersectIntervals(usableIntervals, [{ startMs, endMs: night.endMs }]);
+  const curves = scoredIntervals.map((interval) =>
     sampleAltitudeCurve(dso, night, horizon, interval, SAMPLE_COUNT).map(
       ({ timeMs, altDeg }): ChartPoint => [
         getTimeX(timeMs, range, WIDTH),

@@ -8,7 +8,9 @@ import { Touchable } from "@/components/Touchable";
 import { useIsCompact } from "@/components/useIsCompact";
 import { formatMoonTimes } from "@/formats/moonText";
 import { formatPercent } from "@/formats/quantities";
+import type { Interval } from "@/models/interval";
 import { useNight } from "@/state/NightContext";
+import { useWindowProgressMs } from "@/state/useScoringConditions";
 import { useTimeFormat } from "@/state/useTimeFormat";
 
 import { NightDial } from "./NightDial";
@@ -20,11 +22,18 @@ export function NightCard({ outlook }: { outlook: ScoredOutlook | null }): React
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { night } = useNight();
+  const progressMs = useWindowProgressMs();
   const { formatTime, formatInterval, formatForeignZone } = useTimeFormat();
   const { verdict, color, headline } = outlook
     ? createNightHeadline(night, outlook.range, outlook)
     : NO_DARKNESS_HEADLINE;
   const zoneName = formatForeignZone(night.solarMidnightMs);
+
+  function formatClearWindow(interval: Interval): string {
+    return interval.startMs === progressMs
+      ? `until ${formatTime(interval.endMs)}`
+      : formatInterval(interval);
+  }
 
   return (
     <Touchable
@@ -53,12 +62,12 @@ export function NightCard({ outlook }: { outlook: ScoredOutlook | null }): React
               )}
               {outlook?.clearWindow && (
                 <AppText variant="detail">
-                  Clear <Strong>{formatInterval(outlook.clearWindow)}</Strong>
+                  Clear <Strong>{formatClearWindow(outlook.clearWindow)}</Strong>
                 </AppText>
               )}
               <AppText variant="detail">
                 Moon <Strong>{formatPercent(night.moonIlluminatedFraction)}</Strong>,{" "}
-                {formatMoonTimes(night, formatTime)}
+                {formatMoonTimes(night, formatTime, progressMs)}
               </AppText>
               {zoneName && <AppText variant="caption">{zoneName}</AppText>}
             </Column>

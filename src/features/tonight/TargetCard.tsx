@@ -47,11 +47,11 @@ export function TargetCard({
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { isSubscriber } = useEntitlement();
-  const { dso, score, night, verdictContext } = target;
+  const { dso, score, verdictContext } = target;
 
   const figures = (
     <Column style={styles.figures}>
-      <AltitudeSparkline dso={dso} night={night} />
+      <AltitudeSparkline target={target} />
       <Row justify="space-between" canWrap style={styles.figureRow}>
         <AppText variant="caption">
           Peak <Strong>{formatDegrees(score.peakAltDeg)}</Strong>

@@ -22,6 +22,8 @@ export interface ListedTarget {
   dso: Dso;
   score: TargetScore;
   night: Night;
+  /** Set when `score` covers only the window from this instant on. */
+  startMs?: number;
   verdictContext: VerdictContext;
 }
 
@@ -63,7 +65,7 @@ export function useTargetList(scope: ListScope, filters: TargetFilters): TargetL
       function selectTarget(score: TargetScore): ListedTarget[] {
         const dso = findObject(score.dsoId);
         return dso && matchesFilters(dso, score, filters, context)
-          ? [{ dso, score, night, verdictContext }]
+          ? [{ dso, score, night, startMs, verdictContext }]
           : [];
       }
 

@@ -1,5 +1,5 @@
 import { computeNight } from "@/astronomy/night";
-import { listMoonEvents } from "@/features/conditions/moonSummary";
+import { findMoonPeakAltDeg, listMoonEvents } from "@/features/conditions/moonSummary";
 import { getWallClock } from "@/utils/civilDate";
 
 import { createSite } from "../../support/sites";
@@ -29,4 +29,8 @@ test("gives a rise and a set on every night of a month at a middle latitude", ()
 
 test("gives no events for a circumpolar Moon", () => {
   expect(listMoonEvents(TROMSO, computeNight(TROMSO, "2027-12-14"))).toEqual([]);
+});
+
+test("gives a negative peak for a Moon that sets just before the Sun", () => {
+  expect(findMoonPeakAltDeg(computeNight(createSite(), "2027-10-29"))).toBeLessThan(0);
 });

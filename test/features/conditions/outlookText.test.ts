@@ -33,3 +33,9 @@ test.each([
     expectedText,
   );
 });
+
+test("rounds the abbreviated clear hours down", () => {
+  const outlook = { ...computeOutlook([0, 0, 0, 0, 0]), clearHours: 13.6 };
+
+  expect(describeClearHours(outlook).shortText).toBe("13 h");
+});
