@@ -70,7 +70,7 @@ test("exports a .hrz file that imports unchanged", async () => {
   await pressButton("Export");
 
   const [{ fileName, text }] = fileExchange.sharedFiles;
-  expect(fileName).toMatch(/^Boulder.horizon\.hrz$/);
+  expect(fileName).toBe("boulder-horizon.hrz");
   expect(parseHorizonFile(text)).toEqual(SAVED_ALTITUDES_DEG);
 });
 

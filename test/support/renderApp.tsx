@@ -13,8 +13,20 @@ import { applyScenario, type Scenario } from "../../dev/scenario";
 
 const bundledDatabases: Partial<Record<BundledDatabaseName, Promise<Database>>> = {};
 
+/** A bundled database is read-only, so the launches of one test file share each query's rows. */
+function memoizeQueries(database: Database): Database {
+  const rowsByQuery = {};
+  return {
+    ...database,
+    queryRows: (sql, parameters) =>
+      (rowsByQuery[JSON.stringify([sql, parameters])] ??= database.queryRows(sql, parameters)),
+  };
+}
+
 function openBundledDatabase(name: BundledDatabaseName) {
-  bundledDatabases[name] ??= openSqlJsDatabase(readFileSync(`assets/data/${name}-v1.db`));
+  bundledDatabases[name] ??= openSqlJsDatabase(readFileSync(`assets/data/${name}-v1.db`)).then(
+    memoizeQueries,
+  );
   return bundledDatabases[name];
 }
 

@@ -23,6 +23,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// sql.js decodes every text value, and Expo's polyfill is far slower than Node's decoder.
+globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
