@@ -1,7 +1,9 @@
 import type { Night } from "@/astronomy/night";
+import type { Dso } from "@/models/dso";
 import type { ScoreFactors, TargetScore } from "@/models/targetScore";
 import { MIN_USABLE_ALT_DEG } from "@/planning/horizon";
-import { SCORE_WEIGHTS } from "@/planning/scoreFactors";
+import { BRIGHTEST_SURFACE_BRIGHTNESS, SCORE_WEIGHTS } from "@/planning/scoreFactors";
+import { getSurfaceBrightness } from "@/planning/skyBrightness";
 import { addDays } from "@/utils/civilDate";
 import { MS_PER_DAY } from "@/utils/time";
 
@@ -37,10 +39,15 @@ const CONTRAST_PHRASES: PhraseScale = [
   [0.25, "Needs long exposure"],
   [0, "Very hard"],
 ];
+const BRIGHT_OBJECT_CONTRAST_PHRASES: PhraseScale = [
+  [0.75, "Stands out"],
+  [0.5, "Shows well"],
+  [0, "Small, but bright enough"],
+];
 const SCORE_PHRASES: PhraseScale = [
   [85, "An excellent choice"],
   [70, "A good choice"],
-  [50, "A fair choice"],
+  [50, "Only a fair choice"],
   [0, "A poor choice"],
 ];
 
@@ -74,8 +81,13 @@ function formatHoursReading(score: TargetScore): string {
   if (score.status !== "usable") return "No usable time";
   const usableText = formatHours(score.hoursInWindow);
   return hasCloudLoss(score)
-    ? `Cloud leaves ${score.clearHours.toFixed(1)} of ${usableText}`
+    ? `${formatHours(score.clearHours)} clear, of ${usableText} usable`
     : `${usableText} usable in the dark`;
+}
+
+/** For such an object, a low `skyBright` factor means small, not hard to record. */
+function isBrightUnderAnySky(dso: Dso): boolean {
+  return getSurfaceBrightness(dso) <= BRIGHTEST_SURFACE_BRIGHTNESS;
 }
 
 function formatSeasonReading({ transitMs }: TargetScore, night: Night): string {
@@ -86,6 +98,7 @@ function formatSeasonReading({ transitMs }: TargetScore, night: Night): string {
 }
 
 interface ReadingContext {
+  dso: Dso;
   night: Night;
   bortle: number;
   /** Set when `score` covers only the window from this instant on. */
@@ -96,16 +109,19 @@ interface ReadingContext {
 /** Returns a one-line reading of each factor of `score`. */
 export function formatFactorReadings(
   score: TargetScore,
-  { night, bortle, startMs, formatTime }: ReadingContext,
+  { dso, night, bortle, startMs, formatTime }: ReadingContext,
 ): Record<FactorName, string> {
   const { moonSep, moonIllum, skyBright } = score.factors;
-  const moonText = `${formatPercent(night.moonIlluminatedFraction)} lit, ${formatMoonTimes(night, formatTime)}`;
+  const moonText = `${formatPercent(night.moonIlluminatedFraction)} lit, ${formatMoonTimes(night, formatTime, startMs)}`;
+  const contrastPhrases = isBrightUnderAnySky(dso)
+    ? BRIGHT_OBJECT_CONTRAST_PHRASES
+    : CONTRAST_PHRASES;
   return {
     alt: formatAltitudeReading(score, startMs),
     windowHours: formatHoursReading(score),
     moonSep: `${formatDegrees(score.moonSeparationDeg)} away: ${selectPhrase(PENALTY_PHRASES, moonSep)}`,
     moonIllum: `${moonText}: ${selectPhrase(PENALTY_PHRASES, moonIllum)}`,
-    skyBright: `${selectPhrase(CONTRAST_PHRASES, skyBright)} under Bortle ${bortle}`,
+    skyBright: `${selectPhrase(contrastPhrases, skyBright)} under Bortle ${bortle}`,
     season: formatSeasonReading(score, night),
   };
 }
@@ -127,7 +143,7 @@ function findWeakestFactor(factors: ScoreFactors): FactorName | null {
 }
 
 /** Summarises `score` in one sentence that names its main drawback. */
-export function formatScoreSummary(score: TargetScore, startMs?: number): string {
+export function formatScoreSummary(dso: Dso, score: TargetScore, startMs?: number): string {
   if (startMs !== undefined && score.status !== "usable")
     return "It has no usable time in what is left of tonight.";
   if (score.status === "belowHorizon")
@@ -144,7 +160,7 @@ export function formatScoreSummary(score: TargetScore, startMs?: number): string
         : "its usable time is short",
     moonSep: "the Moon is close by",
     moonIllum: "moonlight brightens the sky",
-    skyBright: "it is small or faint for your sky",
+    skyBright: isBrightUnderAnySky(dso) ? "it is small" : "it is faint for your sky",
     season: "it is highest well away from midnight",
   };
   const rating = selectPhrase(SCORE_PHRASES, score.score);

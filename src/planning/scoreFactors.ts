@@ -26,7 +26,7 @@ const FULL_SCORE_MOON_SEPARATION_DEG = 90;
 const ZERO_SCORE_TRANSIT_OFFSET_MS = 6 * MS_PER_HOUR;
 
 /** Anything brighter is easy under any sky, so more brightness earns nothing. */
-const BRIGHTEST_SURFACE_BRIGHTNESS = 21;
+export const BRIGHTEST_SURFACE_BRIGHTNESS = 21;
 const MIN_AREA_ARCMIN2 = 0.05;
 const MAX_AREA_ARCMIN2 = 3600;
 /** Signal-to-noise ratio alone gives 1.25. The rest is for the structure that a large object shows. */

@@ -30,7 +30,7 @@ export function ObjectDetailScreen({ route }: StackScreenProps<"ObjectDetail">):
       <AltitudeCard dso={dso} />
       {score ? (
         <>
-          <ScoreCard score={score} />
+          <ScoreCard dso={dso} score={score} />
           <VerdictCard dso={dso} score={score} />
         </>
       ) : (

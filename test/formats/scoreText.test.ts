@@ -28,8 +28,8 @@ async function describeScore(
   const formatTime = (timeMs: number) =>
     formatClockTime(timeMs, { tz: site.tz, is24HourClock: true });
   return {
-    summary: formatScoreSummary(score, startMs),
-    ...formatFactorReadings(score, { night, bortle, startMs, formatTime }),
+    summary: formatScoreSummary(dso, score, startMs),
+    ...formatFactorReadings(score, { dso, night, bortle, startMs, formatTime }),
   };
 }
 
@@ -73,4 +73,11 @@ test("attributes a target that has already set to the time left, not to the hori
 
   expect(summary).toMatch(/what is left of tonight/);
   expect(alt).toBe("Too low from now on");
+});
+
+test("reads a planetary nebula under a city sky as small, not as hard", async () => {
+  const { summary, skyBright } = await describeScore("M 57", "2027-07-03", { bortle: 8 });
+
+  expect(summary).toMatch(/though it is small\.$/);
+  expect(skyBright).toBe("Small, but bright enough under Bortle 8");
 });

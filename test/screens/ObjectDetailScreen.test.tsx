@@ -60,3 +60,11 @@ test("reports a favourite that could not be stored", async () => {
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Add to favourites" })).toBeOnTheScreen();
 });
+
+test("states that the panel count of an elongated target assumes the best angle", async () => {
+  await renderApp({ rows: { rigs: [createRig({ focalMm: 1000 })] } });
+
+  await openObject("Andromeda Galaxy");
+
+  expect(await screen.findByText(/^Needs \d × \d panels at the best angle$/)).toBeOnTheScreen();
+});

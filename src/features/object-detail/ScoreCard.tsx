@@ -7,6 +7,7 @@ import { ForecastCredit } from "@/components/ForecastCredit";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Column, Row } from "@/components/Stack";
 import { formatFactorReadings, formatScoreSummary, hasCloudLoss } from "@/formats/scoreText";
+import type { Dso } from "@/models/dso";
 import type { ScoreFactors, TargetScore } from "@/models/targetScore";
 import { useScoringConditions } from "@/state/useScoringConditions";
 import { useTimeFormat } from "@/state/useTimeFormat";
@@ -22,10 +23,10 @@ const FACTORS: readonly { name: keyof ScoreFactors; label: string }[] = [
 ];
 
 /** Explains `score`: one sentence, then a bar and a reading for each factor. */
-export function ScoreCard({ score }: { score: TargetScore }): ReactNode {
+export function ScoreCard({ dso, score }: { dso: Dso; score: TargetScore }): ReactNode {
   const { night, bortle, startMs } = useScoringConditions();
   const { formatTime } = useTimeFormat();
-  const readings = formatFactorReadings(score, { night, bortle, startMs, formatTime });
+  const readings = formatFactorReadings(score, { dso, night, bortle, startMs, formatTime });
   return (
     <Card>
       <Column gap="xs">
@@ -34,7 +35,7 @@ export function ScoreCard({ score }: { score: TargetScore }): ReactNode {
             ? "Why it is not listed"
             : `Why it scores ${score.score}`}
         </AppText>
-        <AppText color="title">{formatScoreSummary(score, startMs)}</AppText>
+        <AppText color="title">{formatScoreSummary(dso, score, startMs)}</AppText>
       </Column>
       {FACTORS.map(({ name, label }) => (
         <Column
