@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Wordmark } from "@/components/BrandMark";
 import { Button } from "@/components/Button";
+import { RedModeButton } from "@/components/RedModeButton";
 import { useBottomInset } from "@/components/Screen";
 import { BackButton } from "@/components/ScreenHeader";
 import { Column, Row } from "@/components/Stack";
@@ -64,7 +65,12 @@ export function LocationScreen({
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <WelcomeScene>{isFirstRun ? <Wordmark /> : <BackButton />}</WelcomeScene>
+        <WelcomeScene>
+          <Row justify="space-between">
+            {isFirstRun ? <Wordmark /> : <BackButton />}
+            <RedModeButton />
+          </Row>
+        </WelcomeScene>
         <Column gap="lg" style={[styles.panel, { paddingBottom: bottomInset + SPACING.sm }]}>
           {failure ? (
             <LocationFailureCard failure={failure} />

@@ -7,12 +7,11 @@ import { BrandMark, Wordmark } from "@/components/BrandMark";
 import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { NightStepper } from "@/components/NightStepper";
+import { RedModeButton } from "@/components/RedModeButton";
 import { Column, Row } from "@/components/Stack";
-import { useAsyncAction } from "@/components/useAsyncAction";
 import { useIsCompact } from "@/components/useIsCompact";
 import { formatFullWeekday } from "@/formats/time";
 import { useActiveSite, useNight } from "@/state/NightContext";
-import { useSettings } from "@/state/SettingsContext";
 import { SPACING } from "@/theme/metrics";
 
 export function TonightHeader({ onSearch }: { onSearch(): void }): ReactNode {
@@ -20,8 +19,6 @@ export function TonightHeader({ onSearch }: { onSearch(): void }): ReactNode {
   const isCompact = useIsCompact();
   const { site } = useActiveSite();
   const { night, isTonight } = useNight();
-  const { settings, updateSettings } = useSettings();
-  const [toggleRedMode] = useAsyncAction(() => updateSettings({ isRedMode: !settings.isRedMode }));
 
   return (
     <Column gap="sm" style={styles.header}>
@@ -29,14 +26,7 @@ export function TonightHeader({ onSearch }: { onSearch(): void }): ReactNode {
         {isCompact ? <BrandMark size={34} /> : <Wordmark />}
         <Row isFlexible justify="flex-end">
           <IconButton icon="search-outline" label="Search" variant="plain" onPress={onSearch} />
-          <IconButton
-            icon={settings.isRedMode ? "eye" : "eye-outline"}
-            label="Red mode"
-            variant="plain"
-            hasHaptic
-            isSelected={settings.isRedMode}
-            onPress={toggleRedMode}
-          />
+          <RedModeButton />
           <Chip
             icon="location-outline"
             label={site.name}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+
+import { useSettings } from "@/state/SettingsContext";
+
+import { IconButton } from "./IconButton";
+import { useAsyncAction } from "./useAsyncAction";
+
+export function RedModeButton(): ReactNode {
+  const { settings, updateSettings } = useSettings();
+  const [toggleRedMode] = useAsyncAction(() => updateSettings({ isRedMode: !settings.isRedMode }));
+  return (
+    <IconButton
+      icon={settings.isRedMode ? "eye" : "eye-outline"}
+      label="Red mode"
+      variant="plain"
+      hasHaptic
+      isSelected={settings.isRedMode}
+      onPress={toggleRedMode}
+    />
+  );
+}
