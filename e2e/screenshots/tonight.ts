@@ -70,3 +70,10 @@ test("tonight cloudy behind a closed horizon", async ({ app }) => {
   await app.getButton("Edit horizon").waitFor();
   await app.saveScreenshot("tonight-empty-horizon");
 });
+
+test("tonight under a full Moon", async ({ app }) => {
+  await app.launch({ now: "2027-10-15T17:00:00-06:00", states: { forecast: "clear" } });
+  await app.getText("Clear, moonlit").waitFor();
+  await waitForTargets(app);
+  await app.saveScreenshot("tonight-bright-moon");
+});

@@ -8,7 +8,7 @@ import { computeTargetVerdicts, type VerdictContext, type Verdicts } from "./ver
 export type TypeGroup =
   "galaxy" | "emission" | "reflection" | "dark" | "planetary" | "remnant" | "globular" | "open";
 
-const TYPE_GROUPS: Record<DsoType, TypeGroup> = {
+export const TYPE_GROUPS: Record<DsoType, TypeGroup> = {
   galaxy: "galaxy",
   "galaxy group": "galaxy",
   "emission nebula": "emission",

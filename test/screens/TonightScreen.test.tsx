@@ -143,6 +143,25 @@ describe("filters", () => {
     await expectFirstCard(/Pacman Nebula/);
   });
 
+  test("keeps Fits my rig after a restart", async () => {
+    const services = await renderApp({ rows: { rigs: [createRig({ focalMm: 2000 })] } });
+    await pressButton("Fits my rig");
+
+    await restartApp(services);
+
+    await expectFirstCard(/Pacman Nebula/);
+  });
+
+  test("hides galaxies and dust from the notice under a full Moon", async () => {
+    await renderApp({ now: "2027-10-15T17:00:00-06:00" });
+    await screen.findByText("Andromeda Galaxy");
+
+    await pressButton("Hide them");
+
+    await waitFor(() => expect(screen.queryByText("Andromeda Galaxy")).not.toBeOnTheScreen());
+    expect(screen.getByText("Heart Nebula")).toBeOnTheScreen();
+  });
+
   test("suspends an advanced filter when the subscription lapses", async () => {
     const { billing } = await renderApp({ states: { billing: "active" } });
     await pressButton("Filters");

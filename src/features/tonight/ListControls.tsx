@@ -9,9 +9,11 @@ import { Row } from "@/components/Stack";
 import { useIsCompact } from "@/components/useIsCompact";
 import { formatCount, formatInteger } from "@/formats/quantities";
 import { NO_FILTERS, type TargetFilters } from "@/planning/targetFilters";
+import { useNight } from "@/state/NightContext";
 import { useRigs } from "@/state/RigsContext";
 import { RADIUS } from "@/theme/metrics";
 
+import { BrightMoonNotice } from "./BrightMoonNotice";
 import type { FilterControls } from "./useTargetFilters";
 import type { ListScope, TargetList } from "./useTargetList";
 
@@ -39,7 +41,9 @@ export function ListControls({
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { activeRig } = useRigs();
+  const { night } = useNight();
   const filterCount = countSheetFilters(filters);
+  if (!night.window) return null;
 
   function toggleRigFilter(): void {
     onChangeFilters({ mustFitRig: !filters.mustFitRig });
@@ -65,6 +69,7 @@ export function ListControls({
           style={styles.filterButton}
         />
       </Row>
+      {filterCount === 0 && <BrightMoonNotice onChangeFilters={onChangeFilters} />}
       {filterCount > 0 && list && list.targets.length > 0 && (
         <Notice
           icon="funnel-outline"

@@ -1,11 +1,9 @@
 import type { Night } from "@/astronomy/night";
 import type { Interval } from "@/models/interval";
+import { isMoonBright } from "@/planning/brightMoon";
 import type { NightOutlook } from "@/planning/nightOutlook";
 import type { ColorName } from "@/theme/palettes";
-import { intersectIntervals, sumDurationHours } from "@/utils/intervals";
-
-/** Illuminated fraction times the share of the clear time with the Moon up. */
-const BRIGHT_MOON_THRESHOLD = 0.6;
+import { sumDurationHours } from "@/utils/intervals";
 
 export interface NightHeadline {
   verdict: string;
@@ -32,12 +30,15 @@ export function createNightHeadline(
   range: Interval,
   outlook: NightOutlook,
 ): NightHeadline {
-  const suffix = range.startMs === night.window?.startMs ? "" : " left";
-  if (outlook.rating === "unknown") {
+  const darkHours = sumDurationHours([range]);
+  const isInProgress = range.startMs !== night.window?.startMs;
+  const isEnding = isInProgress && darkHours < 1;
+  const suffix = isInProgress ? " left" : "";
+  if (isEnding || outlook.rating === "unknown") {
     return {
-      verdict: "Imaging window",
+      verdict: isEnding ? "Dawn is near" : "Imaging window",
       color: "accent",
-      headline: formatDuration(sumDurationHours([range]), "dark") + suffix,
+      headline: formatDuration(darkHours, "dark") + suffix,
     };
   }
   if (outlook.rating === "cloudy") {
@@ -45,18 +46,13 @@ export function createNightHeadline(
   }
 
   const headline = formatDuration(outlook.clearHours, "clear dark") + suffix;
-  const cloudyHours = sumDurationHours([range]) - outlook.clearHours - outlook.unknownHours;
+  const cloudyHours = darkHours - outlook.clearHours - outlook.unknownHours;
   if (outlook.rating === "mixed" && outlook.unknownHours > cloudyHours) {
     return { verdict: "Partial forecast", color: "accent", headline: `At least ${headline}` };
   }
   if (outlook.rating === "mixed") return { verdict: "Partly clear", color: "caution", headline };
 
-  const moonlitHours = sumDurationHours(
-    intersectIntervals(outlook.clearIntervals, night.moonUpIntervals),
-  );
-  const isMoonBright =
-    (night.moonIlluminatedFraction * moonlitHours) / outlook.clearHours > BRIGHT_MOON_THRESHOLD;
-  return isMoonBright
+  return isMoonBright(night, outlook.clearIntervals)
     ? { verdict: "Clear, moonlit", color: "caution", headline }
     : { verdict: "Good night", color: "good", headline };
 }

@@ -1,9 +1,18 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
+import { z } from "zod";
 
+import { useAsyncAction } from "@/components/useAsyncAction";
 import { NO_ADVANCED_FILTERS, NO_FILTERS, type TargetFilters } from "@/planning/targetFilters";
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useRigs } from "@/state/RigsContext";
+import { useStoredRecord } from "@/state/useStoredRecord";
+import type { StoredRecord } from "@/storage/storedRecord";
+
+/** Only this filter persists: the rig is the same every night, whereas the others are a night's choice. */
+const RIG_FILTER_RECORD: StoredRecord<boolean> = {
+  key: "mustFitRig",
+  schema: z.boolean().catch(false),
+};
 
 export interface FilterControls {
   filters: TargetFilters;
@@ -15,26 +24,22 @@ export function useTargetFilters(): FilterControls {
   const { isSubscriber } = useEntitlement();
   const hasRig = useRigs().activeRig !== undefined;
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
+  const [mustFitRig = false, storeRigFilter] = useStoredRecord(RIG_FILTER_RECORD);
+  const [saveRigFilter] = useAsyncAction(storeRigFilter);
 
-  // "Fits my rig" opens the rig form when there is no rig. Returning without one cancels the filter.
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasRig)
-        setChosenFilters((current) =>
-          current.mustFitRig ? { ...current, mustFitRig: false } : current,
-        );
-    }, [hasRig]),
-  );
-
-  return useMemo(
+  const filters = useMemo(
     () => ({
-      filters: {
-        ...chosenFilters,
-        ...(isSubscriber ? {} : NO_ADVANCED_FILTERS),
-        mustFitRig: chosenFilters.mustFitRig && hasRig,
-      },
-      onChangeFilters: (changes) => setChosenFilters({ ...chosenFilters, ...changes }),
+      ...chosenFilters,
+      ...(isSubscriber ? {} : NO_ADVANCED_FILTERS),
+      mustFitRig: mustFitRig && hasRig,
     }),
-    [chosenFilters, hasRig, isSubscriber],
+    [chosenFilters, hasRig, isSubscriber, mustFitRig],
   );
+
+  function changeFilters(changes: Partial<TargetFilters>): void {
+    setChosenFilters({ ...chosenFilters, ...changes });
+    if (changes.mustFitRig !== undefined) void saveRigFilter(changes.mustFitRig);
+  }
+
+  return { filters, onChangeFilters: changeFilters };
 }

@@ -31,3 +31,13 @@ test.each([
 
   expect(verdict).toBe(expectedVerdict);
 });
+
+test("announces dawn in the last hour of the window", () => {
+  const night = computeNight(createSite(), NEW_MOON_DATE);
+  const range = { startMs: night.window.endMs - MS_PER_HOUR / 4, endMs: night.window.endMs };
+
+  expect(createNightHeadline(night, range, computeNightOutlook(range, []))).toMatchObject({
+    verdict: "Dawn is near",
+    headline: "15 dark minutes left",
+  });
+});
