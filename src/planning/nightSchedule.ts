@@ -32,6 +32,8 @@ export interface ScheduleConditions extends ScheduleLimits {
   nowMs: number;
 }
 
+const LEADING_TARGET_COUNT = 3;
+
 /** In the order in which they apply. */
 const SCHEDULE_CONSTRAINTS = ["darkness", "horizon", "clock", "cloud", "limits"] as const;
 
@@ -90,10 +92,10 @@ function applyConstraints(
   return { darkness, horizon, clock, cloud, limits };
 }
 
-/** Returns the usable, clear time of `target` that is still to come and within the user's limits. */
-function findAvailableIntervals(
+/** Returns the clear, dark time to come within the user's limits, and usable for `target` if given. */
+export function findAvailableIntervals(
   conditions: ScheduleConditions,
-  target: EquatorialPosition,
+  target?: EquatorialPosition,
 ): Interval[] {
   return applyConstraints(conditions, target).limits;
 }
@@ -127,6 +129,31 @@ function createCandidate(
     dsoId: target.dsoId,
     slotValues: computeSlotValues(computeTargetPath(target, night), intervals, getSlotRange(night)),
   };
+}
+
+/**
+ * Keeps the first few of `rankedTargets`, and each later one that can have a block in time that
+ * those before it leave empty. The scheduler weighs only altitude, so any other target could
+ * displace a better one just by passing higher.
+ */
+export function selectLeadingTargets<Target extends EquatorialPosition>(
+  rankedTargets: readonly Target[],
+  conditions: ScheduleConditions,
+): Promise<Target[]> {
+  let emptyIntervals = findAvailableIntervals(conditions);
+  let selectedCount = 0;
+  return runInChunks(rankedTargets, (batch) => {
+    const selectedTargets: Target[] = [];
+    for (const target of batch) {
+      const intervals = findAvailableIntervals(conditions, target);
+      const fillsGap = intersectIntervals(intervals, emptyIntervals).some(canHoldBlock);
+      if (selectedCount >= LEADING_TARGET_COUNT && !fillsGap) continue;
+      selectedTargets.push(target);
+      selectedCount++;
+      emptyIntervals = subtractIntervals(emptyIntervals, intervals);
+    }
+    return selectedTargets;
+  });
 }
 
 /** Chooses the best schedule among any number of `targets` without blocking a frame. */

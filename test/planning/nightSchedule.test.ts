@@ -12,6 +12,7 @@ import {
   isBlockOutdated,
   moveTargetChange,
   reviseBlocks,
+  selectLeadingTargets,
   type ScheduleConditions,
   type ScheduleTarget,
 } from "@/planning/nightSchedule";
@@ -273,5 +274,21 @@ describe("moveTargetChange", () => {
   test("rejects time that has elapsed", () => {
     const conditions = { ...CONDITIONS, nowMs: parseNightTime("03:30") };
     expect(moveTargetChange(createAdjacentBlocks("04:00"), 1, -MS_PER_HOUR, conditions)).toBeNull();
+  });
+});
+
+describe("selectLeadingTargets", () => {
+  test("drops a fourth target when the first three cover the night", async () => {
+    const targets = await selectLeadingTargets([M31, M16, M42, NGC7000], CONDITIONS);
+
+    expect(targets).toEqual([M31, M16, M42]);
+  });
+
+  test("keeps a fourth target that fills time after the first three have set", async () => {
+    const eveningTargets = ["a", "b", "c"].map((dsoId) => ({ ...M16, dsoId }));
+
+    const targets = await selectLeadingTargets([...eveningTargets, M31, M42], CONDITIONS);
+
+    expect(targets).toEqual([...eveningTargets, M31]);
   });
 });

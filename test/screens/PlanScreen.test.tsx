@@ -4,6 +4,7 @@ import { listProjects } from "@/storage/projectRepository";
 import { listSchedules } from "@/storage/scheduleRepository";
 
 import type { Scenario } from "../../dev/scenario";
+import { loadCatalog } from "../support/loadCatalog";
 import {
   createBlock,
   createFavourites,
@@ -64,6 +65,15 @@ describe("a new schedule", () => {
     await pressButton("Schedule tonight");
     const [{ blocks }] = await listSchedules(userDatabase);
     expect(blocks.map(({ dsoId }) => dsoId)).not.toContain("M 31");
+  });
+
+  test("uses no galaxy or dust cloud from the top targets under a full Moon", async () => {
+    const { userDatabase } = await openPlan({ now: "2027-10-15T17:00:00-06:00" });
+    await pressButton("Schedule tonight");
+    const [{ blocks }] = await listSchedules(userDatabase);
+    const objects = await loadCatalog();
+    const types = blocks.map(({ dsoId }) => objects.find(({ id }) => id === dsoId).type);
+    expect(types.join()).not.toMatch(/galaxy|reflection|dark/);
   });
 
   test("names an open project that it leaves out", async () => {

@@ -5,7 +5,11 @@ import { Button } from "@/components/Button";
 import { LeadCard } from "@/components/LeadCard";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import { formatOmittedProjects, formatScheduleSummary } from "@/formats/scheduleText";
-import { createBlocks, type ScheduleConditions } from "@/planning/nightSchedule";
+import {
+  createBlocks,
+  selectLeadingTargets,
+  type ScheduleConditions,
+} from "@/planning/nightSchedule";
 import { useActiveSite, useNight } from "@/state/NightContext";
 import { useRigs } from "@/state/RigsContext";
 import { useSchedules } from "@/state/SchedulesContext";
@@ -18,8 +22,6 @@ import { ScheduleTimeline } from "./ScheduleTimeline";
 import { NO_LIMITS } from "./useScheduleConditions";
 import { useTargetSources } from "./useTargetSources";
 
-/** The scheduler weighs only altitude, so it is offered no more than the best few by score. */
-const TOP_TARGET_COUNT = 12;
 const OWN_TARGETS_TEXT = "The highest of your favourites and open projects.";
 
 /** Previews the best schedule for a night that has none, and stores it in one tap. */
@@ -38,7 +40,7 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
     const usesOwnTargets = ownTargets.length > 0;
     const targets = usesOwnTargets
       ? ownTargets
-      : (await listTopTargets()).slice(0, TOP_TARGET_COUNT);
+      : await selectLeadingTargets(await listTopTargets(), conditions);
     const proposedBlocks = createPlannedBlocks(await createBlocks(targets, conditions), targets);
     const omittedProjectObjects = ownTargets
       .map(({ dso }) => dso)

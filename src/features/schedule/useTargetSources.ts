@@ -2,7 +2,12 @@ import { useMemo } from "react";
 
 import { filterObjectsByTier } from "@/catalog/tiers";
 import type { Dso } from "@/models/dso";
-import { findBlockingConstraint, type ScheduleConditions } from "@/planning/nightSchedule";
+import { isMoonBright, toleratesMoonlight } from "@/planning/brightMoon";
+import {
+  findAvailableIntervals,
+  findBlockingConstraint,
+  type ScheduleConditions,
+} from "@/planning/nightSchedule";
 import { computeFieldOfView } from "@/planning/optics";
 import { rankTargetsInChunks } from "@/planning/ranking";
 import { fitsFieldOfView } from "@/planning/rigFit";
@@ -25,8 +30,17 @@ interface TargetSources {
   createTarget(dso: Dso): PlannedTarget;
   /** The open projects and favourites that can have a block. */
   listOwnTargets(): Promise<PlannedTarget[]>;
-  /** The featured objects that can have a block, best first; those that fit the rig if any does. */
+  /** The featured objects that can have a block, best first, filtered for the rig and the Moon. */
   listTopTargets(): Promise<PlannedTarget[]>;
+}
+
+/** Returns the preferred `targets`, or all of them if none is preferred. */
+function preferTargets(
+  targets: PlannedTarget[],
+  isPreferred: (dso: Dso) => boolean,
+): PlannedTarget[] {
+  const preferredTargets = targets.filter(({ dso }) => isPreferred(dso));
+  return preferredTargets.length > 0 ? preferredTargets : targets;
 }
 
 export function useTargetSources(conditions: ScheduleConditions): TargetSources {
@@ -71,10 +85,13 @@ export function useTargetSources(conditions: ScheduleConditions): TargetSources 
           startMs,
         });
         const targets = await listSchedulableTargets(listObjectsInTier(scores));
-        const fittingTargets = targets.filter(
-          ({ dso }) => activeRig && fitsFieldOfView(dso, computeFieldOfView(activeRig)),
-        );
-        return fittingTargets.length > 0 ? fittingTargets : targets;
+        const fieldOfView = activeRig && computeFieldOfView(activeRig);
+        const fittingTargets = fieldOfView
+          ? preferTargets(targets, (dso) => fitsFieldOfView(dso, fieldOfView))
+          : targets;
+        return isMoonBright(night, findAvailableIntervals(conditions))
+          ? preferTargets(fittingTargets, toleratesMoonlight)
+          : fittingTargets;
       },
     };
   }, [
