@@ -14,5 +14,5 @@ test("a drag across the altitude chart reads off the altitude and time", async (
     { x: x + width * 0.75, y: y + height / 2 },
   );
 
-  await expect(chart).toContainText(/Altitude 5\d° W at 04:\d\d/);
+  await expect(chart).toContainText(/Altitude (49|50)° W at 04:1\d/);
 });
