@@ -36,8 +36,18 @@ describe("Show in sky", () => {
     expect(screen.getByLabelText(/^Altitude: 89°/)).toBeOnTheScreen();
   });
 
-  it("returns from a scrubbed time to the clock when tonight is selected", async () => {
+  it("moves from daylight to the object's peak tonight", async () => {
     await renderApp({ now: AFTERNOON });
+    await selectSearchResult("m31", /Andromeda Galaxy/);
+    await pressButton("Details");
+
+    await pressButton("Show in sky");
+
+    expect(await screen.findByLabelText(/^Altitude: 89°/)).toBeOnTheScreen();
+  });
+
+  it("returns from a scrubbed time to the clock after dusk", async () => {
+    await renderApp({ now: "2027-10-07T21:00:00-06:00" });
     await openTab("Sky");
     await pressButton("Forward one hour");
     await selectSearchResult("m31", /Andromeda Galaxy/);

@@ -21,7 +21,7 @@ function findBestTimeMs(dso: Dso, night: Night): number {
 
 /**
  * Returns the time that the sky shows. A `requestedDso` moves it to the selected night: to the clock
- * for tonight, otherwise to the object's highest point in the dark.
+ * after dusk tonight, otherwise to the object's highest point in the dark.
  */
 export function useSkyTime(requestedDso: Dso | undefined): SkyTime {
   const nowMs = useNowMs();
@@ -30,7 +30,8 @@ export function useSkyTime(requestedDso: Dso | undefined): SkyTime {
 
   // Set during rendering, so that the flight to the object starts from the new sky.
   if (requestedDso) {
-    const requestedTimeMs = isTonight ? null : findBestTimeMs(requestedDso, night);
+    const isAfterDusk = isTonight && nowMs >= (night.civilDuskMs ?? night.startMs);
+    const requestedTimeMs = isAfterDusk ? null : findBestTimeMs(requestedDso, night);
     if (requestedTimeMs !== pickedTimeMs) pickTime(requestedTimeMs);
   }
 
