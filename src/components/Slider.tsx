@@ -46,7 +46,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait to this role, but not to `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText ?? String(Math.round(value))}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

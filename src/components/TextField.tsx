@@ -45,7 +45,7 @@ function InputBox({
 
   return (
     <Row gap="sm" style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-      {leading}
+      {leading && <Column style={styles.leading}>{leading}</Column>}
       <TextInput
         ref={inputRef}
         autoCorrect={false}
@@ -151,7 +151,6 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 
 const useStyles = createStylesHook((palette) => ({
   box: {
-    paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: palette.controlBorder,
@@ -164,6 +163,7 @@ const useStyles = createStylesHook((palette) => ({
     minWidth: 0,
     minHeight: 46,
     padding: 0,
+    paddingLeft: SPACING.md,
     // The box's border shows the focus.
     outlineWidth: 0,
     outlineStyle: "solid",
@@ -171,6 +171,7 @@ const useStyles = createStylesHook((palette) => ({
     fontSize: TEXT_STYLES.body.fontSize,
     color: palette.title,
   },
+  leading: { marginLeft: SPACING.md, marginRight: -SPACING.md },
   error: { flex: 1 },
   unit: { marginRight: SPACING.md },
 }));

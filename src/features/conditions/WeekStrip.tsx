@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { computeNight } from "@/astronomy/night";
 import { AppText } from "@/components/AppText";
@@ -13,7 +14,7 @@ import { useForecast } from "@/state/ForecastContext";
 import { useActiveSite, useNight } from "@/state/NightContext";
 import { useNowMs } from "@/state/useClock";
 import { useWeekForecast } from "@/state/useWeekForecast";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { GUTTER, RADIUS, SPACING, TOUCH_TARGET } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 import { addDays } from "@/utils/civilDate";
 
@@ -22,8 +23,7 @@ import { describeClearHours } from "./outlookText";
 
 /** Seven cells share the narrowest phone's width, so their text cannot grow as far as the rest. */
 const MAX_CELL_FONT_SCALE = 1.15;
-/** Extends each cell's touch area across the gaps. */
-const CELL_HIT_SLOP = SPACING.xs;
+const MIN_STRIP_WIDTH = FORECAST_NIGHT_COUNT * (TOUCH_TARGET + SPACING.xs);
 
 function NightCell({ date }: { date: string }): ReactNode {
   const styles = useStyles();
@@ -44,7 +44,6 @@ function NightCell({ date }: { date: string }): ReactNode {
       aria-label={`${formatDate(date)}: ${spokenText}`}
       aria-selected={isSelected}
       hasHaptic
-      hitSlop={CELL_HIT_SLOP}
       onPress={() => selectDate(date)}
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
@@ -71,6 +70,8 @@ function NightCell({ date }: { date: string }): ReactNode {
 
 /** The clear dark hours of each coming night. Pressing one selects it for the whole app. */
 export function WeekStrip(): ReactNode {
+  const styles = useStyles();
+  const isFullBleed = useWindowDimensions().width - 2 * GUTTER < MIN_STRIP_WIDTH;
   const { tonightDate } = useNight();
   useWeekForecast();
 
@@ -78,7 +79,7 @@ export function WeekStrip(): ReactNode {
     addDays(tonightDate, index),
   );
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={isFullBleed && styles.fullBleedStrip}>
       {dates.map((date) => (
         <NightCell key={date} date={date} />
       ))}
@@ -89,7 +90,6 @@ export function WeekStrip(): ReactNode {
 const useStyles = createStylesHook((palette) => ({
   cell: {
     flex: 1,
-    minWidth: 0,
     alignItems: "center",
     gap: 3,
     paddingVertical: 7,
@@ -98,5 +98,7 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  // On a narrow phone, seven touch targets need the gutters too.
+  fullBleedStrip: { gap: 1, marginHorizontal: 3 - GUTTER },
   selectedCell: { borderColor: palette.accent, backgroundColor: palette.accentFill },
 }));
