@@ -7,7 +7,6 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { coordinateFormSchema, createCoordinateFormInput } from "@/formats/coordinateForm";
-import { formatTimeZone } from "@/formats/time";
 import type { GeographicPosition } from "@/models/coordinates";
 import { useDatabases } from "@/state/DatabasesContext";
 import { useAsyncResult } from "@/state/useAsyncResult";
@@ -15,7 +14,7 @@ import { useNowMs } from "@/state/useClock";
 import { findNearestPlace } from "@/storage/placeRepository";
 
 import { CoordinateField } from "./CoordinateField";
-import { formatPlaceRegion } from "./placeText";
+import { formatPlaceRegion, describeTimeZone } from "./placeText";
 
 const AXES = ["lat", "lon"] as const;
 
@@ -78,5 +77,5 @@ function NearestPlaceText({ lat, lon }: GeographicPosition): string {
   if (error) return "The nearest town could not be looked up.";
   if (place === undefined) return "Finding the nearest town…";
   if (place) return `Near ${place.name}, ${formatPlaceRegion(place)}`;
-  return `Remote, on ${formatTimeZone(lookUpTimeZone(lat, lon), nowMs)}`;
+  return `Remote, on ${describeTimeZone(lookUpTimeZone(lat, lon), nowMs)}`;
 }
