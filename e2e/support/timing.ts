@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 /** Lets background work from the previous step end before the next is timed. */
 const SETTLE_MS = 600;
@@ -34,4 +34,17 @@ export async function reportResponseTime(
   }, expectedText);
   await performAction();
   console.log(`${stepName}: ${await measurement.evaluate(({ durationMs }) => durationMs)} ms`);
+}
+
+/** Returns the time from a click on `button` until a GL frame is drawn. Needs `installCounters`. */
+export function measureFirstFrameMs(button: Locator) {
+  return button.evaluate(async (element) => {
+    const { frameCount } = globalThis.glCounters;
+    const startMs = performance.now();
+    element.click();
+    while (globalThis.glCounters.frameCount === frameCount) {
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    return Math.round(performance.now() - startMs);
+  });
 }

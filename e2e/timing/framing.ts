@@ -2,26 +2,14 @@ import { test } from "../support/fixtures";
 import { getCanvasCenter, launchWithRigs, openFraming, selectRig } from "../support/framing";
 import { openObject } from "../support/navigation";
 import { reportDragTiming, waitUntilIdle } from "../support/sky";
-
-/** Returns the time from a click on `button` until the sky has drawn its first frame. */
-function measureOpeningMs(button) {
-  return button.evaluate(async (element) => {
-    const { frameCount } = globalThis.glCounters;
-    const startMs = performance.now();
-    element.click();
-    while (globalThis.glCounters.frameCount === frameCount) {
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-    return Math.round(performance.now() - startMs);
-  });
-}
+import { measureFirstFrameMs } from "../support/timing";
 
 test("time from Frame to the first drawn frame", async ({ app, page }) => {
   await launchWithRigs(app, { billing: "active" });
   for (const title of ["Andromeda Galaxy", "North America Nebula", "NGC 5005"]) {
     await openObject(app, title);
     await page.waitForTimeout(1000);
-    console.log(`Open ${title}: ${await measureOpeningMs(app.getButton("Frame"))} ms`);
+    console.log(`Open ${title}: ${await measureFirstFrameMs(app.getButton("Frame"))} ms`);
     await waitUntilIdle(page);
     await app.pressButton("Back");
     await app.pressButton("Back");

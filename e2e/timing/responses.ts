@@ -3,7 +3,8 @@ import { createCrowdedPlanRows } from "../../test/support/planScenarios";
 import { createSite } from "../../test/support/sites";
 import { test } from "../support/fixtures";
 import { waitForTargets } from "../support/navigation";
-import { reportResponseTime } from "../support/timing";
+import { installCounters, waitUntilIdle } from "../support/sky";
+import { measureFirstFrameMs, reportResponseTime } from "../support/timing";
 
 const SEARCH_LABEL = "Name or catalogue number";
 const SITES = [
@@ -31,6 +32,7 @@ for (const scale of [0.1, 1]) {
       reportResponseTime(page, `Open ${name}`, () => app.openTab(name), expectedText);
 
     const dsoIds = (await loadCatalog()).map(({ id }) => id);
+    await page.addInitScript(installCounters);
     await app.launch({
       rows: { sites: SITES, ...createCrowdedPlanRows(dsoIds, scale) },
       states: { billing: "active" },
@@ -55,6 +57,10 @@ for (const scale of [0.1, 1]) {
     await reportSearch("Search by name", "horse", /Horsehead/);
     await reportSearch("Search by number", "ngc 45", /NGC 4565/);
     await reportPress("Open Object detail", /NGC 4565/, /Transit/);
+    await reportPress("Open Planner", "Plan year", /Next best nights/);
+    await app.pressButton("Back");
+    await reportPress("Open Planner again", "Plan year", /Next best nights/);
+    await app.pressButton("Back");
     await app.pressButton("Back");
 
     await reportTab("Conditions", /Clear window/);
@@ -69,8 +75,14 @@ for (const scale of [0.1, 1]) {
     await app.pressButton(/^Sites/);
     await reportPress("Switch site", /^Sydney/, /Sculptor Galaxy\s*NGC 253/);
 
-    await app.openTab("Sky");
+    console.log(`Open Sky: ${await measureFirstFrameMs(page.getByLabel("Sky tab"))} ms`);
+    await waitUntilIdle(page);
     await app.pressButton(/^Search/);
     await reportSearch("Search the sky", "betel", /Betelgeuse/);
+    await app.pressButton("Close");
+    await waitUntilIdle(page);
+    console.log(
+      `Open Universe view: ${await measureFirstFrameMs(app.getButton("Open Universe view"))} ms`,
+    );
   });
 }
