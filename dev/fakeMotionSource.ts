@@ -43,7 +43,7 @@ export function createFakeMotionSource(): FakeMotionSource {
   let disturbanceDeg = 0;
   let subscriberCount = 0;
 
-  function subscribe(listener: (sample: MotionSample) => void): () => void {
+  function addSampleListener(listener: (sample: MotionSample) => void): () => void {
     let direction = targetDirection;
     let timestampMs = Date.now();
 
@@ -81,7 +81,7 @@ export function createFakeMotionSource(): FakeMotionSource {
   return {
     isAvailable: async () => state !== "unavailable",
     requestPermission: async () => (state === "denied" || state === "blocked" ? state : "granted"),
-    subscribe,
+    subscribe: addSampleListener,
     getState: () => state,
     setState(nextState) {
       state = nextState;

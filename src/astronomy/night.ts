@@ -18,13 +18,14 @@ import {
 } from "./ephemeris";
 import { computeElevationDeg, convertVectorToEquatorial, DEGREES_PER_HOUR } from "./frames";
 import { computeMoonState, type MoonState } from "./moon";
+import { BODY_RADII_KM } from "./solarSystem";
 import { createTwilightBands, TWILIGHT_ALTITUDES_DEG, type TwilightBand } from "./twilight";
 import { computeLength } from "./vector";
 
 const HORIZON_REFRACTION_DEG = 34 / 60;
 const BODY_RADII_AU: Record<EphemerisBody, number> = {
-  sun: 695_700 / KM_PER_AU,
-  moon: 1737.4 / KM_PER_AU,
+  sun: BODY_RADII_KM.Sun / KM_PER_AU,
+  moon: BODY_RADII_KM.Moon / KM_PER_AU,
 };
 const MS_PER_SOLAR_DEGREE = MS_PER_DAY / 360;
 const MAX_SUN_DECLINATION_DEG_PER_DAY = 0.41;

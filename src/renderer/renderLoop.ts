@@ -83,13 +83,13 @@ export function createRenderLoop(
       try {
         if (settings) drawFrame(settings, frameTimeMs);
       } catch (error) {
-        pause();
+        pauseLoop();
         onError(error);
       }
     });
   }
 
-  function pause(): void {
+  function pauseLoop(): void {
     if (frameRequestId !== null) cancelAnimationFrame(frameRequestId);
     frameRequestId = null;
     settings = null;
@@ -102,9 +102,9 @@ export function createRenderLoop(
       frameCountSinceResume = 0;
       scheduleFrame();
     },
-    pause,
+    pause: pauseLoop,
     dispose() {
-      pause();
+      pauseLoop();
       scene.setHost(null);
       disposeResources(scene.root);
       renderer?.dispose();
