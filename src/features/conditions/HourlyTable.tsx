@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View, type TextStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -66,6 +66,14 @@ function CellText({ text, variant = "detail", color, style }: CellTextProps): Re
   );
 }
 
+function TimeCell({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const { is24HourClock } = useSettings().settings;
+  return (
+    <Row style={[styles.timeCell, !is24HourClock && styles.twelveHourTimeCell]}>{children}</Row>
+  );
+}
+
 function CloudCell({ cloudPct }: { cloudPct: number | null }): ReactNode {
   const styles = useStyles();
   // Red text keeps 4.5:1 contrast only on a darker fill.
@@ -95,7 +103,7 @@ function HourRow({ slot: { startMs, endMs, hour } }: { slot: HourSlot }): ReactN
       aria-label={`${timeText}: ${describeHour(hour, units)}`}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
-      <Row style={styles.timeCell}>
+      <TimeCell>
         <View style={[styles.marker, isClear && styles.clearMarker]} />
         <CellText
           text={timeText}
@@ -103,7 +111,7 @@ function HourRow({ slot: { startMs, endMs, hour } }: { slot: HourSlot }): ReactN
           variant={isClear ? "detailStrong" : "detail"}
           color={isClear ? "value" : "secondary"}
         />
-      </Row>
+      </TimeCell>
       {CLOUD_FIELDS.map((field) => (
         <CloudCell key={field} cloudPct={hour?.[field] ?? null} />
       ))}
@@ -128,7 +136,7 @@ export function HourlyTable(): ReactNode {
     <Card style={styles.card}>
       <Column>
         <Row aria-hidden style={styles.row}>
-          <View style={styles.timeCell} />
+          <TimeCell />
           {HEADINGS.map((heading) => (
             <View key={heading} style={styles.cell}>
               <CellText text={heading} variant="caption" />
@@ -165,7 +173,8 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: "transparent",
   },
   currentRow: { borderColor: palette.accentBorder, backgroundColor: palette.leadCard },
-  timeCell: { width: 68, gap: 5 },
+  timeCell: { width: 54, gap: 5 },
+  twelveHourTimeCell: { width: 68 },
   cell: { flex: 1, minHeight: 27, alignItems: "center", justifyContent: "center", borderRadius: 6 },
   timeText: { flex: 1 },
   // Wider than a cell on the narrowest phone, so that "Cloud" and "100%" are not truncated there.

@@ -72,6 +72,7 @@ export function TransparencyCard(): ReactNode {
   const palette = usePalette();
   const { range, slots } = useHourSlots();
   const groups = groupSlotsByLevel(slots);
+  const hasBars = groups.some(({ segmentCount }) => segmentCount > 0);
 
   function renderBars(getX: GetX): ReactNode {
     return groups.flatMap((group) =>
@@ -92,12 +93,14 @@ export function TransparencyCard(): ReactNode {
 
   return (
     <Card>
-      <NightChart
-        label="Estimated transparency by hour, as listed below"
-        range={range}
-        height={CHART_HEIGHT}
-        renderMarks={renderBars}
-      />
+      {hasBars && (
+        <NightChart
+          label="Estimated transparency by hour, as listed below"
+          range={range}
+          height={CHART_HEIGHT}
+          renderMarks={renderBars}
+        />
+      )}
       <Column gap="xs">
         {groups.map((group) => (
           <LevelRow key={group.transparency} {...group} />

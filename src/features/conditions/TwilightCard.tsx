@@ -92,6 +92,10 @@ function BoundaryRow({ stage, title, dusk, dawn }: StageBoundary): ReactNode {
 /** The Sun's path through the twilight stages, then each stage's time in the colour of its band. */
 export function TwilightCard(): ReactNode {
   const { night } = useNight();
+  const boundaries = listStageBoundaries(night);
+  const hasCrossing = boundaries.some(
+    ({ dusk, dawn }) => dusk.timeMs !== null || dawn.timeMs !== null,
+  );
   return (
     <Card>
       <Column accessible>
@@ -99,17 +103,19 @@ export function TwilightCard(): ReactNode {
         <AppText variant="detail">{describeSun(night)}</AppText>
       </Column>
       <SunCurve />
-      <Column gap="xs">
-        <Row aria-hidden justify="space-between" style={styles.headings}>
-          <AppText variant="caption">Dusk</AppText>
-          <AppText variant="caption">Dawn</AppText>
-        </Row>
-        <Column style={styles.table}>
-          {listStageBoundaries(night).map((boundary) => (
-            <BoundaryRow key={boundary.stage} {...boundary} />
-          ))}
+      {hasCrossing && (
+        <Column gap="xs">
+          <Row aria-hidden justify="space-between" style={styles.headings}>
+            <AppText variant="caption">Dusk</AppText>
+            <AppText variant="caption">Dawn</AppText>
+          </Row>
+          <Column style={styles.table}>
+            {boundaries.map((boundary) => (
+              <BoundaryRow key={boundary.stage} {...boundary} />
+            ))}
+          </Column>
         </Column>
-      </Column>
+      )}
     </Card>
   );
 }
