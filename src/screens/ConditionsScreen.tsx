@@ -37,7 +37,7 @@ export function ConditionsScreen(): ReactNode {
       </Section>
       <SubscriberGate
         label="Verdicts and transparency"
-        description="Broadband or narrowband, and how clean the air is by the hour"
+        description="Which filters to use, and haze by the hour"
       >
         <Section title="Verdicts">
           <NightVerdictsCard />

@@ -33,7 +33,7 @@ const INTRODUCTIONS = {
   },
   Location: {
     title: "Add a site",
-    message: "Each site keeps its own sky brightness, horizon and forecast.",
+    message: "Each site keeps its own sky brightness, horizon\u00a0and\u00a0forecast.",
   },
 };
 

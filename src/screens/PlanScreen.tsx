@@ -48,7 +48,7 @@ export function PlanScreen({ navigation }: TabScreenProps<"Plan">): ReactNode {
         <ListRow
           icon="flag-outline"
           title="Start a project"
-          detail={projects.length > 0 ? undefined : "Set a goal in hours and log each night"}
+          detail={projects.length > 0 ? undefined : "Set a goal and log your hours"}
           onPress={() => setSheet({ kind: "projectPicker" })}
         />
       ),
@@ -60,7 +60,7 @@ export function PlanScreen({ navigation }: TabScreenProps<"Plan">): ReactNode {
         <ListRow
           icon="scan-outline"
           title="No saved frames yet"
-          detail="Open a target, tap Frame, then Save"
+          detail="Frame a target, then tap Save"
           onPress={() => navigation.navigate("Tonight")}
         />
       ),
@@ -72,7 +72,7 @@ export function PlanScreen({ navigation }: TabScreenProps<"Plan">): ReactNode {
         <ListRow
           icon="heart-outline"
           title="No favourites yet"
-          detail="Tap the heart on a target to keep it here"
+          detail="Tap the heart on any target"
           onPress={() => navigation.navigate("Tonight")}
         />
       ),

@@ -21,7 +21,7 @@ export function BackupSection(): ReactNode {
         <ListRow
           icon="download-outline"
           title="Restore a backup"
-          detail="Shows what the file holds first"
+          detail="See what the file holds before you restore it"
           onPress={pickBackup}
         />
       </RowGroup>

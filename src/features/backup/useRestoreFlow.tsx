@@ -36,7 +36,7 @@ export function useRestoreFlow(): RestoreFlow {
   const restoreSheet =
     result instanceof BackupError ? (
       <Sheet
-        title="Cannot restore this file"
+        title="Backup not restored"
         onClose={closeSheet}
         footer={<Button label="Choose another file" onPress={pickBackup} />}
       >

@@ -33,8 +33,8 @@ export function HorizonTools({ altitudesDeg, onChange }: HorizonToolsProps): Rea
   return (
     <>
       <AppText variant="detail">
-        Draw your trees and roofs with a finger. Targets count only above them and above{" "}
-        {MIN_USABLE_ALT_DEG}°.
+        Draw your trees and roofs with a finger. A target is usable once it clears them and is at
+        least {MIN_USABLE_ALT_DEG}° high.
       </AppText>
       <Button
         label="Trace my horizon"

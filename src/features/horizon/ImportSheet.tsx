@@ -31,7 +31,7 @@ export function ImportSheet({
   if ("errorMessage" in horizonImport) {
     return (
       <Sheet
-        title="Cannot import this file"
+        title="File not imported"
         onClose={onClose}
         footer={<Button label="Choose another file" onPress={onPickFile} />}
       >

@@ -12,14 +12,17 @@ import { searchPlaces } from "@/storage/placeRepository";
 
 import { formatPlaceRegion } from "./placeText";
 
+/** No-break spaces keep the example on one line. */
+const COORDINATES_HINT = "Coordinates work too: 40.02\u00a0N\u00a0105.27\u00a0W";
+
 const NO_MATCH_TEXT = {
   title: "No place found",
-  message: "Try another spelling or a town nearby.\nCoordinates work too: 40.02 N 105.27 W",
+  message: `Try another spelling or a town nearby. ${COORDINATES_HINT}`,
 };
 
 const SEARCH_FAILURE_TEXT = {
   title: "Places did not load",
-  message: "Check that your phone has free space.\nCoordinates work too: 40.02 N 105.27 W",
+  message: `Check that your phone has free space. ${COORDINATES_HINT}`,
 };
 
 interface PlaceSearchSheetProps {

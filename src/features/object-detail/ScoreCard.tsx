@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { ForecastCredit } from "@/components/ForecastCredit";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Column, Row } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { formatFactorReadings, formatScoreSummary, hasCloudLoss } from "@/formats/scoreText";
 import type { Dso } from "@/models/dso";
 import type { ScoreFactors, TargetScore } from "@/models/targetScore";
@@ -25,6 +26,7 @@ const FACTORS: readonly { name: keyof ScoreFactors; label: string }[] = [
 /** Explains `score`: one sentence, then a bar and a reading for each factor. */
 export function ScoreCard({ dso, score }: { dso: Dso; score: TargetScore }): ReactNode {
   const { night, bortle, startMs } = useScoringConditions();
+  const isCompact = useIsCompact();
   const { formatTime } = useTimeFormat();
   const readings = formatFactorReadings(score, { dso, night, bortle, startMs, formatTime });
   return (
@@ -47,7 +49,9 @@ export function ScoreCard({ dso, score }: { dso: Dso; score: TargetScore }): Rea
         >
           <Row justify="space-between" canWrap style={styles.reading}>
             <AppText variant="detailStrong">{label}</AppText>
-            <AppText variant="caption">{readings[name]}</AppText>
+            <AppText variant="caption" style={isCompact && styles.fullWidth}>
+              {readings[name]}
+            </AppText>
           </Row>
           <ProgressBar fraction={score.factors[name]} />
         </Column>
@@ -57,4 +61,7 @@ export function ScoreCard({ dso, score }: { dso: Dso; score: TargetScore }): Rea
   );
 }
 
-const styles = StyleSheet.create({ reading: { columnGap: SPACING.sm } });
+const styles = StyleSheet.create({
+  reading: { columnGap: SPACING.sm },
+  fullWidth: { width: "100%" },
+});

@@ -14,7 +14,7 @@ export function PlannerProgress(): ReactNode {
     <EmptyState
       icon="calendar-outline"
       title="Planning your year"
-      message={`Following the Sun and the Moon over ${site.name}. Further targets open at once.`}
+      message={`Following the Sun and the Moon over ${site.name}. Only the first target takes this long.`}
     >
       <NightCounter />
     </EmptyState>

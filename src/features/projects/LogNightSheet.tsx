@@ -61,6 +61,7 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
   }
 
   const dateError = findDateError();
+  const hasUnitInFields = project.mosaicCols <= 3;
   const footer = isConfirmingDiscard ? (
     <Row gap="sm" align="stretch">
       <Button label="Discard changes" variant="destructive" isFlexible onPress={onClose} />
@@ -97,6 +98,7 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
           {dateError}
         </AppText>
       )}
+      {!hasUnitInFields && <AppText variant="detail">Hours imaged on each panel</AppText>}
       <PanelGrid
         grid={project}
         renderPanel={(index) => (
@@ -104,7 +106,7 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
             control={control}
             name={`panelHours.${index}`}
             label={isMosaic(project) ? `Panel ${index + 1}` : "Hours imaged"}
-            unit={project.mosaicCols > 3 ? undefined : "h"}
+            unit={hasUnitInFields ? "h" : undefined}
             placeholder="0"
             keyboardType="decimal-pad"
             selectTextOnFocus

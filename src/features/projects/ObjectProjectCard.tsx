@@ -41,7 +41,7 @@ export function ObjectProjectCard({ dso }: { dso: Dso }): ReactNode {
         <ListRow
           icon="flag-outline"
           title={projects.length > 0 ? "Start another project" : "Start a project"}
-          detail={projects.length > 0 ? undefined : "Set a goal in hours and log each night"}
+          detail={projects.length > 0 ? undefined : "Set a goal and log your hours"}
           onPress={() => setIsStarting(true)}
         />
       </RowGroup>

@@ -64,7 +64,12 @@ export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso:
           />
         )}
       </RowGroup>
-      <Button label="Delete project" variant="destructive" onPress={() => setOpenSheet("delete")} />
+      <Button
+        label="Delete project"
+        variant="destructive"
+        icon="trash-outline"
+        onPress={() => setOpenSheet("delete")}
+      />
       {openSheet === "goal" && (
         <GoalSheet
           title="Change goal"

@@ -25,7 +25,7 @@ export function OutdatedNotice({ editor, conditions }: OutdatedNoticeProps): Rea
       message={
         canUpdate
           ? "Part of this schedule is no longer clear or above your horizon."
-          : "These targets have no clear hour left above your horizon. The schedule is kept in case that changes."
+          : "Nothing scheduled has a clear hour left above your horizon. The schedule is kept in case that changes."
       }
       action={canUpdate ? { label: "Update", onPress: editor.updateBlocks } : undefined}
     />

@@ -100,5 +100,5 @@ function DetailsButton({ dsoId }: { dsoId: string }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.lg },
   close: { marginRight: -SPACING.md },
-  facts: { columnGap: SPACING.xl },
+  facts: { columnGap: SPACING.lg, rowGap: SPACING.xs },
 });

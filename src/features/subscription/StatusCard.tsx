@@ -4,6 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { formatDateWithYear } from "@/formats/time";
 import type { Entitlement } from "@/models/entitlement";
 import { SUBSCRIPTION_PLANS } from "@/services/billing";
@@ -17,6 +18,7 @@ import { PLAN_NAMES } from "./planNames";
 import { YearEmblem } from "./YearEmblem";
 
 const EMBLEM_WIDTH_FRACTION = 0.27;
+const MAX_COMPACT_EMBLEM_SIZE = 60;
 const MAX_EMBLEM_SIZE = 120;
 
 interface StatusText {
@@ -80,11 +82,12 @@ function useStatusText(): StatusText {
 export function StatusCard(): ReactNode {
   const { label, color, title, message } = useStatusText();
   const { width } = useWindowDimensions();
+  const maxEmblemSize = useIsCompact() ? MAX_COMPACT_EMBLEM_SIZE : MAX_EMBLEM_SIZE;
   return (
     <Card isLead>
       <Row gap="lg">
         <YearEmblem
-          size={Math.min(width * EMBLEM_WIDTH_FRACTION, MAX_EMBLEM_SIZE)}
+          size={Math.min(width * EMBLEM_WIDTH_FRACTION, maxEmblemSize)}
           isDimmed={color === "caution"}
         />
         <Column isFlexible gap="xs" aria-live="polite">
