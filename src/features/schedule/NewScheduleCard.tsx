@@ -53,9 +53,12 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
     useIsFocused() ? createProposal : null,
   );
   const { blocks = [], usesOwnTargets = hasOwnTargets } = proposal ?? {};
-  const [storeProposal, isSaving] = useAsyncAction(() =>
-    saveSchedule({ siteId: site.id, date: night.date, ...NO_LIMITS, blocks }),
-  );
+  const [storeProposal, isSaving] = useAsyncAction(async () => {
+    // A forecast can arrive just before the tap, and make the proposal on screen stale.
+    const currentBlocks = isPending ? (await createProposal()).blocks : blocks;
+    if (currentBlocks.length === 0) return;
+    await saveSchedule({ siteId: site.id, date: night.date, ...NO_LIMITS, blocks: currentBlocks });
+  });
 
   function describeSource(): string {
     if (proposal && proposal.omittedProjectObjects.length > 0)
@@ -94,7 +97,7 @@ export function NewScheduleCard({ conditions }: { conditions: ScheduleConditions
       <Button
         label={isTonight ? "Schedule tonight" : "Schedule this night"}
         icon="checkmark"
-        isBusy={isPending || isSaving}
+        isBusy={!proposal || isSaving}
         hasHaptic
         onPress={storeProposal}
       />
