@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { findNeighbors } from "@/catalog/neighbors";
 import { Column } from "@/components/Stack";
 import { formatPositionAngle } from "@/formats/coordinates";
 import { formatObjectSize, getObjectTitle } from "@/formats/objectText";
@@ -31,6 +32,16 @@ interface FramingStageProps {
 /** Reaches magnitude 11 in a 5° view. With more, the stars of a wide view hide the target. */
 const EXTRA_DEPTH_MAG = 0.6;
 
+/** Faint objects show only in narrow views, so distant ones would just delay the first frame. */
+const FAINT_NEIGHBOR_RADIUS_DEG = 8;
+
+function listOtherObjects(objects: readonly Dso[], dso: Dso): Dso[] {
+  const neighbors = new Set(findNeighbors(objects, dso, FAINT_NEIGHBOR_RADIUS_DEG));
+  return objects.filter(
+    (other) => other.id !== dso.id && (other.tier === "free" || neighbors.has(other)),
+  );
+}
+
 function formatHint(dso: Dso, hasPicture: boolean, editor: FrameEditor): string | undefined {
   if (editor.hasUnsavedChanges) return undefined;
   if (!hasPicture) return `No photograph\nSize: ${formatObjectSize(dso)}`;
@@ -44,7 +55,7 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
   const { obstacles, trackObstacle } = useObstacles();
   const gesture = useMemo(() => createFrameGesture(camera, store), [camera, store]);
   const { objects } = useCatalog();
-  const otherObjects = useMemo(() => objects.filter(({ id }) => id !== dso.id), [objects, dso.id]);
+  const otherObjects = useMemo(() => listOtherObjects(objects, dso), [objects, dso]);
   const hasPicture = useMemo(() => findObjectPicture(dso)?.picture.isRegistered ?? false, [dso]);
 
   function recenterFrame(): void {
