@@ -7,6 +7,7 @@ import { createStylesHook, usePalette } from "@/theme/usePalette";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Column } from "./Stack";
+import { useIsCompact } from "./useIsCompact";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,14 +23,17 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <Column align="center" gap="md" style={styles.container}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
-          <Icon name={icon} size={28} color="accent" />
+      {!isCompact && (
+        <View style={styles.outerRing}>
+          <View style={styles.innerRing}>
+            <Icon name={icon} size={28} color="accent" />
+          </View>
         </View>
-      </View>
-      <AppText variant="title" role="heading" align="center">
+      )}
+      <AppText variant={isCompact ? "heading" : "title"} role="heading" align="center">
         {title}
       </AppText>
       <AppText align="center">{message}</AppText>

@@ -36,7 +36,7 @@ export function SearchSheet<Item extends Searchable>({
     <EmptyState
       icon="search-outline"
       title="No match"
-      message="Try a name such as Rosette, or a number such as M 31, NGC 7000 or Sh2-155."
+      message="Try a name such as Rosette, or a number such as M&nbsp;31, NGC&nbsp;7000 or Sh2-155."
     >
       <SubscriberGate label="Fainter NGC, IC and Sharpless objects" />
     </EmptyState>

@@ -65,7 +65,7 @@ function Lock({ label, description, style }: LockProps): ReactNode {
       style={[styles.lock, description !== undefined && styles.wideLock, style]}
     >
       <Column isFlexible={description !== undefined}>
-        <AppText variant="detailStrong" color="body">
+        <AppText variant="detailStrong" color="body" align={description ? "left" : "center"}>
           {label}
         </AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
