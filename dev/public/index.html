@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A browser ignores `selectionColor`, and its default is blue. */
+      ::selection {
+        background: rgb(255 42 26 / 35%);
+      }
     </style>
   </head>
   <body>

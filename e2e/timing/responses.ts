@@ -70,10 +70,10 @@ for (const scale of [0.1, 1]) {
     await app.pressButton(/^Horizon/);
     await app.pressButton("Set all");
     await app.pressButton("Set all to 30°");
-    await reportPress("Save a horizon", "Save horizon", /Peak 81°8\.\d h/);
+    await reportPress("Save a horizon", "Save horizon", /Peak 81°9\.1 h/);
 
     await app.pressButton(/^Sites/);
-    await reportPress("Switch site", /^Sydney/, /Sculptor Galaxy\s*NGC 253/);
+    await reportPress("Switch site", /^Sydney/, /NGC 253/);
 
     console.log(`Open Sky: ${await measureFirstFrameMs(page.getByLabel("Sky tab"))} ms`);
     await waitUntilIdle(page);
