@@ -1,10 +1,10 @@
-import { useCallback } from "react";
+import { useCallback, useMemo } from "react";
 
 import type { Night } from "@/astronomy/night";
 import type { Dso } from "@/models/dso";
 import type { TargetScore } from "@/models/targetScore";
 import { computeFieldOfView } from "@/planning/optics";
-import { rankTargetsInChunks } from "@/planning/ranking";
+import { rankTargets, rankTargetsInChunks, type ScoringConditions } from "@/planning/ranking";
 import { matchesFilters, type TargetFilters } from "@/planning/targetFilters";
 import { createVerdictContext, type VerdictContext } from "@/planning/verdicts";
 import { useCatalog } from "@/state/CatalogContext";
@@ -34,49 +34,78 @@ export interface TargetList {
   unfilteredCount: number;
 }
 
-/**
- * Ranks and filters in the background. Until a run ends, the previous list stays if it is for the
- * same site and scope; otherwise the result is `undefined`.
- */
-export function useTargetList(scope: ListScope, filters: TargetFilters): TargetList | undefined {
-  const siteId = useActiveSite().site.id;
-  const conditions = useScoringConditions();
-  const catalog = useCatalog();
+/** Returns the targets among `scores` that pass the filters, in the same order. */
+type TargetSelector = (scores: TargetScore[]) => ListedTarget[];
+
+function useTargetSelector(conditions: ScoringConditions, filters: TargetFilters): TargetSelector {
+  const { findObject } = useCatalog();
   const { activeRig } = useRigs();
-  const objects = scope === "top" ? catalog.featuredObjects : catalog.objects;
-  const isLoaded = scope === "top" ? objects.length > 0 : catalog.isComplete;
-  const { findObject } = catalog;
-
-  const rankObjects = useCallback(
-    async (signal: AbortSignal) => {
-      const scores = await rankTargetsInChunks({ ...conditions, objects }, { signal });
-      return scope === "top" ? scores.filter(({ status }) => status === "usable") : scores;
-    },
-    [conditions, objects, scope],
-  );
-  const { value: scores } = useRequiredAsyncResult(isLoaded ? rankObjects : null);
-
-  const filterScores = useCallback(
-    async (signal: AbortSignal) => {
-      const { night, bortle, startMs } = conditions;
-      const verdictContext = createVerdictContext(night, bortle, startMs);
-      const context = { fieldOfView: activeRig && computeFieldOfView(activeRig), verdictContext };
-
-      function selectTarget(score: TargetScore): ListedTarget[] {
+  return useMemo(() => {
+    const { night, bortle, startMs } = conditions;
+    const verdictContext = createVerdictContext(night, bortle, startMs);
+    const context = { fieldOfView: activeRig && computeFieldOfView(activeRig), verdictContext };
+    return (scores) =>
+      scores.flatMap((score) => {
         const dso = findObject(score.dsoId);
         return dso && matchesFilters(dso, score, filters, context)
-          ? [{ dso, score, night, startMs, verdictContext }]
+          ? [{ dso, score, night, verdictContext }]
           : [];
-      }
-
-      const targets = await runInChunks(scores ?? [], (batch) => batch.flatMap(selectTarget), {
-        signal,
       });
-      return { siteId, scope, date: night.date, targets, unfilteredCount: scores?.length ?? 0 };
-    },
-    [activeRig, conditions, filters, findObject, scope, scores, siteId],
-  );
-  const { latestValue: list } = useRequiredAsyncResult(scores ? filterScores : null);
+  }, [activeRig, conditions, filters, findObject]);
+}
 
-  return list?.siteId === siteId && list.scope === scope ? list : undefined;
+/** The featured objects rank well within a frame, so they do so in the render that needs them. */
+function useTopTargets(
+  conditions: ScoringConditions,
+  selectTargets: TargetSelector,
+): TargetList | undefined {
+  const { featuredObjects: objects } = useCatalog();
+  return useMemo(() => {
+    if (objects.length === 0) return undefined;
+    const scores = rankTargets({ ...conditions, objects }).filter(
+      ({ status }) => status === "usable",
+    );
+    return {
+      date: conditions.night.date,
+      targets: selectTargets(scores),
+      unfilteredCount: scores.length,
+    };
+  }, [conditions, objects, selectTargets]);
+}
+
+/** Ranks and filters in the background. Until a run ends, the same site's previous list stays. */
+function useAllTargets(
+  conditions: ScoringConditions,
+  selectTargets: TargetSelector,
+  isEnabled: boolean,
+): TargetList | undefined {
+  const siteId = useActiveSite().site.id;
+  const { objects, isComplete } = useCatalog();
+  const { date } = conditions.night;
+
+  const rankObjects = useCallback(
+    (signal: AbortSignal) => rankTargetsInChunks({ ...conditions, objects }, { signal }),
+    [conditions, objects],
+  );
+  const { value: scores } = useRequiredAsyncResult(isEnabled && isComplete ? rankObjects : null);
+
+  const filterScores = useMemo(() => {
+    if (!scores) return null;
+    return async (signal: AbortSignal) => {
+      const targets = await runInChunks(scores, selectTargets, { signal });
+      return { siteId, date, targets, unfilteredCount: scores.length };
+    };
+  }, [date, scores, selectTargets, siteId]);
+  const { latestValue: list } = useRequiredAsyncResult(filterScores);
+
+  return list?.siteId === siteId ? list : undefined;
+}
+
+/** Returns the ranked, filtered list, or `undefined` while it is first computed. */
+export function useTargetList(scope: ListScope, filters: TargetFilters): TargetList | undefined {
+  const conditions = useScoringConditions();
+  const selectTargets = useTargetSelector(conditions, filters);
+  const topTargets = useTopTargets(conditions, selectTargets);
+  const allTargets = useAllTargets(conditions, selectTargets, scope === "all");
+  return scope === "top" ? topTargets : allTargets;
 }
