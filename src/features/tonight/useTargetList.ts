@@ -48,7 +48,7 @@ function useTargetSelector(conditions: ScoringConditions, filters: TargetFilters
       scores.flatMap((score) => {
         const dso = findObject(score.dsoId);
         return dso && matchesFilters(dso, score, filters, context)
-          ? [{ dso, score, night, verdictContext }]
+          ? [{ dso, score, night, startMs, verdictContext }]
           : [];
       });
   }, [activeRig, conditions, filters, findObject]);
