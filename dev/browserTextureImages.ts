@@ -1,5 +1,6 @@
-import type { TextureImageSource } from "@/services/textureImages";
 import { Asset } from "expo-asset";
+
+import type { TextureImageSource } from "@/services/textureImages";
 
 /** In a browser, expo-gl uploads an `Asset` without waiting for it, so this decodes it first. */
 export function createBrowserTextureImageSource(): TextureImageSource {
