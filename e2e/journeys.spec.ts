@@ -8,6 +8,8 @@ import { performDrag } from "./support/touch";
 const FRESH_INSTALL = { rows: { sites: [] } };
 /** Above the green of the brightest red-mode text, and far below that of the normal palette. */
 const RED_MODE_CHANNEL_LIMIT = 90;
+/** A finger that lifts while moving starts a fling, during which Chromium can drop a tap. */
+const STROKE_HOLD_MS = 300;
 
 // Each journey crosses a dozen screens, several of them drawn with software WebGL.
 test.slow();
@@ -28,8 +30,8 @@ async function tapSlider(page: Page, label: string, fraction: number) {
 async function drawNorthWall(page: Page) {
   const { x, y, width } = await page.getByTestId("panorama").boundingBox();
   const getPoint = (azDeg: number) => ({ x: x + (width * azDeg) / 360, y: y + 4 });
-  await performDrag(page, getPoint(90), getPoint(2));
-  await performDrag(page, getPoint(270), getPoint(358));
+  await performDrag(page, getPoint(90), getPoint(2), 20, STROKE_HOLD_MS);
+  await performDrag(page, getPoint(270), getPoint(358), 20, STROKE_HOLD_MS);
 }
 
 /** Sends plain text from the current screen and returns the shared file's text. */

@@ -10,6 +10,7 @@ export async function performGesture(
   page: Page,
   getPoints: (fraction: number) => TouchPoint[],
   stepCount = 20,
+  holdMs = 0,
 ) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= stepCount; step++) {
@@ -18,16 +19,24 @@ export async function performGesture(
       touchPoints: getPoints(step / stepCount).map((point, id) => ({ ...point, id })),
     });
   }
+  if (holdMs > 0) await page.waitForTimeout(holdMs);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await session.detach();
 }
 
-export function performDrag(page: Page, start: TouchPoint, end: TouchPoint, stepCount?: number) {
+export function performDrag(
+  page: Page,
+  start: TouchPoint,
+  end: TouchPoint,
+  stepCount?: number,
+  holdMs?: number,
+) {
   return performGesture(
     page,
     (fraction) => [
       { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction },
     ],
     stepCount,
+    holdMs,
   );
 }
