@@ -1,10 +1,20 @@
-import type { ScreenPoint, ScreenRect, Viewport } from "./projection";
+import {
+  computeScreenDistance,
+  type ScreenPoint,
+  type ScreenRect,
+  type Viewport,
+} from "./projection";
 
 const MARK_GAP = 4;
 const LABEL_GAP = 3;
-const SIDES = ["right", "left", "below", "above"] as const;
+const OUTER_SIDES: readonly LabelSide[] = ["right", "left", "below", "above"];
+const INNER_SIDES: readonly LabelSide[] = ["below", "above"];
+/** An outline of this radius in points or more has its label inside. */
+const LARGE_OUTLINE_RADIUS = 16;
+/** The distance of a label inside an outline from its centre, as a fraction of the radius. */
+const INNER_OFFSET_FRACTION = 0.5;
 
-export type LabelSide = (typeof SIDES)[number] | "center";
+export type LabelSide = "right" | "left" | "below" | "above" | "center";
 
 export interface LabelRequest {
   anchor: ScreenPoint;
@@ -12,6 +22,8 @@ export interface LabelRequest {
   height: number;
   /** Radius of the mark at `anchor`. With 0, the label is centred on `anchor`. */
   markRadius: number;
+  /** True if the mark is the outline of an area, which text may cover. */
+  isOutline?: boolean;
   /** A higher value is placed first. */
   priority: number;
   /** Tried first, so that a label keeps its side while the view moves. */
@@ -32,20 +44,49 @@ const SIDE_OFFSETS: Record<LabelSide, ScreenPoint> = {
   above: { x: 0, y: -1 },
 };
 
-function computeLabelRect(request: LabelRequest, side: LabelSide): ScreenRect {
+function isLargeOutline({ isOutline = false, markRadius }: LabelRequest): boolean {
+  return isOutline && markRadius >= LARGE_OUTLINE_RADIUS;
+}
+
+function computeLabelCenter(request: LabelRequest, side: LabelSide): ScreenPoint {
   const { anchor, width, height, markRadius } = request;
   const offset = SIDE_OFFSETS[side];
+  if (isLargeOutline(request)) {
+    return { x: anchor.x, y: anchor.y + offset.y * markRadius * INNER_OFFSET_FRACTION };
+  }
   return {
-    x: anchor.x - width / 2 + offset.x * (markRadius + MARK_GAP + width / 2),
-    y: anchor.y - height / 2 + offset.y * (markRadius + MARK_GAP + height / 2),
-    width,
-    height,
+    x: anchor.x + offset.x * (markRadius + MARK_GAP + width / 2),
+    y: anchor.y + offset.y * (markRadius + MARK_GAP + height / 2),
   };
 }
 
-function listSides({ markRadius, preferredSide }: LabelRequest): readonly LabelSide[] {
+function computeLabelRect(request: LabelRequest, side: LabelSide): ScreenRect {
+  const { width, height } = request;
+  const center = computeLabelCenter(request, side);
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+function listSides(request: LabelRequest): readonly LabelSide[] {
+  const { markRadius, preferredSide } = request;
   if (markRadius === 0) return ["center"];
-  return preferredSide ? [preferredSide, ...SIDES] : SIDES;
+  const sides = isLargeOutline(request) ? INNER_SIDES : OUTER_SIDES;
+  return preferredSide && sides.includes(preferredSide) ? [preferredSide, ...sides] : sides;
+}
+
+function isInsideMark(point: ScreenPoint, { anchor, markRadius }: LabelRequest): boolean {
+  return computeScreenDistance(point, anchor) < markRadius;
+}
+
+/** Lists first the sides that keep the label off `outlines`, where it would misname a neighbour. */
+function rankSides(request: LabelRequest, outlines: readonly LabelRequest[]): readonly LabelSide[] {
+  const sides = listSides(request);
+  const neighbors = outlines.filter((outline) => !isInsideMark(request.anchor, outline));
+  if (neighbors.length === 0) return sides;
+  const clearSides = sides.filter((side) => {
+    const center = computeLabelCenter(request, side);
+    return !neighbors.some((neighbor) => isInsideMark(center, neighbor));
+  });
+  return [...clearSides, ...sides];
 }
 
 function isOverlapping(a: ScreenRect, b: ScreenRect): boolean {
@@ -71,11 +112,12 @@ export function placeLabels<Request extends LabelRequest>(
   obstacles: readonly ScreenRect[],
   maxCount: number,
 ): LabelPlacement<Request>[] {
+  const outlines = requests.filter(isLargeOutline);
   const occupiedRects = [...obstacles];
   const placements: LabelPlacement<Request>[] = [];
   for (const request of [...requests].sort((a, b) => b.priority - a.priority)) {
     if (placements.length === maxCount) break;
-    for (const side of listSides(request)) {
+    for (const side of rankSides(request, outlines)) {
       const rect = computeLabelRect(request, side);
       if (!isContained(rect, viewport)) continue;
       if (occupiedRects.some((occupiedRect) => isOverlapping(rect, occupiedRect))) continue;

@@ -37,6 +37,23 @@ describe("placeLabels", () => {
     expect(placeLabels([request], VIEWPORT, [], 10)[0].side).toBe("above");
   });
 
+  it("places the label of a large outline inside it, whatever its previous side", () => {
+    const request = createRequest({ isOutline: true, markRadius: 60, preferredSide: "right" });
+    const [{ rect }] = placeLabels([request], VIEWPORT, [], 10);
+    expect(rect).toEqual({ x: 160, y: 422.5, width: 80, height: 15 });
+  });
+
+  it("places the label of a large disc outside it", () => {
+    const [{ rect }] = placeLabels([createRequest({ markRadius: 60 })], VIEWPORT, [], 10);
+    expect(rect.x).toBeGreaterThan(260);
+  });
+
+  it("moves a label off the large outline of a neighbour", () => {
+    const neighbor = createRequest({ anchor: { x: 260, y: 400 }, isOutline: true, markRadius: 50 });
+    const requests = [createRequest({ priority: 1 }), neighbor];
+    expect(placeLabels(requests, VIEWPORT, [], 10)[0].side).toBe("left");
+  });
+
   it("never overlaps another label or an obstacle", () => {
     const obstacle = { x: 0, y: 600, width: 400, height: 200 };
     const anchors = fc.array(fc.record({ x: fc.nat(400), y: fc.nat(800) }), { minLength: 60 });
