@@ -1,13 +1,11 @@
 import type { Page } from "@playwright/test";
-import sharp from "sharp";
 
 import { expect, test, type AppDriver } from "./support/fixtures";
 import { openObject, waitForTargets } from "./support/navigation";
+import { countNonRedPixels } from "./support/screenAudit";
 import { performDrag } from "./support/touch";
 
 const FRESH_INSTALL = { rows: { sites: [] } };
-/** Above the green of the brightest red-mode text, and far below that of the normal palette. */
-const RED_MODE_CHANNEL_LIMIT = 90;
 /** A finger that lifts while moving starts a fling, during which Chromium can drop a tap. */
 const STROKE_HOLD_MS = 300;
 
@@ -42,12 +40,6 @@ async function sendPlainText(app: AppDriver): Promise<string> {
     () => devServices.fileExchange.sharedFiles.pop()?.text,
   );
   return text.jsonValue();
-}
-
-/** Returns the greatest green or blue value, 0 to 255, of any pixel on the screen. */
-async function measureMaxGreenOrBlue(page: Page) {
-  const [, green, blue] = (await sharp(await page.screenshot()).stats()).channels;
-  return Math.max(green.max, blue.max);
 }
 
 test("a south-facing Bortle 8 balcony at full Moon: choose, frame and send", async ({
@@ -196,7 +188,7 @@ test("a dark site without signal: typed coordinates, red mode and Point mode", a
 
   await test.step("turn on red mode before there is a site", async () => {
     await app.pressButton("Red mode");
-    await expect.poll(() => measureMaxGreenOrBlue(page)).toBeLessThan(RED_MODE_CHANNEL_LIMIT);
+    await expect.poll(async () => countNonRedPixels(await page.screenshot())).toBe(0);
   });
 
   await test.step("type the coordinates", async () => {
@@ -218,7 +210,7 @@ test("a dark site without signal: typed coordinates, red mode and Point mode", a
     await waitForTargets(app);
     await expect(app.getText("9.2 dark hours left")).toBeVisible();
     await expect(app.getText(/ranked on geometry alone/)).toBeVisible();
-    expect(await measureMaxGreenOrBlue(page)).toBeLessThan(RED_MODE_CHANNEL_LIMIT);
+    expect(await countNonRedPixels(await page.screenshot())).toBe(0);
   });
 
   await test.step("follow Point mode to the target", async () => {
@@ -231,6 +223,6 @@ test("a dark site without signal: typed coordinates, red mode and Point mode", a
       devServices.motion.setDirection({ azDeg: 180 - 119, altDeg: 30 + 31 }),
     );
     await expect(app.getText("On target")).toBeVisible();
-    expect(await measureMaxGreenOrBlue(page)).toBeLessThan(RED_MODE_CHANNEL_LIMIT);
+    expect(await countNonRedPixels(await page.screenshot())).toBe(0);
   });
 });
