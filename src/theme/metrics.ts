@@ -12,3 +12,6 @@ export const FADE_DURATION_MS = 260;
 
 /** The largest system text scale that the layouts are designed for. */
 export const MAX_FONT_SCALE = 1.5;
+
+/** The narrowest screen that the layouts are designed for. */
+export const MIN_SCREEN_WIDTH = 320;

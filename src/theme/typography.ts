@@ -44,3 +44,10 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Titles start large, so they grow less than body text, as the system's own styles do. */
+export const MAX_TITLE_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  title: 1.15,
+  heading: 1.3,
+};
