@@ -1,7 +1,10 @@
 import { Asset } from "expo-asset";
 import { getDocumentAsync } from "expo-document-picker";
 import { deserializeDatabaseAsync } from "expo-sqlite";
+import initSqlJs from "sql.js/dist/sql-wasm-browser.js";
+import sqlJsWasm from "sql.js/dist/sql-wasm-browser.wasm";
 
+import type { Database } from "@/services/database";
 import {
   BUNDLED_DATABASE_ASSETS,
   createDeviceDatabaseFiles,
@@ -10,6 +13,17 @@ import {
 } from "@/services/databaseFiles";
 import type { FileExchange } from "@/services/fileExchange";
 
+import { wrapSqlJsConnection } from "./sqlJsConnection";
+
+/**
+ * In a browser, expo-sqlite returns a blob as a view of its whole WebAssembly memory. The next row
+ * can overwrite it, and each query copies all of that memory out of the worker.
+ */
+async function openDatabaseWithBlobs(fileBytes: Uint8Array): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqlJsWasm).uri });
+  return wrapSqlJsConnection(new sqlJs.Database(fileBytes));
+}
+
 /** A browser has no file system to copy a bundled database to, so it opens one in memory. */
 export function createBrowserDatabaseFiles(): DatabaseFiles {
   return {
@@ -17,7 +31,9 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
     async openBundledDatabase(name) {
       const response = await fetch(Asset.fromModule(BUNDLED_DATABASE_ASSETS[name]).uri);
       const fileBytes = new Uint8Array(await response.arrayBuffer());
-      return wrapSqliteConnection(await deserializeDatabaseAsync(fileBytes));
+      return name === "stars"
+        ? openDatabaseWithBlobs(fileBytes)
+        : wrapSqliteConnection(await deserializeDatabaseAsync(fileBytes));
     },
   };
 }
