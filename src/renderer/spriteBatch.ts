@@ -83,14 +83,17 @@ export class SpriteBatch {
 
   clear(): void {
     this.mesh.geometry.instanceCount = 0;
+    // three.js would compile the shader and upload the textures of a mesh with no instances too.
+    this.mesh.visible = false;
     // The whole buffer is uploaded, because expo-gl ignores the source range of `bufferSubData`.
     this.buffer.needsUpdate = true;
   }
 
-  /** Appends `sprite`, unless the batch is full. */
+  /** Appends `sprite`, unless it is fully transparent or the batch is full. */
   add(sprite: Sprite): void {
     const { geometry } = this.mesh;
-    if (geometry.instanceCount === this.buffer.count) return;
+    if (sprite.opacity === 0 || geometry.instanceCount === this.buffer.count) return;
+    this.mesh.visible = true;
     const values = this.buffer.array;
     const offset = geometry.instanceCount++ * STRIDE;
     values[offset] = sprite.x;
