@@ -158,6 +158,7 @@ export class LabelBatch {
       label,
       anchor: label.anchor,
       markRadius: label.markRadius,
+      isOutline: label.isOutline,
       priority: label.priority,
       width: (advancePx * fontSize) / ATLAS.fontSizePx + spacingWidth,
       height: fontSize * LINE_HEIGHT,

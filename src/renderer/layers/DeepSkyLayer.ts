@@ -96,6 +96,7 @@ function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): 
           style: LABEL_STYLE,
           anchor,
           markRadius,
+          isOutline: true,
           priority: LABEL_PRIORITIES.deepSky + maxFovDeg / 2,
           isTextHidden: fade < 1,
         });
