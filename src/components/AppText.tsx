@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
-import { MAX_FONT_SCALE } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { FONT_FAMILY, TEXT_STYLES, type TextVariant } from "@/theme/typography";
 import { usePalette } from "@/theme/usePalette";
+
+import { useMaxFontScale } from "./FontScaleLimit";
 
 const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   display: "title",
@@ -21,6 +22,8 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   label: "accent",
 };
 
+const variantStyles = StyleSheet.create(TEXT_STYLES);
+
 interface AppTextProps extends TextProps {
   "aria-live"?: "polite";
   variant?: TextVariant;
@@ -36,15 +39,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const maxFontScale = useMaxFontScale(variant);
   // The tabular feature of Inter also widens hyphens, which would break up "Sh2-155".
   const hasHyphen = typeof textProps.children === "string" && textProps.children.includes("-");
   return (
     <Text
       // Unlike `View`, `Text` does not translate `aria-live` itself.
       accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
-        TEXT_STYLES[variant],
+        variantStyles[variant],
         hasHyphen && { fontVariant: ["lining-nums"] },
         { color: palette[color ?? DEFAULT_COLORS[variant]], textAlign: align },
         style,
