@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,6 +7,7 @@ import { ForecastRefreshControl } from "@/components/ForecastRefreshControl";
 import { ObjectSearchSheet } from "@/components/ObjectSearchSheet";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
+import { VirtualList } from "@/components/VirtualList";
 import { ProjectProgressLine } from "@/features/projects/ProjectProgressLine";
 import { EmptyTargetList } from "@/features/tonight/EmptyTargetList";
 import { FilterSheet } from "@/features/tonight/FilterSheet";
@@ -40,7 +41,7 @@ export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactN
 
   return (
     <Screen>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="target-list"
         data={list?.targets}
@@ -65,9 +66,6 @@ export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactN
           />
         }
         refreshControl={<ForecastRefreshControl />}
-        // By default the list would scroll to follow its first card to a new rank.
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
       {openSheet === "filters" && (
