@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useNavigationState } from "@react-navigation/native";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
@@ -9,6 +10,7 @@ import { MenuScreen } from "@/screens/MenuScreen";
 import { PlanScreen } from "@/screens/PlanScreen";
 import { SkyScreen } from "@/screens/SkyScreen";
 import { TonightScreen } from "@/screens/TonightScreen";
+import { FreezableNightState } from "@/state/FreezableNightState";
 import { SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
@@ -26,13 +28,27 @@ const TAB_ICONS = {
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/**
+ * Only Tonight and the selected tab follow a change of site, night or forecast. The others catch up
+ * in the render that selects them. `freezeOnBlur` would unmount the Sky's GL view on iOS.
+ */
+function TabLayout({ name, children }: PropsWithChildren<{ name: keyof TabParamList }>): ReactNode {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index].name === name);
+  return (
+    <FreezableNightState isFrozen={!isSelected && name !== "Tonight"}>
+      {children}
+    </FreezableNightState>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      // Detaching the Sky tab destroys its GL context on Android.
-      detachInactiveScreens={false}
+      // An attached inactive tab gets "display: none", under which FlashList mounts every row.
+      detachInactiveScreens
+      screenLayout={({ route, children }) => <TabLayout name={route.name}>{children}</TabLayout>}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],

@@ -52,7 +52,7 @@ const NULL_STORE: ForecastStore = {
 };
 
 const [ForecastContext, useForecast] = createRequiredContext<ForecastState>("Forecast");
-export { useForecast };
+export { ForecastContext, useForecast };
 
 function useActiveStore(): ForecastStore {
   const { forecast: source, clock } = useServices();

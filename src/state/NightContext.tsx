@@ -29,7 +29,7 @@ interface NightState {
 // Neither context has a value before the first site is saved. Only Location is mounted until then.
 const [ActiveSiteContext, useActiveSite] = createRequiredContext<ActiveSiteState>("ActiveSite");
 const [NightContext, useNight] = createRequiredContext<NightState>("Night");
-export { useActiveSite, useNight };
+export { ActiveSiteContext, NightContext, useActiveSite, useNight };
 
 export function NightProvider({ children }: PropsWithChildren): ReactNode {
   const { activeSite: site, getHorizonAltitudesDeg } = useSites();

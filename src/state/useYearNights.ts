@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 
 import type { Night } from "@/astronomy/night";
 import type { Site } from "@/models/site";
@@ -79,7 +79,10 @@ function getStore(site: Site, startDate: string): YearNightsStore {
 }
 
 function useStore(): YearNightsStore {
-  return getStore(useActiveSite().site, useNight().tonightDate);
+  const { site } = useActiveSite();
+  const { tonightDate } = useNight();
+  // Memoised, so that a frozen tab with an earlier site does not evict the current site's store.
+  return useMemo(() => getStore(site, tonightDate), [site, tonightDate]);
 }
 
 /** Returns the active site's 365 nights from tonight. All callers share one chunked computation. */
