@@ -1,7 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from "react";
 
 import { FLAT_HORIZON_ALTITUDES_DEG, type HorizonProfile, type Site } from "@/models/site";
-import type { Database } from "@/services/database";
 import * as repository from "@/storage/siteRepository";
 
 import { createRequiredContext } from "./createRequiredContext";
@@ -21,16 +20,13 @@ interface SitesState {
 const [SitesContext, useSites] = createRequiredContext<SitesState>("Sites");
 export { useSites };
 
-function loadSitesAndProfiles(database: Database): Promise<[Site[], HorizonProfile[]]> {
-  return Promise.all([repository.listSites(database), repository.listHorizonProfiles(database)]);
-}
-
 export function SitesProvider({ children }: PropsWithChildren): ReactNode {
-  const [records, applyWrite] = useUserRecords(loadSitesAndProfiles);
+  const [sites, applyWrite] = useUserRecords(repository.listSites);
+  // Read separately, so that saving a horizon recomputes nothing that depends on the site alone.
+  const [profiles, applyProfileWrite] = useUserRecords(repository.listHorizonProfiles);
 
   const state = useMemo<SitesState | undefined>(() => {
-    if (!records) return undefined;
-    const [sites, profiles] = records;
+    if (!sites || !profiles) return undefined;
     return {
       sites,
       activeSite: sites.find((site) => site.isActive) ?? sites[0],
@@ -42,9 +38,9 @@ export function SitesProvider({ children }: PropsWithChildren): ReactNode {
       deleteSite: (siteId, successorSiteId) =>
         applyWrite((database) => repository.deleteSite(database, siteId, successorSiteId)),
       saveHorizonProfile: (profile) =>
-        applyWrite((database) => repository.saveHorizonProfile(database, profile)),
+        applyProfileWrite((database) => repository.saveHorizonProfile(database, profile)),
     };
-  }, [records, applyWrite]);
+  }, [sites, profiles, applyWrite, applyProfileWrite]);
 
   return state && <SitesContext value={state}>{children}</SitesContext>;
 }

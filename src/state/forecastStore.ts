@@ -78,7 +78,10 @@ function createForecastStore(site: Site, dependencies: ForecastDependencies): Fo
   let lastRequest: CompletedRequest | undefined;
   // Tasks run one after another, starting with the cache read, so one request is in flight at most.
   let queueTail = listForecastHours(database, site.id).then(
-    (hours) => updateSnapshot({ hours }),
+    (hours) => {
+      // A new empty array would rank the targets again for nothing.
+      if (hours.length > 0) updateSnapshot({ hours });
+    },
     () => updateSnapshot({ hasFailed: true }),
   );
 

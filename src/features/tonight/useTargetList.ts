@@ -58,19 +58,18 @@ function useTargetSelector(conditions: ScoringConditions, filters: TargetFilters
 function useTopTargets(
   conditions: ScoringConditions,
   selectTargets: TargetSelector,
+  isEnabled: boolean,
 ): TargetList | undefined {
   const { featuredObjects: objects } = useCatalog();
-  return useMemo(() => {
-    if (objects.length === 0) return undefined;
-    const scores = rankTargets({ ...conditions, objects }).filter(
-      ({ status }) => status === "usable",
-    );
-    return {
-      date: conditions.night.date,
-      targets: selectTargets(scores),
-      unfilteredCount: scores.length,
-    };
-  }, [conditions, objects, selectTargets]);
+  const { date } = conditions.night;
+  const scores = useMemo(() => {
+    if (!isEnabled || objects.length === 0) return undefined;
+    return rankTargets({ ...conditions, objects }).filter(({ status }) => status === "usable");
+  }, [conditions, isEnabled, objects]);
+  return useMemo(
+    () => scores && { date, targets: selectTargets(scores), unfilteredCount: scores.length },
+    [date, scores, selectTargets],
+  );
 }
 
 /** Ranks and filters in the background. Until a run ends, the same site's previous list stays. */
@@ -105,7 +104,7 @@ function useAllTargets(
 export function useTargetList(scope: ListScope, filters: TargetFilters): TargetList | undefined {
   const conditions = useScoringConditions();
   const selectTargets = useTargetSelector(conditions, filters);
-  const topTargets = useTopTargets(conditions, selectTargets);
+  const topTargets = useTopTargets(conditions, selectTargets, scope === "top");
   const allTargets = useAllTargets(conditions, selectTargets, scope === "all");
   return scope === "top" ? topTargets : allTargets;
 }
