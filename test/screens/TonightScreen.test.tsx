@@ -90,7 +90,7 @@ describe("forecast", () => {
   test("shows clear hours beside geometric hours when they differ", async () => {
     await renderApp();
 
-    await expectFirstCard(/9\.5 h, 7 clear/);
+    await expectFirstCard(/7 of 9\.5 h clear/);
   });
 
   test("reports a cloudy night", async () => {

@@ -31,11 +31,13 @@ function HoursText({ score }: { score: TargetScore }): ReactNode {
       </AppText>
     );
   }
-  return (
+  const hours = <Strong>{formatHours(score.hoursInWindow)}</Strong>;
+  return hasCloudLoss(score) ? (
     <AppText variant="caption">
-      <Strong>{formatHours(score.hoursInWindow)}</Strong>
-      {hasCloudLoss(score) ? `, ${Number(score.clearHours.toFixed(1))} clear` : " usable"}
+      <Strong>{Number(score.clearHours.toFixed(1))}</Strong> of {hours} clear
     </AppText>
+  ) : (
+    <AppText variant="caption">{hours} usable</AppText>
   );
 }
 
