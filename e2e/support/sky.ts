@@ -15,6 +15,8 @@ export interface GlCounters {
   reactCommitCount: number;
   /** Script time of each animation frame callback that drew the sky. */
   frameDurationsMs: number[];
+  /** When each frame that linked a shader or uploaded a texture had been rasterised. */
+  loadingFrameEndsMs: number[];
 }
 
 /** Runs in the page before the app, and counts its WebGL calls and React commits. */
@@ -29,6 +31,7 @@ export function installCounters() {
     pendingImageCount: 0,
     reactCommitCount: 0,
     frameDurationsMs: [],
+    loadingFrameEndsMs: [],
   };
   const bytesByTexture = new Map();
   let boundTexture;
@@ -37,7 +40,11 @@ export function installCounters() {
   const countDrawCall = () => {
     counters.maxDrawCallCount = Math.max(counters.maxDrawCallCount, ++drawCallCount);
   };
+  // Software GL rasterises a frame before the task that drew it ends.
+  const recordLoadingFrame = () =>
+    setTimeout(() => counters.loadingFrameEndsMs.push(performance.now()));
   const observers = {
+    linkProgram: recordLoadingFrame,
     clear() {
       counters.frameCount++;
       drawCallCount = 0;
@@ -51,6 +58,7 @@ export function installCounters() {
     drawElementsInstanced: countDrawCall,
     bindTexture: (_target, texture) => (boundTexture = texture),
     texStorage2D(_target, _levels, _format, width, height) {
+      recordLoadingFrame();
       bytesByTexture.set(boundTexture, Math.round((width * height * 16) / 3));
       counters.textureBytes += bytesByTexture.get(boundTexture);
       counters.uploadedBytes += bytesByTexture.get(boundTexture);

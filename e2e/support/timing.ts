@@ -1,4 +1,6 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { readCounters, waitUntilIdle } from "./sky";
 
 /** Lets background work from the previous step end before the next is timed. */
 const SETTLE_MS = 600;
@@ -33,18 +35,37 @@ export async function reportResponseTime(
     return { durationMs };
   }, expectedText);
   await performAction();
+  await page.waitForTimeout(SETTLE_MS);
+  await expect(page.locator("body")).toContainText(expectedText);
   console.log(`${stepName}: ${await measurement.evaluate(({ durationMs }) => durationMs)} ms`);
 }
 
-/** Returns the time from a click on `button` until a GL frame is drawn. Needs `installCounters`. */
-export function measureFirstFrameMs(button: Locator) {
-  return button.evaluate(async (element) => {
-    const { frameCount } = globalThis.glCounters;
-    const startMs = performance.now();
+/**
+ * Clicks `button` and prints the time until a GL frame has been drawn, and until the last frame that
+ * adds a shader or a texture, after which nothing is missing from the view. Needs `installCounters`.
+ */
+export async function reportFrameTimes(stepName: string, button: Locator) {
+  const page = button.page();
+  await page.waitForTimeout(SETTLE_MS);
+  const startMs = await button.evaluate((element) => {
+    const clickMs = performance.now();
     element.click();
-    while (globalThis.glCounters.frameCount === frameCount) {
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-    return Math.round(performance.now() - startMs);
+    return clickMs;
   });
+  await page.waitForFunction((ms) => globalThis.glCounters.loadingFrameEndsMs.at(-1) > ms, startMs);
+  await waitUntilIdle(page);
+  const timesMs = (await readCounters(page)).loadingFrameEndsMs
+    .filter((endMs) => endMs > startMs)
+    .map((endMs) => Math.round(endMs - startMs));
+  console.log(`${stepName}: ${timesMs[0]} ms, complete after ${timesMs.at(-1)} ms`);
+}
+
+/** Reloads the page and prints the time until Tonight's first card. */
+export async function reportLaunchTime(page: Page) {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.reload({ waitUntil: "commit" });
+  const launchMs = await page.waitForFunction(
+    () => document.querySelector("[data-testid=target-card]") && Math.round(performance.now()),
+  );
+  console.log(`Launch to the first card: ${await launchMs.jsonValue()} ms`);
 }

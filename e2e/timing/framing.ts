@@ -1,16 +1,14 @@
 import { test } from "../support/fixtures";
 import { getCanvasCenter, launchWithRigs, openFraming, selectRig } from "../support/framing";
 import { openObject } from "../support/navigation";
-import { reportDragTiming, waitUntilIdle } from "../support/sky";
-import { measureFirstFrameMs } from "../support/timing";
+import { reportDragTiming } from "../support/sky";
+import { reportFrameTimes } from "../support/timing";
 
-test("time from Frame to the first drawn frame", async ({ app, page }) => {
+test("time to open Framing", async ({ app }) => {
   await launchWithRigs(app, { billing: "active" });
   for (const title of ["Andromeda Galaxy", "North America Nebula", "NGC 5005"]) {
     await openObject(app, title);
-    await page.waitForTimeout(1000);
-    console.log(`Open ${title}: ${await measureFirstFrameMs(app.getButton("Frame"))} ms`);
-    await waitUntilIdle(page);
+    await reportFrameTimes(`Frame ${title}`, app.getButton("Frame"));
     await app.pressButton("Back");
     await app.pressButton("Back");
   }

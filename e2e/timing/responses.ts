@@ -4,7 +4,7 @@ import { createSite } from "../../test/support/sites";
 import { test } from "../support/fixtures";
 import { waitForTargets } from "../support/navigation";
 import { installCounters, waitUntilIdle } from "../support/sky";
-import { measureFirstFrameMs, reportResponseTime } from "../support/timing";
+import { reportFrameTimes, reportLaunchTime, reportResponseTime } from "../support/timing";
 
 const SEARCH_LABEL = "Name or catalogue number";
 const SITES = [
@@ -38,15 +38,11 @@ for (const scale of [0.1, 1]) {
       states: { billing: "active" },
     });
     await waitForTargets(app);
-    await page.reload({ waitUntil: "commit" });
-    const launchMs = await page.waitForFunction(
-      () => document.querySelector("[data-testid=target-card]") && Math.round(performance.now()),
-    );
-    console.log(`Launch to the first card: ${await launchMs.jsonValue()} ms`);
+    await reportLaunchTime(page);
 
-    await reportPress("Next night", "Next night", /Peak 89°9\.6 h/);
-    await reportPress("Previous night", "Previous night", /Peak 89°9\.5 h/);
-    await reportPress("List all objects", "All", /M 110/);
+    await reportPress("Next night", "Next night", /Peak 89°([\d.]+ of )?9\.6 h/);
+    await reportPress("Previous night", "Previous night", /Peak 89°([\d.]+ of )?9\.5 h/);
+    await reportPress("List all objects", "All", /M 32/);
     await reportPress("Open filters", "Filters", /Minimum size/);
     await reportPress("Filter all objects", "Planetary nebulae", /Little Dumbbell/);
     await app.pressButton("Reset");
@@ -70,19 +66,16 @@ for (const scale of [0.1, 1]) {
     await app.pressButton(/^Horizon/);
     await app.pressButton("Set all");
     await app.pressButton("Set all to 30°");
-    await reportPress("Save a horizon", "Save horizon", /Peak 81°9\.1 h/);
+    await reportPress("Save a horizon", "Save horizon", /Peak 81°([\d.]+ of )?9\.1 h/);
 
     await app.pressButton(/^Sites/);
     await reportPress("Switch site", /^Sydney/, /NGC 253/);
 
-    console.log(`Open Sky: ${await measureFirstFrameMs(page.getByLabel("Sky tab"))} ms`);
-    await waitUntilIdle(page);
+    await reportFrameTimes("Open Sky", page.getByLabel("Sky tab"));
     await app.pressButton(/^Search/);
     await reportSearch("Search the sky", "betel", /Betelgeuse/);
     await app.pressButton("Close");
     await waitUntilIdle(page);
-    console.log(
-      `Open Universe view: ${await measureFirstFrameMs(app.getButton("Open Universe view"))} ms`,
-    );
+    await reportFrameTimes("Open Universe view", app.getButton("Open Universe view"));
   });
 }
