@@ -1,4 +1,11 @@
-import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from "react";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 
 import { filterObjectsByTier } from "@/catalog/tiers";
 import type { Dso } from "@/models/dso";
@@ -21,15 +28,22 @@ interface CatalogState {
 
 const NO_OBJECTS: readonly Dso[] = [];
 
+const FeaturedObjectsContext = createContext(NO_OBJECTS);
 const [CatalogContext, useCatalog] = createRequiredContext<CatalogState>("Catalog");
 export { useCatalog };
+
+export function FeaturedObjectsProvider({ children }: PropsWithChildren): ReactNode {
+  const { catalogDatabase } = useDatabases();
+  const { value = NO_OBJECTS } = useRequiredAsyncResult(
+    useCallback(() => loadFeaturedObjects(catalogDatabase), [catalogDatabase]),
+  );
+  return <FeaturedObjectsContext value={value}>{children}</FeaturedObjectsContext>;
+}
 
 export function CatalogProvider({ children }: PropsWithChildren): ReactNode {
   const { catalogDatabase } = useDatabases();
   const { isSubscriber } = useEntitlement();
-  const { value: featuredObjects = NO_OBJECTS } = useRequiredAsyncResult(
-    useCallback(() => loadFeaturedObjects(catalogDatabase), [catalogDatabase]),
-  );
+  const featuredObjects = useContext(FeaturedObjectsContext);
   const { value: allObjects } = useRequiredAsyncResult(
     useCallback(() => loadAllObjects(catalogDatabase), [catalogDatabase]),
   );

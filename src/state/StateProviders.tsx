@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
-import { CatalogProvider } from "./CatalogContext";
+import { CatalogProvider, FeaturedObjectsProvider } from "./CatalogContext";
 import { DatabasesProvider } from "./DatabasesContext";
 import { EntitlementProvider } from "./EntitlementContext";
 import { FavouritesProvider } from "./FavouritesContext";
@@ -16,13 +16,15 @@ import { SitesProvider } from "./SitesContext";
 const PROVIDERS = [
   DatabasesProvider,
   EntitlementProvider,
-  CatalogProvider,
+  FeaturedObjectsProvider,
   SitesProvider,
   FavouritesProvider,
   RigsProvider,
   FramesProvider,
   ProjectsProvider,
   SchedulesProvider,
+  // After the user's records, so that reading the whole catalogue does not delay the first screen.
+  CatalogProvider,
   NightProvider,
   ForecastProvider,
 ];
