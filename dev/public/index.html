@@ -22,11 +22,22 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A phone detaches an inactive tab. A browser would paint it behind the active one. */
+      [style*="z-index: -1"] > [aria-hidden="true"] {
+        visibility: hidden;
+      }
       /* A browser ignores `selectionColor`, and its default is blue. */
       ::selection {
         background: rgb(255 42 26 / 35%);
       }
     </style>
+    <script>
+      // In a browser, expo-gl ignores `msaaSamples={0}`, and the default is to multisample.
+      const { getContext } = HTMLCanvasElement.prototype;
+      HTMLCanvasElement.prototype.getContext = function (contextType, attributes) {
+        return getContext.call(this, contextType, { antialias: false, ...attributes });
+      };
+    </script>
   </head>
   <body>
     <div id="root"></div>
