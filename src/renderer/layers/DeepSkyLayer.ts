@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { MathUtils } from "three";
 
 import { convertEquatorialToVector } from "@/astronomy/frames";
@@ -13,11 +13,13 @@ import { createViewCuller, type Cullable } from "@/astronomy/viewCuller";
 import { getObjectShortName, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
+import { FADE_DURATION_MS } from "@/theme/metrics";
 import { skyColors } from "@/theme/skyColors";
 import { interpolateLinear } from "@/utils/math";
 import { runInChunks } from "@/utils/runInChunks";
 
 import { createSymbolSprite, SYMBOL_FRAGMENT_SHADER } from "../deepSkySymbols";
+import { FadeIn } from "../fadeIn";
 import type { LabelStyle } from "../labelBatch";
 import { computeDsoRadius, getRadiusDeg } from "../marks";
 import { parseColor } from "../materials";
@@ -65,7 +67,11 @@ function isCrowded({ x, y }: ScreenPoint, labels: readonly SkyLabel[], spacing: 
   return false;
 }
 
-function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): SkyLayer {
+function createDeepSkyLayer(
+  scene: SkyScene,
+  entries: readonly DeepSkyEntry[],
+  fadeIn: FadeIn,
+): SkyLayer {
   const listCandidates = createViewCuller(entries);
   const symbols = new SpriteBatch(scene.uniforms, MAX_SYMBOL_COUNT, {
     fragmentShader: SYMBOL_FRAGMENT_SHADER,
@@ -73,9 +79,10 @@ function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): 
   return {
     order: "deepSky",
     objects: [symbols.mesh],
-    update({ projection, fovDeg, view }) {
+    update({ projection, fovDeg, view, frameTimeMs }) {
       const labels: SkyLabel[] = [];
       const spacing = computeSymbolSpacing(fovDeg);
+      const layerOpacity = fadeIn.advanceOpacity(scene, frameTimeMs);
       symbols.clear();
       for (const entry of listCandidates(view)) {
         const { dso, text, direction, maxFovDeg } = entry;
@@ -87,7 +94,7 @@ function createDeepSkyLayer(scene: SkyScene, entries: readonly DeepSkyEntry[]): 
 
         const fade = Math.min((1 - fovDeg / maxFovDeg) / FADE_FRACTION, 1);
         const sprite = createSymbolSprite(projection, entry, anchor, markRadius);
-        sprite.opacity *= fade;
+        sprite.opacity *= fade * layerOpacity;
         symbols.add(sprite);
         labels.push({
           key: dso.id,
@@ -114,6 +121,13 @@ export function DeepSkyLayer({ objects }: { objects: readonly Dso[] }): null {
       [objects],
     ),
   );
-  useSkyLayer(useCallback((scene) => entries && createDeepSkyLayer(scene, entries), [entries]));
+  // The symbols fade in with their labels, once: a change of `objects` does not restart it.
+  const [fadeIn] = useState(() => new FadeIn(FADE_DURATION_MS));
+  useSkyLayer(
+    useCallback(
+      (scene) => entries && createDeepSkyLayer(scene, entries, fadeIn),
+      [entries, fadeIn],
+    ),
+  );
   return null;
 }
