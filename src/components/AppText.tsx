@@ -24,6 +24,14 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 
 const variantStyles = StyleSheet.create(TEXT_STYLES);
 
+/** The tabular feature of Inter also widens hyphens, which would break up "Sh2-155". */
+function getHyphenStyle(children: ReactNode): TextStyle | undefined {
+  const hasHyphen = [children]
+    .flat()
+    .some((child) => typeof child === "string" && child.includes("-"));
+  return hasHyphen ? { fontVariant: ["lining-nums"] } : undefined;
+}
+
 interface AppTextProps extends TextProps {
   "aria-live"?: "polite";
   variant?: TextVariant;
@@ -40,8 +48,6 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const palette = usePalette();
   const maxFontScale = useMaxFontScale(variant);
-  // The tabular feature of Inter also widens hyphens, which would break up "Sh2-155".
-  const hasHyphen = typeof textProps.children === "string" && textProps.children.includes("-");
   return (
     <Text
       // Unlike `View`, `Text` does not translate `aria-live` itself.
@@ -49,7 +55,7 @@ export function AppText({
       maxFontSizeMultiplier={maxFontScale}
       style={[
         variantStyles[variant],
-        hasHyphen && { fontVariant: ["lining-nums"] },
+        getHyphenStyle(textProps.children),
         { color: palette[color ?? DEFAULT_COLORS[variant]], textAlign: align },
         style,
       ]}
@@ -64,5 +70,11 @@ export function Strong({
   children,
 }: PropsWithChildren<{ color?: ColorName }>): ReactNode {
   const palette = usePalette();
-  return <Text style={{ fontFamily: FONT_FAMILY.strong, color: palette[color] }}>{children}</Text>;
+  return (
+    <Text
+      style={[{ fontFamily: FONT_FAMILY.strong, color: palette[color] }, getHyphenStyle(children)]}
+    >
+      {children}
+    </Text>
+  );
 }

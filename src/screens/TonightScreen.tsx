@@ -3,6 +3,7 @@ import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { ForecastRefreshControl } from "@/components/ForecastRefreshControl";
 import { ObjectSearchSheet } from "@/components/ObjectSearchSheet";
 import { Screen } from "@/components/Screen";
@@ -48,7 +49,9 @@ export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactN
         renderItem={renderTarget}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
-            <TonightHeader onSearch={() => setOpenSheet("search")} />
+            <FontScaleLimit>
+              <TonightHeader onSearch={() => setOpenSheet("search")} />
+            </FontScaleLimit>
             <NightSummary />
             <ListControls
               {...filterControls}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Stack";
@@ -52,23 +53,25 @@ export function ListControls({
 
   return (
     <>
-      <Row gap={isCompact ? "xs" : "sm"} canWrap>
-        <Chip
-          label={isCompact ? "Top" : "Top targets"}
-          aria-label="Top targets"
-          isSelected={scope === "top"}
-          onPress={() => onChangeScope("top")}
-        />
-        <Chip label="All" isSelected={scope === "all"} onPress={() => onChangeScope("all")} />
-        <Chip label="Fits my rig" isSelected={filters.mustFitRig} onPress={toggleRigFilter} />
-        <IconButton
-          icon="options-outline"
-          label="Filters"
-          isSelected={filterCount > 0}
-          onPress={onOpenFilters}
-          style={styles.filterButton}
-        />
-      </Row>
+      <FontScaleLimit>
+        <Row gap={isCompact ? "xs" : "sm"} canWrap>
+          <Chip
+            label={isCompact ? "Top" : "Top targets"}
+            aria-label="Top targets"
+            isSelected={scope === "top"}
+            onPress={() => onChangeScope("top")}
+          />
+          <Chip label="All" isSelected={scope === "all"} onPress={() => onChangeScope("all")} />
+          <Chip label="Fits my rig" isSelected={filters.mustFitRig} onPress={toggleRigFilter} />
+          <IconButton
+            icon="options-outline"
+            label="Filters"
+            isSelected={filterCount > 0}
+            onPress={onOpenFilters}
+            style={styles.filterButton}
+          />
+        </Row>
+      </FontScaleLimit>
       {filterCount === 0 && <BrightMoonNotice onChangeFilters={onChangeFilters} />}
       {filterCount > 0 && list && list.targets.length > 0 && (
         <Notice

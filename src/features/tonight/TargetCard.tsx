@@ -82,12 +82,8 @@ export function TargetCard({
           <Column isFlexible>
             <Row gap="sm">
               <Column isFlexible>
-                <AppText variant="heading" numberOfLines={2}>
-                  {getObjectTitle(dso)}
-                </AppText>
-                <AppText variant="caption" numberOfLines={2}>
-                  {formatObjectSubtitle(dso)}
-                </AppText>
+                <AppText variant="heading">{getObjectTitle(dso)}</AppText>
+                <AppText variant="caption">{formatObjectSubtitle(dso)}</AppText>
               </Column>
               <ScoreRing score={score.score} />
             </Row>
