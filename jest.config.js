@@ -31,6 +31,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // V8's compilation cache keeps about 35 MB for each whole-app test file. A worker that is never
+  // restarted takes longer to free its heap than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: "500MB",
   projects: [
     {
       displayName: "node",
