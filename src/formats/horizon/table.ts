@@ -44,17 +44,26 @@ function splitCells(line: Line): string[] {
   return line.content.split(detectDelimiter(line));
 }
 
+/** Returns the headings for the cells of `row`, or none if `header` is prose. */
+function splitHeader(header: string, row: Line): string[] {
+  const headerWithoutUnits = header.replace(/[([][^()[\]]*[)\]]/g, "").trim();
+  const delimiter = detectDelimiter(row);
+  if (delimiter !== WHITESPACE && delimiter.test(headerWithoutUnits)) {
+    return headerWithoutUnits.split(delimiter);
+  }
+  // A header added by hand can have another delimiter than the rows.
+  const words = headerWithoutUnits.split(/\s*[,;|]\s*|\s+/);
+  return words.length === splitCells(row).length ? words : [];
+}
+
 /** Returns the layout that `header` gives to `row`, or the default if it names no such columns. */
 function resolveLayout(header: string, row: Line): ColumnLayout {
-  const delimiter = detectDelimiter(row);
-  const headerWithoutUnits = header.replace(/[([][^()[\]]*[)\]]/g, "");
-  const headings = headerWithoutUnits.trim().split(delimiter);
+  const headings = splitHeader(header, row);
   const azimuthIndex = headings.findIndex((heading) => AZIMUTH_HEADING.test(heading));
   const altitudeIndex = headings.findIndex((heading) => ALTITUDE_HEADING.test(heading));
 
   const hasBothColumns = azimuthIndex >= 0 && altitudeIndex >= 0 && azimuthIndex !== altitudeIndex;
-  const isProse = delimiter === WHITESPACE && headings.length !== splitCells(row).length;
-  return hasBothColumns && !isProse
+  return hasBothColumns
     ? { azimuthIndex, altitudeIndex, columnCount: headings.length }
     : DEFAULT_LAYOUT;
 }

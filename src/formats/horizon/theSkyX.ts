@@ -9,7 +9,7 @@ import { HorizonFileError, validatePoint } from "./validation";
  */
 export function parseTheSkyXPoints(lines: Line[]): HorizontalPosition[] | null {
   const countIndex = lines.findIndex((line) => /^\W*\d/.test(line.content));
-  if (countIndex < 0 || !/^\d+$/.test(lines[countIndex].content)) return null;
+  if (countIndex < 0 || !/^0*[1-9]\d*$/.test(lines[countIndex].content)) return null;
 
   const [countLine, ...rows] = lines.slice(countIndex).filter((line) => line.content !== "");
   if (parseCell(rows[0]?.content) === null) return null;
