@@ -85,8 +85,10 @@ export function formatDateWithYear(date: string): string {
   return `${formatDate(date)} ${date.slice(0, 4)}`;
 }
 
-/** Formats a duration as "9.5 h". */
+/** Formats a duration as "9.5 h", or as "3 min" where a positive one would round to "0.0 h". */
 export function formatHours(hours: number): string {
+  const minutes = Math.round(hours * 60);
+  if (minutes > 0 && hours < 0.05) return `${minutes} min`;
   return `${hours.toFixed(1)} h`;
 }
 

@@ -3,6 +3,7 @@ import {
   formatClockHour,
   formatClockTime,
   formatDateWithYear,
+  formatHours,
   formatTimeZone,
 } from "@/formats/time";
 import { MS_PER_MINUTE } from "@/utils/time";
@@ -51,4 +52,12 @@ test.each([
   [1500, "1 day ago"],
 ])("formats an age of %d minutes as %s", (ageMinutes, expectedText) => {
   expect(formatAge(ageMinutes * MS_PER_MINUTE)).toBe(expectedText);
+});
+
+test.each([
+  [0, "0.0 h"],
+  [2 / 60, "2 min"],
+  [0.05, "0.1 h"],
+])("formats %d hours as %s", (hours, expectedText) => {
+  expect(formatHours(hours)).toBe(expectedText);
 });
