@@ -27,7 +27,7 @@ export function getObjectShortName(dso: NamedObject): string {
   return INDIVISIBLE_TITLE_PATTERN.test(title) ? title : title.replace(TYPE_SUFFIX_PATTERN, "");
 }
 
-export function formatObjectType(type: DsoType): string {
+function formatObjectType(type: DsoType): string {
   return type[0].toUpperCase() + type.slice(1);
 }
 

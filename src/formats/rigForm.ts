@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { createNumberField, type NumberFieldOptions } from "./numbers";
 
-export const MAX_RIG_NAME_LENGTH = 80;
+const MAX_RIG_NAME_LENGTH = 80;
 
 const SENSOR_SIDE = { minimum: 100, maximum: 20000, unit: "px", isInteger: true };
 

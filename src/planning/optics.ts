@@ -8,7 +8,7 @@ const ARCMIN_PER_RADIAN = 3438;
 const ARCSEC_PER_MILLIRADIAN = 206.265;
 const UM_PER_MM = 1000;
 
-export function computeEffectiveFocalMm(rig: Pick<Rig, "focalMm" | "reducer">): number {
+function computeEffectiveFocalMm(rig: Pick<Rig, "focalMm" | "reducer">): number {
   return rig.focalMm * rig.reducer;
 }
 
