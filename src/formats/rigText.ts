@@ -36,7 +36,7 @@ export function formatRigFit(fit: RigFit): string {
         ? `Fills ${fit.fillPct}% of your frame`
         : "Fills your frame edge to edge";
     case "misaligned":
-      return "Cropped: try Best fit";
+      return "Cropped at this angle";
     case "cropped":
       return "Fits with its edges cropped";
     case "mosaic":

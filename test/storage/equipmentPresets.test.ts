@@ -1,4 +1,6 @@
-import { searchEquipmentPresets } from "@/storage/equipmentPresets";
+import { findSmartTelescope, searchEquipmentPresets } from "@/storage/equipmentPresets";
+
+import { createRig, SEESTAR_S50_OPTICS } from "../support/rigs";
 
 function searchNames(query, category?) {
   return searchEquipmentPresets(query, category).map((preset) => preset.name);
@@ -34,4 +36,13 @@ test("gives a Seestar its optics and a portrait sensor", () => {
       sensor: { sensorWpx: 1080, sensorHpx: 1920, pixelUm: 2.9 },
     },
   ]);
+});
+
+test("recognises a smart telescope under any rig name", () => {
+  const rig = createRig({ ...SEESTAR_S50_OPTICS, name: "Balcony" });
+  expect(findSmartTelescope(rig)?.model).toBe("Seestar S50");
+});
+
+test("does not take a preset telescope and camera for a smart telescope", () => {
+  expect(findSmartTelescope(createRig())).toBeUndefined();
 });

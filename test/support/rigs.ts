@@ -17,6 +17,14 @@ export function createRig(overrides: Partial<Rig> = {}): Rig {
   };
 }
 
+export const SEESTAR_S50_OPTICS = {
+  focalMm: 250,
+  apertureMm: 50,
+  sensorWpx: 1080,
+  sensorHpx: 1920,
+  pixelUm: 2.9,
+};
+
 /** Returns a single frame of M 31 on the rig of `createRig`, with `overrides` applied. */
 export function createSavedFrame(overrides: Partial<SavedFrame> = {}): SavedFrame {
   return {

@@ -15,6 +15,7 @@ import { SPACING } from "@/theme/metrics";
 
 import { AngleSlider } from "./AngleSlider";
 import { PoseReadout } from "./PoseReadout";
+import { SmartTelescopeNote } from "./SmartTelescopeNote";
 import type { FrameEditor } from "./useFrameEditor";
 
 interface FrameControlsProps {
@@ -50,6 +51,7 @@ export function FrameControls({
     <>
       <PoseReadout store={store} onEditAngle={onEditAngle} />
       <AngleSlider store={store} paDeg={draft.paDeg} />
+      <SmartTelescopeNote field={draft} />
       <Row gap="sm" align="stretch" canWrap>
         <Chip
           label="Single"

@@ -60,7 +60,8 @@ export const EXPORT_FORMATS: Record<ExportFormatId, ExportFormat> = {
     fileExtension: "txt",
     mimeType: "text/plain",
     uti: "public.plain-text",
-    importHint: "Enter the J2000 coordinates and position angle in any capture program.",
+    importHint:
+      "Enter the J2000 coordinates and position angle in any capture program, or the target’s name in a smart telescope’s app.",
     supportsMultipleTargets: true,
     formatTargets: formatPlainText,
   },

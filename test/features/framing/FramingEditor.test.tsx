@@ -12,7 +12,7 @@ import {
 } from "../../support/framing";
 import { createProject } from "../../support/projects";
 import { pressButton, renderApp } from "../../support/renderApp";
-import { createRig, createSavedFrame } from "../../support/rigs";
+import { createRig, createSavedFrame, SEESTAR_S50_OPTICS } from "../../support/rigs";
 
 const SAVED_MOSAIC = createSavedFrame({ mosaicCols: 2, mosaicRows: 2 });
 
@@ -43,9 +43,14 @@ describe("position angle", () => {
 
   it("determines the stated fit", async () => {
     await renderSavedFrame(createSavedFrame());
-    expect(screen.getByText("Cropped: try Best fit")).toBeOnTheScreen();
+    expect(screen.getByText("Cropped at this angle")).toBeOnTheScreen();
     await slideAngle(125);
     expect(screen.getByText("Fills 94% of your frame")).toBeOnTheScreen();
+  });
+
+  it("has a note for a smart telescope", async () => {
+    await renderNewFrame("Andromeda Galaxy", { rows: { rigs: [createRig(SEESTAR_S50_OPTICS)] } });
+    expect(await screen.findByText(/^The Seestar S50’s camera is built in/)).toBeOnTheScreen();
   });
 
   it("is typed on a keyboard with a minus key", async () => {
