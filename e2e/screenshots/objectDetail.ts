@@ -18,6 +18,15 @@ test("detail with a photograph", async ({ app }) => {
   await app.saveScreenshot("detail-lock-notice");
 });
 
+test("detail of nebulae without a photograph", async ({ app }) => {
+  await app.launch({ states: { billing: "active" } });
+  await openObject(app, "Flying Bat Nebula");
+  await app.saveScreenshot("detail-chart-emission-nebula");
+  await app.pressButton("Back");
+  await openObject(app, "Shark Nebula");
+  await app.saveScreenshot("detail-chart-dark-nebula");
+});
+
 test("detail without a photograph", async ({ app }) => {
   await app.launch({ now: "2027-04-14T17:00:00-06:00", states: { billing: "active" } });
   await openObject(app, "Whirlpool Galaxy");

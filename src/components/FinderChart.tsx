@@ -1,11 +1,9 @@
 import { useCallback, useMemo, type ReactNode } from "react";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { Circle, G } from "react-native-svg";
 
-import { projectToTangentPlane } from "@/astronomy/tangentPlane";
 import { findNeighbors } from "@/catalog/neighbors";
-import type { EquatorialPosition } from "@/models/coordinates";
 import type { Dso } from "@/models/dso";
-import { FIELD_LIMITING_MAG, type Star } from "@/models/star";
+import { FIELD_LIMITING_MAG } from "@/models/star";
 import { useCatalog } from "@/state/CatalogContext";
 import { useDatabases } from "@/state/DatabasesContext";
 import { useAsyncResult } from "@/state/useAsyncResult";
@@ -13,8 +11,9 @@ import { loadFieldStars } from "@/storage/starRepository";
 import { usePalette } from "@/theme/usePalette";
 import { clamp } from "@/utils/math";
 
-import type { ChartPoint } from "./chartGeometry";
 import { ChartLabel } from "./ChartLabel";
+import { getChartPoint } from "./finderChartGeometry";
+import { FinderStars } from "./FinderStars";
 import { ObjectGlow } from "./ObjectGlow";
 
 /** Diameter of the graduated ring as a fraction of the chart's shorter side. */
@@ -29,36 +28,6 @@ const MAX_NEIGHBOR_COUNT = 10;
 /** Returns the angular diameter of the ring on the finder chart of `dso`. */
 export function getFinderRingArcmin(dso: Dso): number {
   return clamp(dso.majArcmin * (dso.majArcmin < WIDE_OBJECT_ARCMIN ? 2 : 1.3), 2, 1800);
-}
-
-/** Returns the offset of `position` from `center` in points, north up and east left. */
-function getChartPoint(
-  center: EquatorialPosition,
-  position: EquatorialPosition,
-  pointsPerArcmin: number,
-): ChartPoint {
-  // No chart spans 90 degrees, so the projection always exists.
-  const { eastDeg = 0, northDeg = 0 } = projectToTangentPlane(center, position) ?? {};
-  return [-eastDeg * 60 * pointsPerArcmin, -northDeg * 60 * pointsPerArcmin];
-}
-
-/** Returns SVG path data with one dot per star, sized by magnitude. One path draws faster than many circles. */
-function createStarPath(
-  stars: readonly Star[],
-  dso: Dso,
-  pointsPerArcmin: number,
-  dotScale: number,
-): string {
-  const faintestMag = stars.at(-1)?.mag ?? FIELD_LIMITING_MAG;
-  return stars
-    .map((star) => {
-      const [x, y] = getChartPoint(dso, star, pointsPerArcmin);
-      const radius = Math.min(0.5 + 0.28 * (faintestMag - star.mag), 2) * dotScale;
-      const arc = `a${radius.toFixed(2)} ${radius.toFixed(2)} 0 1 0`;
-      const diameter = (2 * radius).toFixed(2);
-      return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} -${diameter} 0`;
-    })
-    .join("");
 }
 
 /** A chart of catalogue stars and the object's outline, for an object without a photograph. */
@@ -137,9 +106,11 @@ export function FinderChart({
             <ObjectGlow dso={drawnDso} pointsPerArcmin={pointsPerArcmin} />
           </G>
         ))}
-        <Path
-          d={createStarPath(drawnStars, dso, pointsPerArcmin, isLarge ? 1.7 : 1)}
-          fill={palette.value}
+        <FinderStars
+          stars={drawnStars}
+          center={dso}
+          pointsPerArcmin={pointsPerArcmin}
+          isDetailed={isLarge}
         />
       </G>
     </Svg>

@@ -1,15 +1,17 @@
 import type { ReactNode } from "react";
-import { Defs, Ellipse, G, RadialGradient, Stop } from "react-native-svg";
+import { Defs, Ellipse, G, Path, RadialGradient, Stop } from "react-native-svg";
 
 import type { Dso, DsoType } from "@/models/dso";
 import { useObjectColors, type ObjectColors } from "@/theme/objectColors";
 
+import { createLinePath } from "./chartGeometry";
+import { computeHatchChords } from "./finderChartGeometry";
 import { useSvgId } from "./useSvgId";
 
 interface BrightnessProfile {
   stops: readonly (readonly [offset: number, color: keyof ObjectColors, opacity: number])[];
-  /** Radii of the contour lines, as fractions of the object's. */
-  contours: readonly number[];
+  /** Marks the extent of an object whose real shape the catalogue does not give. */
+  isHatched?: boolean;
 }
 
 const CONCENTRATED: BrightnessProfile = {
@@ -20,35 +22,23 @@ const CONCENTRATED: BrightnessProfile = {
     [0.65, "halo", 0.22],
     [1, "halo", 0],
   ],
-  contours: [0.35, 0.55, 0.77],
 };
 const DIFFUSE: BrightnessProfile = {
   stops: [
-    [0, "core", 0.62],
-    [0.35, "halo", 0.5],
-    [0.7, "halo", 0.22],
-    [1, "halo", 0],
+    [0, "core", 0.46],
+    [0.5, "core", 0.34],
+    [0.8, "core", 0.14],
+    [1, "core", 0],
   ],
-  contours: [0.45, 0.72],
-};
-const SHELL: BrightnessProfile = {
-  stops: [
-    [0, "core", 0.3],
-    [0.42, "core", 0.6],
-    [0.66, "halo", 0.6],
-    [0.82, "halo", 0.16],
-    [1, "halo", 0],
-  ],
-  contours: [0.62],
+  isHatched: true,
 };
 const SILHOUETTE: BrightnessProfile = {
   stops: [
     [0, "core", 0.95],
-    [0.4, "core", 0.8],
-    [0.75, "halo", 0.35],
-    [1, "halo", 0],
+    [0.7, "core", 0.8],
+    [1, "core", 0],
   ],
-  contours: [0.45, 0.72],
+  isHatched: true,
 };
 const SPARSE: BrightnessProfile = {
   stops: [
@@ -56,7 +46,6 @@ const SPARSE: BrightnessProfile = {
     [0.6, "halo", 0.16],
     [1, "halo", 0],
   ],
-  contours: [],
 };
 
 const PROFILES_BY_TYPE: Record<DsoType, BrightnessProfile> = {
@@ -66,8 +55,8 @@ const PROFILES_BY_TYPE: Record<DsoType, BrightnessProfile> = {
   nebula: DIFFUSE,
   "reflection nebula": DIFFUSE,
   "dark nebula": SILHOUETTE,
-  "planetary nebula": SHELL,
-  "supernova remnant": SHELL,
+  "planetary nebula": DIFFUSE,
+  "supernova remnant": DIFFUSE,
   "open cluster": SPARSE,
   "globular cluster": CONCENTRATED,
   "star cloud": SPARSE,
@@ -78,8 +67,17 @@ const PROFILES_BY_TYPE: Record<DsoType, BrightnessProfile> = {
 const GLOW_SCALE = 1.25;
 /** Lines would hide a smaller glow. */
 const MIN_OUTLINED_RADIUS = 12;
+const HATCH_SPACING = 4;
+const HATCH_ANGLE_DEG = 45;
 
-/** A soft SVG shape round the origin with the object's true size and angle, north up and east left. */
+/** Adding `paDeg` cancels the object's rotation, so all hatching runs the same way on screen. */
+function createHatchPath(rx: number, ry: number, paDeg: number): string {
+  return computeHatchChords(rx, ry, HATCH_SPACING, HATCH_ANGLE_DEG + paDeg)
+    .map(createLinePath)
+    .join("");
+}
+
+/** The SVG symbol of the object's type, round the origin at its true size and angle, north up and east left. */
 export function ObjectGlow({
   dso,
   pointsPerArcmin,
@@ -89,11 +87,13 @@ export function ObjectGlow({
 }): ReactNode {
   const colors = useObjectColors(dso.type);
   const gradientId = useSvgId();
-  const { stops, contours } = PROFILES_BY_TYPE[dso.type];
+  const { stops, isHatched } = PROFILES_BY_TYPE[dso.type];
   const ry = Math.max(2, (dso.majArcmin / 2) * pointsPerArcmin);
   const rx = Math.max(2, ((dso.minArcmin ?? dso.majArcmin) / 2) * pointsPerArcmin);
+  const paDeg = dso.paDeg ?? 90;
+  const isOutlined = ry >= MIN_OUTLINED_RADIUS;
   return (
-    <G transform={`rotate(${-(dso.paDeg ?? 90)})`}>
+    <G transform={`rotate(${-paDeg})`}>
       <Defs>
         <RadialGradient id={gradientId}>
           {stops.map(([offset, color, opacity]) => (
@@ -102,29 +102,24 @@ export function ObjectGlow({
         </RadialGradient>
       </Defs>
       <Ellipse rx={rx * GLOW_SCALE} ry={ry * GLOW_SCALE} fill={`url(#${gradientId})`} />
-      {ry >= MIN_OUTLINED_RADIUS && (
-        <>
-          {contours.map((fraction) => (
-            <Ellipse
-              key={fraction}
-              rx={rx * fraction}
-              ry={ry * fraction}
-              fill="none"
-              stroke={colors.halo}
-              strokeOpacity={0.3}
-              strokeWidth={0.6}
-            />
-          ))}
-          <Ellipse
-            rx={rx}
-            ry={ry}
-            fill="none"
-            stroke={colors.halo}
-            strokeOpacity={0.75}
-            strokeWidth={0.8}
-            strokeDasharray="2 3"
-          />
-        </>
+      {isOutlined && isHatched && (
+        <Path
+          d={createHatchPath(rx, ry, paDeg)}
+          stroke={colors.halo}
+          strokeOpacity={0.4}
+          strokeWidth={0.6}
+        />
+      )}
+      {isOutlined && (
+        <Ellipse
+          rx={rx}
+          ry={ry}
+          fill="none"
+          stroke={colors.halo}
+          strokeOpacity={0.8}
+          strokeWidth={0.8}
+          strokeDasharray={isHatched ? undefined : "2 3"}
+        />
       )}
     </G>
   );

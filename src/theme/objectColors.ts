@@ -5,23 +5,24 @@ import { useIsRedMode } from "./usePalette";
 
 export interface ObjectColors {
   core: string;
+  /** Also the colour of the outline and the hatching. */
   halo: string;
 }
 
 const GALAXY = { core: "#FFEBC8", halo: "#7FA6F5" };
-const HYDROGEN = { core: "#FFB8C6", halo: "#E8466B" };
+const HYDROGEN = { core: "#E8365F", halo: "#FF7C99" };
 const YOUNG_STARS = { core: "#EAF2FF", halo: "#9FC3FF" };
 
-/** The colours that each type has in photographs. */
+/** Each type has a colour close to the one that it has in photographs. */
 const COLORS_BY_TYPE: Record<DsoType, ObjectColors> = {
   galaxy: GALAXY,
   "galaxy group": GALAXY,
   "emission nebula": HYDROGEN,
   nebula: HYDROGEN,
-  "reflection nebula": { core: "#D6E8FF", halo: "#4F8DF7" },
+  "reflection nebula": { core: "#3F7DF0", halo: "#8FB9FF" },
   "dark nebula": { core: "#05060C", halo: "#B08A62" },
-  "planetary nebula": { core: "#5FE3DA", halo: "#FF7A66" },
-  "supernova remnant": { core: "#6FC8F0", halo: "#F2607A" },
+  "planetary nebula": { core: "#22B8B4", halo: "#7FEDE3" },
+  "supernova remnant": { core: "#C94BA8", halo: "#F79AD6" },
   "open cluster": YOUNG_STARS,
   "globular cluster": { core: "#FFF6DC", halo: "#F0BE6A" },
   "star cloud": { core: "#FFF1D2", halo: "#D8B98A" },
@@ -29,7 +30,22 @@ const COLORS_BY_TYPE: Record<DsoType, ObjectColors> = {
 };
 
 const RED_COLORS = { core: RED_PALETTE.title, halo: RED_PALETTE.moonLit };
+const RED_DARK_NEBULA_COLORS = { ...RED_COLORS, core: RED_PALETTE.space };
 
 export function useObjectColors(type: DsoType): ObjectColors {
-  return useIsRedMode() ? RED_COLORS : COLORS_BY_TYPE[type];
+  if (!useIsRedMode()) return COLORS_BY_TYPE[type];
+  return type === "dark nebula" ? RED_DARK_NEBULA_COLORS : RED_COLORS;
+}
+
+export const STAR_TINTS = ["blue", "white", "orange"] as const;
+export type StarTint = (typeof STAR_TINTS)[number];
+
+const STAR_COLORS: Record<StarTint, string> = {
+  blue: "#B4CCFF",
+  white: "#FFF8E6",
+  orange: "#FFC58F",
+};
+
+export function useStarColor(tint: StarTint): string {
+  return useIsRedMode() ? RED_PALETTE.value : STAR_COLORS[tint];
 }
