@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
 
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useSettings } from "@/state/SettingsContext";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING, TOUCH_TARGET } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Column, Row } from "./Stack";
+import { Row } from "./Stack";
 import { useShowToast } from "./Toast";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { useAsyncAction } from "./useAsyncAction";
@@ -41,7 +42,6 @@ function Lock({ label, description, style }: LockProps): ReactNode {
   }
 
   function showNotice(): void {
-    if (settings.isLockNoticeDismissed) return;
     showToast({
       message: `${label}: included with the subscription.`,
       icon: "lock-closed-outline",
@@ -57,42 +57,66 @@ function Lock({ label, description, style }: LockProps): ReactNode {
     });
   }
 
-  return (
-    <Touchable
-      aria-label={`${label}, locked, for subscribers`}
-      onPress={showNotice}
-      accessibilityHint="Subscription is in the Menu tab"
-      style={[styles.lock, description !== undefined && styles.wideLock, style]}
-    >
-      <Column isFlexible={description !== undefined}>
-        <AppText variant="detailStrong" color="body" align={description ? "left" : "center"}>
+  const isWide = description !== undefined;
+  const containerProps = {
+    "aria-label": `${label}, locked, for subscribers`,
+    accessibilityHint: "Subscription is in the Menu tab",
+    style: [styles.lock, isWide && styles.wideLock, style],
+  };
+  const content = isWide ? (
+    <>
+      <Row justify="space-between" canWrap style={styles.titleRow}>
+        <AppText variant="detailStrong" color="body">
           {label}
         </AppText>
-        {description ? <AppText variant="caption">{description}</AppText> : null}
-      </Column>
-      <Row gap="xs">
-        <Icon name="lock-closed-outline" size={12} color="accent" />
-        <AppText variant="caption" color="accent">
-          Subscribers
-        </AppText>
+        <SubscribersTag />
       </Row>
+      <AppText variant="caption">{description}</AppText>
+    </>
+  ) : (
+    <>
+      <AppText variant="detailStrong" color="body" align="center">
+        {label}
+      </AppText>
+      <SubscribersTag />
+    </>
+  );
+
+  // Once its notice is dismissed the lock has no action, so it is no longer a button.
+  return settings.isLockNoticeDismissed ? (
+    <View accessible {...containerProps}>
+      {content}
+    </View>
+  ) : (
+    <Touchable onPress={showNotice} {...containerProps}>
+      {content}
     </Touchable>
+  );
+}
+
+function SubscribersTag(): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name="lock-closed-outline" size={12} color="accent" />
+      <AppText variant="caption" color="accent">
+        Subscribers
+      </AppText>
+    </Row>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
   lock: {
+    minHeight: TOUCH_TARGET,
     alignItems: "center",
+    justifyContent: "center",
     paddingHorizontal: 10,
+    paddingVertical: 3,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: palette.controlBorder,
     backgroundColor: palette.glass,
   },
-  wideLock: {
-    flexDirection: "row",
-    gap: SPACING.md,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
-  },
+  wideLock: { alignItems: "stretch", gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  titleRow: { columnGap: SPACING.md },
 }));

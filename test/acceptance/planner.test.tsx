@@ -18,9 +18,14 @@ function expectNoPrompt() {
   expect(screen.queryByText("See subscription")).not.toBeOnTheScreen();
 }
 
+/** Finds the lock by its label, because a dismissed lock has no button role. */
+async function pressLock(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
 async function pressPlanYearLock() {
   await pressButton(/Andromeda Galaxy/);
-  await pressButton(PLAN_YEAR_LOCK);
+  await pressLock(PLAN_YEAR_LOCK);
 }
 
 async function listUsableDates() {
@@ -52,11 +57,11 @@ test("acceptance check 8: after Dismiss no lock prompts again", async () => {
 
   await pressButton("Dismiss");
 
-  await pressButton(PLAN_YEAR_LOCK);
+  await pressLock(PLAN_YEAR_LOCK);
   expectNoPrompt();
   await pressButton("Back");
   await openTab("Conditions");
-  await pressButton(/locked, for subscribers$/);
+  await pressLock(/locked, for subscribers$/);
   expectNoPrompt();
 });
 

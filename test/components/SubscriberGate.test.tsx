@@ -29,7 +29,16 @@ test("shows no second notice after its link was followed", async () => {
   fireEvent.press(screen.getByRole("link", { name: "See subscription" }));
   await pressButton("Back");
 
-  await pressButton(/^Advanced filters/);
+  fireEvent.press(await screen.findByLabelText(/^Advanced filters/));
 
   expect(screen.queryByText("See subscription")).not.toBeOnTheScreen();
+});
+
+test("renders the lock without a button role after the dismissal", async () => {
+  await showLockNotice();
+
+  await pressButton("Dismiss");
+
+  expect(screen.getByLabelText(/^Advanced filters, locked/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Advanced filters/ })).not.toBeOnTheScreen();
 });
