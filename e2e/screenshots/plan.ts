@@ -149,6 +149,9 @@ test("plan: projects", async ({ app }) => {
   await app.pressButton("Save hours");
   await app.saveScreenshot("project-log-error");
   await app.typeText("Hours imaged", "3,5");
+  await app.pressButton("Close");
+  await app.saveScreenshot("project-log-discard");
+  await app.pressButton("Keep editing");
   await app.pressButton("Save hours");
   await app.pressButton("Mark finished");
   await app.saveScreenshot("project-finished");

@@ -28,7 +28,7 @@ export interface ButtonProps extends TouchableProps {
 export function Button({
   label,
   variant = "primary",
-  icon,
+  icon = variant === "destructive" ? "trash-outline" : undefined,
   isBusy,
   isFlexible,
   disabled,
@@ -79,9 +79,7 @@ const useVariantStyles = createStylesHook((palette) => ({
     backgroundColor: applyOpacity(palette.accent, 0.12),
     borderColor: palette.accentBorder,
   },
-  destructive: {
-    backgroundColor: applyOpacity(palette.bad, 0.08),
-    borderColor: applyOpacity(palette.bad, 0.3),
-  },
+  // Red mode has one hue, so the heavy outline and the icon carry the warning.
+  destructive: { borderWidth: 2, borderColor: palette.bad },
   plain: { borderColor: "transparent" },
 }));

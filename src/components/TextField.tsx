@@ -4,7 +4,7 @@ import { AccessibilityInfo, TextInput, type TextInputProps } from "react-native"
 import { MAX_QUERY_LENGTH } from "@/catalog/search";
 import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
 import { FONT_FAMILY, TEXT_STYLES } from "@/theme/typography";
-import { createStylesHook, usePalette } from "@/theme/usePalette";
+import { createStylesHook, useIsRedMode, usePalette } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -33,6 +33,8 @@ function InputBox({
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
+  // A dimmer red would lose its contrast, so in red mode weight tells a value from a placeholder.
+  const isValueBold = useIsRedMode() && Boolean(inputProps.value);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput);
@@ -62,7 +64,7 @@ function InputBox({
           onBlur?.(event);
         }}
         {...inputProps}
-        style={styles.input}
+        style={[styles.input, isValueBold && styles.boldValue]}
       />
       {trailing}
     </Row>
@@ -171,6 +173,7 @@ const useStyles = createStylesHook((palette) => ({
     fontSize: TEXT_STYLES.body.fontSize,
     color: palette.title,
   },
+  boldValue: { fontFamily: FONT_FAMILY.strong },
   leading: { marginLeft: SPACING.md, marginRight: -SPACING.md },
   error: { flex: 1 },
   unit: { marginRight: SPACING.md },

@@ -57,7 +57,6 @@ export function SiteFormScreen({
         <Button
           label="Delete site"
           variant="destructive"
-          icon="trash-outline"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       )}

@@ -64,6 +64,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose(): v
         <Button
           label={hasUserData ? "Replace my data" : "Restore"}
           variant={hasUserData ? "destructive" : "primary"}
+          icon={hasUserData ? "warning-outline" : undefined}
           isBusy={isRestoring}
           onPress={restoreBackup}
         />

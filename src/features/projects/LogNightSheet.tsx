@@ -63,15 +63,14 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
   const dateError = findDateError();
   const hasUnitInFields = project.mosaicCols <= 3;
   const footer = isConfirmingDiscard ? (
-    <Row gap="sm" align="stretch">
-      <Button label="Discard changes" variant="destructive" isFlexible onPress={onClose} />
+    <>
+      <Button label="Discard changes" variant="destructive" onPress={onClose} />
       <Button
         label="Keep editing"
         variant="secondary"
-        isFlexible
         onPress={() => setIsConfirmingDiscard(false)}
       />
-    </Row>
+    </>
   ) : (
     <Button
       label="Save hours"
@@ -107,7 +106,6 @@ export function LogNightSheet({ project, editedEntry, onClose }: LogNightSheetPr
             name={`panelHours.${index}`}
             label={isMosaic(project) ? `Panel ${index + 1}` : "Hours imaged"}
             unit={hasUnitInFields ? "h" : undefined}
-            placeholder="0"
             keyboardType="decimal-pad"
             selectTextOnFocus
           />

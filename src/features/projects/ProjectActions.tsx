@@ -64,12 +64,7 @@ export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso:
           />
         )}
       </RowGroup>
-      <Button
-        label="Delete project"
-        variant="destructive"
-        icon="trash-outline"
-        onPress={() => setOpenSheet("delete")}
-      />
+      <Button label="Delete project" variant="destructive" onPress={() => setOpenSheet("delete")} />
       {openSheet === "goal" && (
         <GoalSheet
           title="Change goal"
