@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 
 import { Divider } from "./ListRow";
 import { Sheet } from "./Sheet";
 import { SearchField } from "./TextField";
+import { VirtualList } from "./VirtualList";
 
 interface SearchListSheetProps<Item> {
   title: string;
@@ -38,14 +38,11 @@ export function SearchListSheet<Item>({
         onChangeText={onChangeQuery}
         autoFocus={autoFocus}
       />
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyContent}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
       />
     </Sheet>
   );

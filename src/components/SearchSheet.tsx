@@ -25,7 +25,6 @@ export function SearchSheet<Item extends Searchable>({
   onClose,
 }: SearchSheetProps<Item>): ReactNode {
   const [typedQuery, setTypedQuery] = useState("");
-  // Not deferred: FlashList keeps state from a render that React discards, then reads past its data.
   const query = typedQuery.trim();
   const results = useMemo(
     () => (query === "" ? suggestions : searchObjects(index ?? [], query)),

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Screen, useBottomInset } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Column } from "@/components/Stack";
+import { VirtualList } from "@/components/VirtualList";
 import { AttributionCard } from "@/features/credits/AttributionCard";
 import { listCreditItems, type CreditItem } from "@/features/credits/creditItems";
 import { GUTTER, SPACING } from "@/theme/metrics";
@@ -26,7 +27,7 @@ export function CreditsScreen(): ReactNode {
     <Screen>
       <Column isFlexible gap="md" style={styles.content}>
         <ScreenHeader title="Credits" hasBackButton />
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={renderCreditItem}
           getItemType={(item) => typeof item}
@@ -36,7 +37,6 @@ export function CreditsScreen(): ReactNode {
               share.
             </AppText>
           }
-          showsVerticalScrollIndicator={false}
           contentContainerStyle={{ paddingBottom: SPACING.xl + bottomInset }}
         />
       </Column>

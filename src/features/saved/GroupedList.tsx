@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +7,7 @@ import { AppText } from "@/components/AppText";
 import { Divider } from "@/components/ListRow";
 import { Row } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
+import { VirtualList } from "@/components/VirtualList";
 import { GUTTER, RADIUS, SPACING, TOUCH_TARGET } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
@@ -77,7 +78,7 @@ export function GroupedList({ header, footer, groups, renderItem }: GroupedListP
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={cells}
       renderItem={({ item, index }) => renderCell(item, index)}
@@ -86,11 +87,6 @@ export function GroupedList({ header, footer, groups, renderItem }: GroupedListP
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      // By default the list would scroll to follow its first row when the header changes height.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // A sheet opened from the header is a descendant, whose first tap would only close the keyboard.
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />
   );
