@@ -1,5 +1,6 @@
 import { test } from "../support/fixtures";
 import { launchWithRigs, openFraming, selectRig } from "../support/framing";
+import { openObject } from "../support/navigation";
 import { waitUntilIdle } from "../support/sky";
 
 test("framing with a photograph", async ({ app }) => {
@@ -42,6 +43,13 @@ test("framing without a photograph", async ({ app }) => {
   await selectRig(app, "EdgeHD");
   await app.pressButton("Best fit");
   await app.saveScreenshot("framing-chart-2800mm");
+});
+
+test("framing without a rig", async ({ app }) => {
+  await app.launch();
+  await openObject(app, "Andromeda Galaxy");
+  await app.pressButton("Frame");
+  await app.saveScreenshot("framing-no-rig");
 });
 
 test("mosaic", async ({ app }) => {

@@ -18,10 +18,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FADE_DURATION_MS, GUTTER, RADIUS, SPACING } from "@/theme/metrics";
+import { FADE_DURATION_MS, GUTTER, MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
+import { MaxFontScaleContext } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
 import { ToastHost } from "./Toast";
@@ -88,7 +89,10 @@ export function Sheet(props: SheetProps): ReactNode {
           behavior="padding"
           style={[styles.layout, { paddingTop: top + SPACING.md }]}
         >
-          <SheetPanel {...props} />
+          {/* A sheet scrolls, so it does not inherit the limit of the control that opened it. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <SheetPanel {...props} />
+          </MaxFontScaleContext>
         </KeyboardAvoidingView>
         <ToastHost />
       </GestureHandlerRootView>
@@ -99,6 +103,8 @@ export function Sheet(props: SheetProps): ReactNode {
 function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: Math.max(bottom, SPACING.lg) };
+  const isScrollingToEdge = !footer && !isFullHeight;
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withSpring(0, SPRING)), [offsetY]);
@@ -118,7 +124,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
       style={[
         styles.panel,
         isFullHeight && styles.fill,
-        { paddingBottom: Math.max(bottom, SPACING.lg) },
+        !isScrollingToEdge && bottomPadding,
         offsetStyle,
       ]}
     >
@@ -140,7 +146,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isScrollingToEdge && bottomPadding]}
         >
           {children}
         </ScrollView>
