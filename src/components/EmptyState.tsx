@@ -13,6 +13,8 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Centres it on a screen that has no other content, and so has room for the icon on any phone. */
+  isFullScreen?: boolean;
 }
 
 /** An empty or failed state: what happened, why, and as `children` the buttons for what to do next. */
@@ -20,13 +22,14 @@ export function EmptyState({
   icon,
   title,
   message,
+  isFullScreen,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
   return (
-    <Column align="center" gap="md" style={styles.container}>
-      {!isCompact && (
+    <Column align="center" gap="md" style={[styles.container, isFullScreen && styles.fullScreen]}>
+      {(isFullScreen || !isCompact) && (
         <View style={styles.outerRing}>
           <View style={styles.innerRing}>
             <Icon name={icon} size={28} color="accent" />
@@ -65,6 +68,7 @@ export function LoadingState({ message }: { message: string }): ReactNode {
 
 const useStyles = createStylesHook((palette) => ({
   container: { paddingVertical: SPACING.xl, paddingHorizontal: SPACING.md },
+  fullScreen: { flexGrow: 1, justifyContent: "center" },
   outerRing: {
     padding: SPACING.sm,
     borderRadius: RADIUS.pill,

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { SPACING } from "@/theme/metrics";
+
 import { AppText } from "./AppText";
 import { Column, Row } from "./Stack";
 
@@ -21,10 +23,10 @@ export function Fact({ label, value }: FactProps): ReactNode {
   );
 }
 
-/** A label at the left and its value at the right. */
+/** A label at the left and its value at the right, or on the next line where both do not fit. */
 export function FactRow({ label, value }: FactProps): ReactNode {
   return (
-    <Row accessible aria-label={`${label}: ${value}`} align="flex-start" gap="lg">
+    <Row accessible aria-label={`${label}: ${value}`} canWrap style={styles.row}>
       <AppText variant="detail" color="secondary">
         {label}
       </AppText>
@@ -35,4 +37,7 @@ export function FactRow({ label, value }: FactProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ rowValue: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.lg },
+  rowValue: { flexGrow: 1, flexShrink: 1 },
+});

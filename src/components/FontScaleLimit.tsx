@@ -12,6 +12,11 @@ export function useMaxFontScale(variant: TextVariant): number {
   return Math.min(useContext(MaxFontScaleContext), MAX_TITLE_SCALES[variant] ?? MAX_FONT_SCALE);
 }
 
+/** Returns the scale at which body text renders at the caller's position in the tree. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
+}
+
 /**
  * For content that can neither wrap nor scroll, such as a table or the controls over the sky. Its
  * text grows only by the factor by which the screen is wider than the narrowest one.

@@ -5,6 +5,8 @@ import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook, useIsRedMode } from "@/theme/usePalette";
 
+import { FontScaleLimit } from "./FontScaleLimit";
+
 /** A translucent panel over the sky or a picture. */
 export function GlassPanel({ style, children, ...viewProps }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -14,7 +16,7 @@ export function GlassPanel({ style, children, ...viewProps }: ViewProps): ReactN
     <View style={[styles.panel, style]} {...viewProps}>
       {hasBlur && <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />}
       <View style={[StyleSheet.absoluteFill, styles.tint]} />
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color="accent" />)}
       <Column isFlexible style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {title}
         </AppText>
         {detail ? <AppText variant="caption">{detail}</AppText> : null}

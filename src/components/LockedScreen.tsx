@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { EmptyState } from "./EmptyState";
 import type { IconName } from "./Icon";
 import { ScrollScreen } from "./Screen";
-import { Column } from "./Stack";
 import { SubscriberGate } from "./SubscriberGate";
 
 interface LockedScreenProps {
@@ -19,15 +18,14 @@ interface LockedScreenProps {
 export function LockedScreen({ header, label, icon, message }: LockedScreenProps): ReactNode {
   return (
     <ScrollScreen header={header}>
-      <Column isFlexible justify="center">
-        <EmptyState
-          icon={icon}
-          title="No active subscription"
-          message={`${message} Subscription is in the Menu tab.`}
-        >
-          <SubscriberGate label={label} />
-        </EmptyState>
-      </Column>
+      <EmptyState
+        isFullScreen
+        icon={icon}
+        title="No active subscription"
+        message={`${message} Subscription is in the Menu tab.`}
+      >
+        <SubscriberGate label={label} />
+      </EmptyState>
     </ScrollScreen>
   );
 }

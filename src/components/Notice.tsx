@@ -6,9 +6,13 @@ import { applyOpacity } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
+import { useFontScale } from "./FontScaleLimit";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Stack";
 import { TextButton, type TextAction } from "./TextButton";
+
+/** The action moves below a message that it would make narrower than this. */
+const MIN_MESSAGE_WIDTH = 130;
 
 interface NoticeProps {
   message: string;
@@ -25,6 +29,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const tint = usePalette()[color];
+  const minMessageWidth = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <Row
       gap="sm"
@@ -34,10 +39,16 @@ export function Notice({
       ]}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="detail" aria-live="polite" style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextButton {...action} />}
+      <Row isFlexible canWrap justify="flex-end" style={styles.content}>
+        <AppText
+          variant="detail"
+          aria-live="polite"
+          style={[styles.message, { flexBasis: minMessageWidth }]}
+        >
+          {message}
+        </AppText>
+        {action && <TextButton {...action} />}
+      </Row>
     </Row>
   );
 }
@@ -49,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  content: { columnGap: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 
@@ -28,20 +29,22 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactNode {
   return (
-    <Row gap="md" style={styles.header}>
-      {hasBackButton && <BackButton />}
-      <Column isFlexible>
-        {eyebrow ? (
-          <AppText variant="label" numberOfLines={2}>
-            {eyebrow}
+    <FontScaleLimit>
+      <Row gap="md" style={styles.header}>
+        {hasBackButton && <BackButton />}
+        <Column isFlexible>
+          {eyebrow ? (
+            <AppText variant="label" numberOfLines={2}>
+              {eyebrow}
+            </AppText>
+          ) : null}
+          <AppText variant={hasBackButton ? "title" : "display"} role="heading" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-        <AppText variant={hasBackButton ? "title" : "display"} role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
-      </Column>
-      {trailing}
-    </Row>
+        </Column>
+        {trailing}
+      </Row>
+    </FontScaleLimit>
   );
 }
 

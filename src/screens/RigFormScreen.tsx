@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Row } from "@/components/Stack";
@@ -50,15 +51,17 @@ export function RigFormScreen({ navigation, route }: StackScreenProps<"RigForm">
         />
       }
       footer={
-        <Row gap="md">
-          <LiveOpticsReadout form={form} />
-          <Button
-            label="Save rig"
-            icon="checkmark"
-            isBusy={isSaving}
-            onPress={form.handleSubmit(submitRig)}
-          />
-        </Row>
+        <FontScaleLimit>
+          <Row gap="md">
+            <LiveOpticsReadout form={form} />
+            <Button
+              label="Save rig"
+              icon="checkmark"
+              isBusy={isSaving}
+              onPress={form.handleSubmit(submitRig)}
+            />
+          </Row>
+        </FontScaleLimit>
       }
     >
       {!editedRigId && (
@@ -72,7 +75,6 @@ export function RigFormScreen({ navigation, route }: StackScreenProps<"RigForm">
         <Button
           label="Delete rig"
           variant="destructive"
-          icon="trash-outline"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       )}

@@ -50,4 +50,5 @@ export const MAX_TITLE_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.15,
   title: 1.15,
   heading: 1.3,
+  label: 1.3,
 };

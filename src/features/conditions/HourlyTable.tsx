@@ -3,6 +3,7 @@ import { View, type TextStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Column, Row } from "@/components/Stack";
 import { formatTemperature, TEMPERATURE_UNITS } from "@/formats/units";
 import type { ForecastHour } from "@/models/forecast";
@@ -21,8 +22,6 @@ import { interpolateLinear } from "@/utils/math";
 
 import { useHourSlots } from "./useHourSlots";
 
-/** Seven columns share the narrowest phone's width, so text cannot grow as far as elsewhere. */
-const MAX_CELL_FONT_SCALE = 1.15;
 const UNKNOWN_TEXT = "–";
 const HEADINGS = ["Cloud", "Low", "Mid", "High", "Rain", "Temp"];
 const CLOUD_FIELDS = ["cloudTotal", "cloudLow", "cloudMid", "cloudHigh"] as const;
@@ -56,7 +55,6 @@ function CellText({ text, variant = "detail", color, style }: CellTextProps): Re
     <AppText
       variant={variant}
       color={color}
-      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
       numberOfLines={1}
       adjustsFontSizeToFit
       style={style ?? styles.cellText}
@@ -134,20 +132,22 @@ export function HourlyTable(): ReactNode {
   const { slots } = useHourSlots();
   return (
     <Card style={styles.card}>
-      <Column>
-        <Row aria-hidden style={styles.row}>
-          <TimeCell />
-          {HEADINGS.map((heading) => (
-            <View key={heading} style={styles.cell}>
-              <CellText text={heading} variant="caption" />
-            </View>
+      <FontScaleLimit>
+        <Column>
+          <Row aria-hidden style={styles.row}>
+            <TimeCell />
+            {HEADINGS.map((heading) => (
+              <View key={heading} style={styles.cell}>
+                <CellText text={heading} variant="caption" />
+              </View>
+            ))}
+          </Row>
+          {/* Index keys keep the rows mounted when another night is selected. */}
+          {slots.map((slot, index) => (
+            <HourRow key={index} slot={slot} />
           ))}
-        </Row>
-        {/* Index keys keep the rows mounted when another night is selected. */}
-        {slots.map((slot, index) => (
-          <HourRow key={index} slot={slot} />
-        ))}
-      </Column>
+        </Column>
+      </FontScaleLimit>
       <Row gap="sm" style={styles.legend}>
         <View style={[styles.marker, styles.clearMarker]} />
         <Column isFlexible>

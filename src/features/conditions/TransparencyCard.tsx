@@ -4,6 +4,7 @@ import { Rect } from "react-native-svg";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { RATING_STYLES } from "@/components/VerdictRows";
 import type { HourSlot } from "@/planning/hourSlots";
 import { estimateTransparency, type Transparency } from "@/planning/transparency";
@@ -51,17 +52,18 @@ function groupSlotsByLevel(slots: readonly HourSlot[]): LevelGroup[] {
 
 function LevelRow({ label, color, slots }: LevelGroup): ReactNode {
   const { formatHour } = useTimeFormat();
-  const timesText = mergeIntervals(slots)
-    .map(({ startMs, endMs }) => `${formatHour(startMs)}–${formatHour(endMs)}`)
-    .join(", ");
+  const isCompact = useIsCompact();
+  const rangeTexts = mergeIntervals(slots).map(
+    ({ startMs, endMs }) => `${formatHour(startMs)}–${formatHour(endMs)}`,
+  );
   return (
-    <Row accessible aria-label={`${label}: ${timesText}`} align="flex-start" gap="lg">
+    <Row accessible aria-label={`${label}: ${rangeTexts.join(", ")}`} align="flex-start" gap="lg">
       <AppText variant="detailStrong" color={color}>
         {label}
       </AppText>
       <Column isFlexible>
         <AppText variant="detail" align="right">
-          {timesText}
+          {rangeTexts.join(isCompact ? "\n" : ", ")}
         </AppText>
       </Column>
     </Row>

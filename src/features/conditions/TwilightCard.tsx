@@ -5,6 +5,7 @@ import type { Night } from "@/astronomy/night";
 import { TWILIGHT_ALTITUDES_DEG, type TwilightStage } from "@/astronomy/twilight";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Column, Row } from "@/components/Stack";
 import { formatDegrees } from "@/formats/quantities";
 import { formatHours } from "@/formats/time";
@@ -104,17 +105,19 @@ export function TwilightCard(): ReactNode {
       </Column>
       <SunCurve />
       {hasCrossing && (
-        <Column gap="xs">
-          <Row aria-hidden justify="space-between" style={styles.headings}>
-            <AppText variant="caption">Dusk</AppText>
-            <AppText variant="caption">Dawn</AppText>
-          </Row>
-          <Column style={styles.table}>
-            {boundaries.map((boundary) => (
-              <BoundaryRow key={boundary.stage} {...boundary} />
-            ))}
+        <FontScaleLimit>
+          <Column gap="xs">
+            <Row aria-hidden justify="space-between" style={styles.headings}>
+              <AppText variant="caption">Dusk</AppText>
+              <AppText variant="caption">Dawn</AppText>
+            </Row>
+            <Column style={styles.table}>
+              {boundaries.map((boundary) => (
+                <BoundaryRow key={boundary.stage} {...boundary} />
+              ))}
+            </Column>
           </Column>
-        </Column>
+        </FontScaleLimit>
       )}
     </Card>
   );

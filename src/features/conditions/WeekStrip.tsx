@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { computeNight } from "@/astronomy/night";
 import { AppText } from "@/components/AppText";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { MoonDisc } from "@/components/MoonDisc";
 import { Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
@@ -21,8 +22,6 @@ import { addDays } from "@/utils/civilDate";
 import { OUTLOOK_COLORS } from "./outlookColors";
 import { describeClearHours } from "./outlookText";
 
-/** Seven cells share the narrowest phone's width, so their text cannot grow as far as the rest. */
-const MAX_CELL_FONT_SCALE = 1.15;
 const MIN_STRIP_WIDTH = FORECAST_NIGHT_COUNT * (TOUCH_TARGET + SPACING.xs);
 
 function NightCell({ date }: { date: string }): ReactNode {
@@ -47,18 +46,13 @@ function NightCell({ date }: { date: string }): ReactNode {
       onPress={() => selectDate(date)}
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
-      <AppText
-        variant="captionStrong"
-        color={isSelected ? "value" : "secondary"}
-        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-      >
+      <AppText variant="captionStrong" color={isSelected ? "value" : "secondary"}>
         {formatWeekday(date)}
       </AppText>
       <MoonDisc moon={night} size={14} />
       <AppText
         variant="detailStrong"
         color={OUTLOOK_COLORS[outlook?.rating ?? "unknown"]}
-        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -79,11 +73,13 @@ export function WeekStrip(): ReactNode {
     addDays(tonightDate, index),
   );
   return (
-    <Row gap="xs" style={isFullBleed && styles.fullBleedStrip}>
-      {dates.map((date) => (
-        <NightCell key={date} date={date} />
-      ))}
-    </Row>
+    <FontScaleLimit>
+      <Row gap="xs" style={isFullBleed && styles.fullBleedStrip}>
+        {dates.map((date) => (
+          <NightCell key={date} date={date} />
+        ))}
+      </Row>
+    </FontScaleLimit>
   );
 }
 

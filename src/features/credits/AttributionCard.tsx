@@ -50,7 +50,7 @@ export function AttributionCard({ credit }: { credit: Credit }): ReactNode {
           {usage ? <AppText variant="caption">{usage}</AppText> : null}
         </Column>
       </Row>
-      <Row justify="space-between" gap="lg" style={styles.links}>
+      <Row justify="space-between" canWrap style={styles.links}>
         <CreditLink label={licence} url={licenceUrl} />
         {url !== null && <CreditLink label="Source" url={url} />}
       </Row>
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.cell,
     overflow: "hidden",
   },
-  links: { minHeight: TOUCH_TARGET },
+  links: { minHeight: TOUCH_TARGET, columnGap: SPACING.lg, alignContent: "center" },
   link: { flexShrink: 1 },
 });

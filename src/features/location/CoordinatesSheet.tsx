@@ -60,7 +60,7 @@ export function CoordinatesSheet({
           )}
         />
       ))}
-      <AppText variant="detail" color={position ? "value" : "secondary"} numberOfLines={1}>
+      <AppText variant="detail" color={position ? "value" : "secondary"}>
         {position ? <NearestPlaceText {...position} /> : "In the Americas, longitude is W."}
       </AppText>
     </Sheet>

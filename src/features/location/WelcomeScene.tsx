@@ -16,6 +16,8 @@ import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from "@/utils/math";
 const PICTURE_CROP = { centerX: 0.53, centerY: 0.53, size: 0.92 };
 
 const MIN_SCENE_HEIGHT = 190;
+/** The dial stays below the wordmark. */
+const HEADER_HEIGHT = 54;
 const TICK_STEP_DEG = 3;
 const MAJOR_TICK_STEP_DEG = 15;
 
@@ -35,8 +37,11 @@ function SceneDrawing({ width, height }: { width: number; height: number }): Rea
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const scale = width / SKYLINE_WIDTH;
-  const center = { x: width * 0.52, y: top + (height - top) * 0.49 };
   const radius = Math.min(width * 0.37, (height - top) * 0.28);
+  const center = {
+    x: width * 0.52,
+    y: top + Math.max((height - top) * 0.49, HEADER_HEIGHT + radius),
+  };
   const offsetX = center.x - TELESCOPE_PIVOT.x * scale;
   const offsetY = height + TELESCOPE_PIVOT.y * scale - center.y;
   const telescopeAltDeg = Math.atan2(offsetY, offsetX) * DEGREES_PER_RADIAN;

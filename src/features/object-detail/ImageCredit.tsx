@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { getFinderRingArcmin } from "@/components/FinderChart";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Row } from "@/components/Stack";
 import { formatAngularSize } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
@@ -19,14 +20,16 @@ export function ImageCredit({ dso }: { dso: Dso }): ReactNode {
     );
   }
   return (
-    <Row gap="xs">
-      <AppText variant="caption" numberOfLines={1} style={styles.author}>
-        Photo: {picture.credit}
-      </AppText>
-      <AppText variant="caption" style={styles.licence}>
-        · {picture.licence}, modified
-      </AppText>
-    </Row>
+    <FontScaleLimit>
+      <Row gap="xs">
+        <AppText variant="caption" numberOfLines={1} style={styles.author}>
+          Photo: {picture.credit}
+        </AppText>
+        <AppText variant="caption" style={styles.licence}>
+          · {picture.licence}, modified
+        </AppText>
+      </Row>
+    </FontScaleLimit>
   );
 }
 

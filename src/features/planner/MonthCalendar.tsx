@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText, Strong } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ChartLegend } from "@/components/ChartLegend";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/Stack";
 import type { MonthSummary } from "@/planning/yearSummary";
@@ -33,30 +34,32 @@ export function MonthCalendar({ onOpenNight, ...headerProps }: MonthCalendarProp
   return (
     <Card style={isFullBleed && styles.fullBleed}>
       <CalendarHeader {...headerProps} />
-      <Column style={styles.grid}>
-        <Row aria-hidden style={styles.weekdays}>
-          {WEEKDAY_INITIALS.map((initial, weekdayIndex) => (
-            <Column key={weekdayIndex} isFlexible align="center">
-              <AppText variant="caption">{initial}</AppText>
-            </Column>
-          ))}
-        </Row>
-        {listCalendarWeeks(month).map((week, weekIndex) => (
-          <Row key={weekIndex} align="flex-start">
-            {week.map((day, weekdayIndex) => (
-              <Column key={weekdayIndex} isFlexible>
-                {day && (
-                  <CalendarCell
-                    {...day}
-                    fullScaleHours={fullScaleHours}
-                    onOpenNight={onOpenNight}
-                  />
-                )}
+      <FontScaleLimit>
+        <Column style={styles.grid}>
+          <Row aria-hidden style={styles.weekdays}>
+            {WEEKDAY_INITIALS.map((initial, weekdayIndex) => (
+              <Column key={weekdayIndex} isFlexible align="center">
+                <AppText variant="caption">{initial}</AppText>
               </Column>
             ))}
           </Row>
-        ))}
-      </Column>
+          {listCalendarWeeks(month).map((week, weekIndex) => (
+            <Row key={weekIndex} align="flex-start">
+              {week.map((day, weekdayIndex) => (
+                <Column key={weekdayIndex} isFlexible>
+                  {day && (
+                    <CalendarCell
+                      {...day}
+                      fullScaleHours={fullScaleHours}
+                      onOpenNight={onOpenNight}
+                    />
+                  )}
+                </Column>
+              ))}
+            </Row>
+          ))}
+        </Column>
+      </FontScaleLimit>
       {month.usableNightCount > 0 && (
         <Column gap="xs">
           <AppText variant="caption">Usable hours, tinted by Moon-free time</AppText>

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Section } from "@/components/Card";
+import { FontScaleLimit, useFontScale } from "@/components/FontScaleLimit";
 import { Icon } from "@/components/Icon";
 import { RowGroup } from "@/components/ListRow";
 import { Column, Row } from "@/components/Stack";
@@ -10,7 +11,7 @@ import { Touchable } from "@/components/Touchable";
 import { formatCount } from "@/formats/quantities";
 import { formatMonth } from "@/formats/time";
 import type { MonthSummary } from "@/planning/yearSummary";
-import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/usePalette";
 
 import { describeMonth, formatTotalHours } from "./plannerText";
@@ -22,56 +23,60 @@ interface MonthListProps {
   onSelectMonth(month: MonthSummary): void;
 }
 
-export const MonthList = memo(function MonthList({
-  months,
-  onSelectMonth,
-}: MonthListProps): ReactNode {
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const columnStyle = { width: HOURS_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
-  const maxHours = Math.max(...months.map(({ usableHours }) => usableHours));
-
+export const MonthList = memo(function MonthList(props: MonthListProps): ReactNode {
   return (
     <Section title="Month by month">
-      <RowGroup>
-        <Row aria-hidden style={styles.row}>
-          <Row isFlexible gap="xs">
-            <Icon name="star" size={12} color="accent" />
-            <AppText variant="caption">Best</AppText>
-          </Row>
-          <AppText variant="caption" align="right" style={columnStyle}>
-            Moon-free
-          </AppText>
-          <AppText variant="caption" align="right" style={columnStyle}>
-            Usable
-          </AppText>
-        </Row>
-        {months.map((month) => (
-          <Touchable
-            key={month.startDate}
-            aria-label={describeMonth(month)}
-            hasHaptic
-            onPress={() => onSelectMonth(month)}
-            style={styles.row}
-          >
-            <MonthBar month={month} maxHours={maxHours} />
-            <AppText
-              variant="detailStrong"
-              color={month.usableHours > 0 ? "value" : "secondary"}
-              align="right"
-              style={columnStyle}
-            >
-              {month.usableHours > 0 ? formatTotalHours(month.moonFreeHours) : "–"}
-            </AppText>
-            <AppText variant="detail" color="secondary" align="right" style={columnStyle}>
-              {month.usableHours > 0 ? formatTotalHours(month.usableHours) : "–"}
-            </AppText>
-          </Touchable>
-        ))}
-      </RowGroup>
+      <FontScaleLimit>
+        <MonthTable {...props} />
+      </FontScaleLimit>
     </Section>
   );
 });
+
+function MonthTable({ months, onSelectMonth }: MonthListProps): ReactNode {
+  const styles = useStyles();
+  const columnStyle = { width: HOURS_COLUMN_WIDTH * useFontScale() };
+  const maxHours = Math.max(...months.map(({ usableHours }) => usableHours));
+
+  return (
+    <RowGroup>
+      <Row aria-hidden style={styles.row}>
+        <Row isFlexible gap="xs">
+          <Icon name="star" size={12} color="accent" />
+          <AppText variant="caption">Best</AppText>
+        </Row>
+        <AppText variant="caption" align="right" style={columnStyle}>
+          Moon-free
+        </AppText>
+        <AppText variant="caption" align="right" style={columnStyle}>
+          Usable
+        </AppText>
+      </Row>
+      {months.map((month) => (
+        <Touchable
+          key={month.startDate}
+          aria-label={describeMonth(month)}
+          hasHaptic
+          onPress={() => onSelectMonth(month)}
+          style={styles.row}
+        >
+          <MonthBar month={month} maxHours={maxHours} />
+          <AppText
+            variant="detailStrong"
+            color={month.usableHours > 0 ? "value" : "secondary"}
+            align="right"
+            style={columnStyle}
+          >
+            {month.usableHours > 0 ? formatTotalHours(month.moonFreeHours) : "–"}
+          </AppText>
+          <AppText variant="detail" color="secondary" align="right" style={columnStyle}>
+            {month.usableHours > 0 ? formatTotalHours(month.usableHours) : "–"}
+          </AppText>
+        </Touchable>
+      ))}
+    </RowGroup>
+  );
+}
 
 function MonthBar({ month, maxHours }: { month: MonthSummary; maxHours: number }): ReactNode {
   const styles = useStyles();

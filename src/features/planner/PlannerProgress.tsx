@@ -12,6 +12,7 @@ export function PlannerProgress(): ReactNode {
   const { site } = useActiveSite();
   return (
     <EmptyState
+      isFullScreen
       icon="calendar-outline"
       title="Planning your year"
       message={`Following the Sun and the Moon over ${site.name}. Only the first target takes this long.`}

@@ -21,6 +21,7 @@ export function UnusableState({ year, onChangeTarget }: UnusableStateProps): Rea
   const cause = useMemo(() => findUnusableCause(year.dso, year.nights, site), [year, site]);
   return (
     <EmptyState
+      isFullScreen
       icon={cause.kind === "daylight" ? "sunny-outline" : "eye-off-outline"}
       {...describeUnusableCause(cause, site.name)}
     >

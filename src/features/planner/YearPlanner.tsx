@@ -3,7 +3,6 @@ import type { ScrollView } from "react-native";
 
 import { ObjectSearchSheet } from "@/components/ObjectSearchSheet";
 import { ScrollScreen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
 import type { Dso } from "@/models/dso";
 
 import { PlannerHeader } from "./PlannerHeader";
@@ -23,15 +22,16 @@ export function YearPlanner({ dso, onSelectTarget }: YearPlannerProps): ReactNod
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const openSearch = (): void => setIsSearchOpen(true);
 
+  function renderYear(): ReactNode {
+    if (!year) return <PlannerProgress />;
+    if (year.summary.usableNightCount === 0)
+      return <UnusableState year={year} onChangeTarget={openSearch} />;
+    return <YearOverview year={year} scrollRef={scrollRef} />;
+  }
+
   return (
     <ScrollScreen ref={scrollRef} header={<PlannerHeader dso={dso} onChangeTarget={openSearch} />}>
-      {year && year.summary.usableNightCount > 0 ? (
-        <YearOverview year={year} scrollRef={scrollRef} />
-      ) : (
-        <Column isFlexible justify="center">
-          {year ? <UnusableState year={year} onChangeTarget={openSearch} /> : <PlannerProgress />}
-        </Column>
-      )}
+      {renderYear()}
       {isSearchOpen && (
         <ObjectSearchSheet
           title="Plan another target"

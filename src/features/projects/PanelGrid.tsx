@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Column, Row } from "@/components/Stack";
 import type { MosaicGrid } from "@/planning/mosaic";
 
@@ -16,16 +17,18 @@ export function PanelGrid({
 }: PanelGridProps): ReactNode {
   const gap = mosaicCols > 3 ? "xs" : "sm";
   return (
-    <Column gap={gap}>
-      {Array.from({ length: mosaicRows }, (_, rowIndex) => (
-        <Row key={rowIndex} gap={gap} align="stretch">
-          {Array.from({ length: mosaicCols }, (_, columnIndex) => (
-            <Column key={columnIndex} isFlexible>
-              {renderPanel(rowIndex * mosaicCols + columnIndex)}
-            </Column>
-          ))}
-        </Row>
-      ))}
-    </Column>
+    <FontScaleLimit>
+      <Column gap={gap}>
+        {Array.from({ length: mosaicRows }, (_, rowIndex) => (
+          <Row key={rowIndex} gap={gap} align="stretch">
+            {Array.from({ length: mosaicCols }, (_, columnIndex) => (
+              <Column key={columnIndex} isFlexible>
+                {renderPanel(rowIndex * mosaicCols + columnIndex)}
+              </Column>
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </FontScaleLimit>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Row } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import type { ProjectWithLog } from "@/models/project";
@@ -26,21 +27,23 @@ export function ProjectFooter({ project }: { project: ProjectWithLog }): ReactNo
 
   const isGoalReached = computeProjectProgress(project).remainingHours === 0;
   return (
-    <Row gap="sm" align="stretch">
-      <Button
-        label="Mark finished"
-        variant={isGoalReached ? "primary" : "secondary"}
-        isFlexible
-        onPress={toggleFinished}
-      />
-      <Button
-        label="Log a night"
-        icon="add"
-        variant={isGoalReached ? "secondary" : "primary"}
-        isFlexible
-        onPress={() => setIsLogging(true)}
-      />
-      {isLogging && <LogNightSheet project={project} onClose={() => setIsLogging(false)} />}
-    </Row>
+    <FontScaleLimit>
+      <Row gap="sm" align="stretch">
+        <Button
+          label="Mark finished"
+          variant={isGoalReached ? "primary" : "secondary"}
+          isFlexible
+          onPress={toggleFinished}
+        />
+        <Button
+          label="Log a night"
+          icon="add"
+          variant={isGoalReached ? "secondary" : "primary"}
+          isFlexible
+          onPress={() => setIsLogging(true)}
+        />
+        {isLogging && <LogNightSheet project={project} onClose={() => setIsLogging(false)} />}
+      </Row>
+    </FontScaleLimit>
   );
 }

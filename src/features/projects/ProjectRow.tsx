@@ -41,14 +41,12 @@ export function ProjectRow({ project, dso, trailing, onLog }: ProjectRowProps): 
       >
         <ObjectImage dso={dso} width={TOUCH_TARGET} borderRadius={RADIUS.cell} />
         <Column isFlexible gap="xs">
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {getObjectTitle(dso) + gridText}
-          </AppText>
+          <AppText variant="bodyStrong">{getObjectTitle(dso) + gridText}</AppText>
           <ProjectProgressBar project={project} />
           {season?.kind === "ending" && !project.finishedAt && (
             <Row gap="xs">
               <Icon name="hourglass-outline" size={13} color="caution" />
-              <AppText variant="caption" color="caution">
+              <AppText variant="caption" color="caution" style={styles.warning}>
                 Season ends {formatDayAndMonth(season.lastDate)}
               </AppText>
             </Row>
@@ -72,5 +70,6 @@ export function ProjectRow({ project, dso, trailing, onLog }: ProjectRowProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.md },
+  warning: { flexShrink: 1 },
   logButton: { marginBottom: SPACING.md },
 });

@@ -55,15 +55,9 @@ export function BlockRow({ block, control }: BlockRowProps): ReactNode {
             <Strong color={block.color}>{formatInterval(block)}</Strong> ·{" "}
             {formatExactHours(sumDurationHours([block]))}
           </AppText>
-          <AppText variant="heading" numberOfLines={2}>
-            {getObjectTitle(block.dso)}
-          </AppText>
+          <AppText variant="heading">{getObjectTitle(block.dso)}</AppText>
           <AppText variant="caption">{describePath()}</AppText>
-          {block.frame && (
-            <AppText variant="caption" numberOfLines={2}>
-              {formatFrameSummary(block.frame)}
-            </AppText>
-          )}
+          {block.frame && <AppText variant="caption">{formatFrameSummary(block.frame)}</AppText>}
         </Column>
       </Touchable>
       {control}
