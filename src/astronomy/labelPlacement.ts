@@ -73,20 +73,25 @@ function listSides(request: LabelRequest): readonly LabelSide[] {
   return preferredSide && sides.includes(preferredSide) ? [preferredSide, ...sides] : sides;
 }
 
-function isInsideMark(point: ScreenPoint, { anchor, markRadius }: LabelRequest): boolean {
-  return computeScreenDistance(point, anchor) < markRadius;
+/** True if the label lies deeper inside `outline` than its own mark does, and so seems to name it. */
+function isOnOutline(
+  labelCenter: ScreenPoint,
+  anchor: ScreenPoint,
+  outline: LabelRequest,
+): boolean {
+  const distance = computeScreenDistance(labelCenter, outline.anchor);
+  return distance < outline.markRadius && distance < computeScreenDistance(anchor, outline.anchor);
 }
 
-/** Lists first the sides that keep the label off `outlines`, where it would misname a neighbour. */
+/** Lists first the sides that keep the label off `outlines`. */
 function rankSides(request: LabelRequest, outlines: readonly LabelRequest[]): readonly LabelSide[] {
   const sides = listSides(request);
-  const neighbors = outlines.filter((outline) => !isInsideMark(request.anchor, outline));
-  if (neighbors.length === 0) return sides;
+  if (outlines.length === 0) return sides;
   const clearSides = sides.filter((side) => {
     const center = computeLabelCenter(request, side);
-    return !neighbors.some((neighbor) => isInsideMark(center, neighbor));
+    return !outlines.some((outline) => isOnOutline(center, request.anchor, outline));
   });
-  return [...clearSides, ...sides];
+  return [...new Set([...clearSides, ...sides])];
 }
 
 function isOverlapping(a: ScreenRect, b: ScreenRect): boolean {

@@ -54,6 +54,12 @@ describe("placeLabels", () => {
     expect(placeLabels(requests, VIEWPORT, [], 10)[0].side).toBe("left");
   });
 
+  it("turns a label away from the centre of an outline that contains its mark", () => {
+    const galaxy = createRequest({ anchor: { x: 240, y: 400 }, isOutline: true, markRadius: 150 });
+    const requests = [createRequest({ priority: 1 }), galaxy];
+    expect(placeLabels(requests, VIEWPORT, [], 10)[0].side).toBe("left");
+  });
+
   it("never overlaps another label or an obstacle", () => {
     const obstacle = { x: 0, y: 600, width: 400, height: 200 };
     const anchors = fc.array(fc.record({ x: fc.nat(400), y: fc.nat(800) }), { minLength: 60 });
