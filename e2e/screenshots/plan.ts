@@ -3,7 +3,7 @@ import { createCrowdedPlanRows, TYPICAL_PLAN_ROWS } from "../../test/support/pla
 import { createBlock, createProject, createScheduleRows } from "../../test/support/projects";
 import { createSavedFrame } from "../../test/support/rigs";
 import { createHorizonRow, createSite } from "../../test/support/sites";
-import { test, type AppDriver } from "../support/fixtures";
+import { expect, test, type AppDriver } from "../support/fixtures";
 import { scrollBy } from "../support/navigation";
 
 async function addTarget(app: AppDriver, title: string) {
@@ -18,7 +18,7 @@ async function addTarget(app: AppDriver, title: string) {
 test("plan: empty and cloudy", async ({ app }) => {
   await app.launch();
   await app.openTab("Plan");
-  await app.getButton("Schedule tonight").tap({ trial: true });
+  await expect(app.getButton("Schedule tonight")).toBeEnabled();
   await app.saveScreenshot("plan-empty");
   await app.pressButton("Schedule tonight");
   await app.saveScreenshot("plan-top-targets");

@@ -2,11 +2,12 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type 
 import { AccessibilityInfo, TextInput, type TextInputProps } from "react-native";
 
 import { MAX_QUERY_LENGTH } from "@/catalog/search";
-import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { FONT_FAMILY, TEXT_STYLES } from "@/theme/typography";
 import { createStylesHook, useIsRedMode, usePalette } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
+import { useMaxFontScale } from "./FontScaleLimit";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
@@ -33,6 +34,7 @@ function InputBox({
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale("body");
   // A dimmer red would lose its contrast, so in red mode weight tells a value from a placeholder.
   const isValueBold = useIsRedMode() && Boolean(inputProps.value);
   const [isFocused, setIsFocused] = useState(false);
@@ -52,7 +54,7 @@ function InputBox({
         ref={inputRef}
         autoCorrect={false}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={palette.secondary}
         selectionColor={palette.accent}
         onFocus={(event) => {

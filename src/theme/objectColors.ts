@@ -30,11 +30,20 @@ const COLORS_BY_TYPE: Record<DsoType, ObjectColors> = {
 };
 
 const RED_COLORS = { core: RED_PALETTE.title, halo: RED_PALETTE.moonLit };
-const RED_DARK_NEBULA_COLORS = { ...RED_COLORS, core: RED_PALETTE.space };
+/** A dim fill keeps the hatching visible in one hue. */
+const RED_NEBULA = { core: RED_PALETTE.muted, halo: RED_PALETTE.title };
+
+const RED_COLORS_BY_TYPE: Partial<Record<DsoType, ObjectColors>> = {
+  "emission nebula": RED_NEBULA,
+  nebula: RED_NEBULA,
+  "reflection nebula": RED_NEBULA,
+  "dark nebula": { core: RED_PALETTE.space, halo: RED_PALETTE.moonLit },
+  "planetary nebula": RED_NEBULA,
+  "supernova remnant": RED_NEBULA,
+};
 
 export function useObjectColors(type: DsoType): ObjectColors {
-  if (!useIsRedMode()) return COLORS_BY_TYPE[type];
-  return type === "dark nebula" ? RED_DARK_NEBULA_COLORS : RED_COLORS;
+  return useIsRedMode() ? (RED_COLORS_BY_TYPE[type] ?? RED_COLORS) : COLORS_BY_TYPE[type];
 }
 
 export const STAR_TINTS = ["blue", "white", "orange"] as const;

@@ -3,7 +3,7 @@ import { View, type TextStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { FontScaleLimit } from "@/components/FontScaleLimit";
+import { FontScaleLimit, useFontScale } from "@/components/FontScaleLimit";
 import { Column, Row } from "@/components/Stack";
 import { formatTemperature, TEMPERATURE_UNITS } from "@/formats/units";
 import type { ForecastHour } from "@/models/forecast";
@@ -67,9 +67,8 @@ function CellText({ text, variant = "detail", color, style }: CellTextProps): Re
 function TimeCell({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { is24HourClock } = useSettings().settings;
-  return (
-    <Row style={[styles.timeCell, !is24HourClock && styles.twelveHourTimeCell]}>{children}</Row>
-  );
+  const width = (is24HourClock ? 54 : 68) * useFontScale();
+  return <Row style={[styles.timeCell, { width }]}>{children}</Row>;
 }
 
 function CloudCell({ cloudPct }: { cloudPct: number | null }): ReactNode {
@@ -173,8 +172,7 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: "transparent",
   },
   currentRow: { borderColor: palette.accentBorder, backgroundColor: palette.leadCard },
-  timeCell: { width: 54, gap: 5 },
-  twelveHourTimeCell: { width: 68 },
+  timeCell: { gap: 5 },
   cell: { flex: 1, minHeight: 27, alignItems: "center", justifyContent: "center", borderRadius: 6 },
   timeText: { flex: 1 },
   // Wider than a cell on the narrowest phone, so that "Cloud" and "100%" are not truncated there.

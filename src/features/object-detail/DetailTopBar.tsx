@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { IconButton } from "@/components/IconButton";
 import { BackButton } from "@/components/ScreenHeader";
 import { Row } from "@/components/Stack";
@@ -45,9 +46,11 @@ export function DetailTopBar({ dso, isOpaque }: { dso: Dso; isOpaque: boolean })
       )}
       <BackButton />
       {isOpaque && (
-        <AppText variant="heading" numberOfLines={1} style={styles.title}>
-          {getObjectTitle(dso)}
-        </AppText>
+        <FontScaleLimit>
+          <AppText variant="heading" numberOfLines={1} style={styles.title}>
+            {getObjectTitle(dso)}
+          </AppText>
+        </FontScaleLimit>
       )}
       <FavouriteButton dsoId={dso.id} />
     </Row>

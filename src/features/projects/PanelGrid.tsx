@@ -15,20 +15,20 @@ export function PanelGrid({
   grid: { mosaicCols, mosaicRows },
   renderPanel,
 }: PanelGridProps): ReactNode {
-  const gap = mosaicCols > 3 ? "xs" : "sm";
-  return (
-    <FontScaleLimit>
-      <Column gap={gap}>
-        {Array.from({ length: mosaicRows }, (_, rowIndex) => (
-          <Row key={rowIndex} gap={gap} align="stretch">
-            {Array.from({ length: mosaicCols }, (_, columnIndex) => (
-              <Column key={columnIndex} isFlexible>
-                {renderPanel(rowIndex * mosaicCols + columnIndex)}
-              </Column>
-            ))}
-          </Row>
-        ))}
-      </Column>
-    </FontScaleLimit>
+  const isDense = mosaicCols > 3;
+  const gap = isDense ? "xs" : "sm";
+  const rows = (
+    <Column gap={gap}>
+      {Array.from({ length: mosaicRows }, (_, rowIndex) => (
+        <Row key={rowIndex} gap={gap} align="stretch">
+          {Array.from({ length: mosaicCols }, (_, columnIndex) => (
+            <Column key={columnIndex} isFlexible>
+              {renderPanel(rowIndex * mosaicCols + columnIndex)}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
   );
+  return isDense ? <FontScaleLimit>{rows}</FontScaleLimit> : rows;
 }

@@ -103,8 +103,7 @@ export function ScheduleEditPanel({
           <Button
             label="Delete"
             aria-label="Delete this schedule"
-            icon="trash-outline"
-            variant="secondary"
+            variant="destructive"
             style={styles.button}
             onPress={() => setSheet({ kind: "delete" })}
           />
