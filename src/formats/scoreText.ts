@@ -1,4 +1,5 @@
 import type { Night } from "@/astronomy/night";
+import { computeTargetPath, getPathAltitudeDeg } from "@/astronomy/targetPath";
 import type { Dso } from "@/models/dso";
 import type { ScoreFactors, TargetScore } from "@/models/targetScore";
 import { MIN_USABLE_ALT_DEG } from "@/planning/horizon";
@@ -61,6 +62,11 @@ export function hasCloudLoss({ clearHours, hoursInWindow }: TargetScore): boolea
   return formatHours(clearHours) !== formatHours(hoursInWindow);
 }
 
+function isAlwaysBelowHorizon(dso: Dso, night: Night): boolean {
+  const path = computeTargetPath(dso, night);
+  return getPathAltitudeDeg(path, path.transitMs) < 0;
+}
+
 function formatAltitudeReading(
   { status, peakAltDeg, usablePeakAltDeg, transitMs }: TargetScore,
   startMs = -Infinity,
@@ -117,7 +123,9 @@ export function formatFactorReadings(
     ? BRIGHT_OBJECT_CONTRAST_PHRASES
     : CONTRAST_PHRASES;
   return {
-    alt: formatAltitudeReading(score, startMs),
+    alt: isAlwaysBelowHorizon(dso, night)
+      ? "Never rises here"
+      : formatAltitudeReading(score, startMs),
     windowHours: formatHoursReading(score),
     moonSep: `${formatDegrees(score.moonSeparationDeg)} away: ${selectPhrase(PENALTY_PHRASES, moonSep)}`,
     moonIllum: `${moonText}: ${selectPhrase(PENALTY_PHRASES, moonIllum)}`,
@@ -143,7 +151,11 @@ function findWeakestFactor(factors: ScoreFactors): FactorName | null {
 }
 
 /** Summarises `score` in one sentence that names its main drawback. */
-export function formatScoreSummary(dso: Dso, score: TargetScore, startMs?: number): string {
+export function formatScoreSummary(
+  score: TargetScore,
+  { dso, night, startMs }: Pick<ReadingContext, "dso" | "night" | "startMs">,
+): string {
+  if (isAlwaysBelowHorizon(dso, night)) return "It never rises at your site, in any season.";
   if (startMs !== undefined && score.status !== "usable")
     return "It has no usable time in what is left of tonight.";
   if (score.status === "belowHorizon")

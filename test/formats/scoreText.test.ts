@@ -28,7 +28,7 @@ async function describeScore(
   const formatTime = (timeMs: number) =>
     formatClockTime(timeMs, { tz: site.tz, is24HourClock: true });
   return {
-    summary: formatScoreSummary(dso, score, startMs),
+    summary: formatScoreSummary(score, { dso, night, startMs }),
     ...formatFactorReadings(score, { dso, night, bortle, startMs, formatTime }),
   };
 }
@@ -73,6 +73,15 @@ test("attributes a target that has already set to the time left, not to the hori
 
   expect(summary).toMatch(/what is left of tonight/);
   expect(alt).toBe("Too low from now on");
+});
+
+test("attributes a target that never rises to the site, not to the time left", async () => {
+  const { summary, alt } = await describeScore("NGC 3372", "2027-10-07", {
+    startMs: Date.parse("2027-10-08T01:30:00-06:00"),
+  });
+
+  expect(summary).toMatch(/never rises at your site/);
+  expect(alt).toBe("Never rises here");
 });
 
 test("reads a planetary nebula under a city sky as small, not as hard", async () => {

@@ -37,7 +37,7 @@ export function ScoreCard({ dso, score }: { dso: Dso; score: TargetScore }): Rea
             ? "Why it is not listed"
             : `Why it scores ${score.score}`}
         </AppText>
-        <AppText color="title">{formatScoreSummary(dso, score, startMs)}</AppText>
+        <AppText color="title">{formatScoreSummary(score, { dso, night, startMs })}</AppText>
       </Column>
       {FACTORS.map(({ name, label }) => (
         <Column
