@@ -17,6 +17,7 @@ import { formatMoonTimes } from "@/formats/moonText";
 import { formatDegrees, formatPercent } from "@/formats/quantities";
 import { formatWeekday } from "@/formats/time";
 import { useActiveSite, useNight } from "@/state/NightContext";
+import { useWindowProgressMs } from "@/state/useScoringConditions";
 import { useTimeFormat } from "@/state/useTimeFormat";
 import { usePalette } from "@/theme/usePalette";
 import { getCivilDate } from "@/utils/civilDate";
@@ -31,6 +32,7 @@ export function MoonCard(): ReactNode {
   const palette = usePalette();
   const { site } = useActiveSite();
   const { night } = useNight();
+  const progressMs = useWindowProgressMs();
   const { formatTime } = useTimeFormat();
   const samples = useMemo(() => sampleBodyAltitudes(night, "moon"), [night]);
   const peakAltDeg = findMoonPeakAltDeg(night);
@@ -65,7 +67,8 @@ export function MoonCard(): ReactNode {
         <Column accessible isFlexible>
           <AppText variant="heading">{getMoonPhaseName(night)}</AppText>
           <AppText variant="detailStrong" color="value">
-            {formatPercent(night.moonIlluminatedFraction)} lit, {formatMoonTimes(night, formatTime)}
+            {formatPercent(night.moonIlluminatedFraction)} lit,{" "}
+            {formatMoonTimes(night, formatTime, progressMs)}
           </AppText>
           {moonFreeText !== null && <AppText variant="detail">{moonFreeText}</AppText>}
         </Column>

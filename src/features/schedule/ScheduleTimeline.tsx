@@ -61,7 +61,7 @@ export function ScheduleTimeline({
     width: getX(endMs) - getX(startMs),
   });
 
-  const moonText = `Moon ${formatPercent(night.moonIlluminatedFraction)}, ${formatMoonTimes(night, formatTime)}`;
+  const moonText = `Moon ${formatPercent(night.moonIlluminatedFraction)}, ${formatMoonTimes(night, formatTime, nowMs)}`;
   const cloudTexts = cloudIntervals.map((interval) => `Cloud ${formatInterval(interval)}`);
   const legend: LegendEntry[] = [{ label: moonText, color: "moonLit", mark: "line" }];
   if (blocks.some((block) => findMeridianCrossingMs(block, night)))
