@@ -12,6 +12,7 @@ import {
   formatPositionAngle,
   formatRightAscension,
 } from "@/formats/coordinates";
+import { subscribeThrottled } from "@/utils/subscribeThrottled";
 
 import type { DraftStore } from "./draftStore";
 
@@ -24,21 +25,10 @@ interface PoseReadoutProps {
 /** Digits that change faster cannot be read, and each update is a React render. */
 const PREVIEW_INTERVAL_MS = 125;
 
-/** Reports a commit at once, and previews at most once per `PREVIEW_INTERVAL_MS`. */
-function subscribeThrottled(store: DraftStore, listener: () => void): () => void {
-  let lastReportMs = -Infinity;
-  return store.subscribe(() => {
-    const isPreview = store.getLiveDraft() !== store.getCommittedDraft();
-    if (isPreview && performance.now() - lastReportMs < PREVIEW_INTERVAL_MS) return;
-    lastReportMs = performance.now();
-    listener();
-  });
-}
-
 /** The centre and position angle. It is the only component that renders during a gesture. */
 export function PoseReadout({ store, onEditAngle }: PoseReadoutProps): ReactNode {
   const { centerRa, centerDec, paDeg } = useSyncExternalStore(
-    useCallback((listener) => subscribeThrottled(store, listener), [store]),
+    useCallback((listener) => subscribeThrottled(store, listener, PREVIEW_INTERVAL_MS), [store]),
     store.getLiveDraft,
   );
   const angleLabel = useIsCompact() ? "Angle" : "Position angle";

@@ -3,22 +3,9 @@ import { useCallback, useSyncExternalStore } from "react";
 import { convertVectorToHorizontal } from "@/astronomy/frames";
 import type { HorizontalPosition } from "@/models/coordinates";
 import type { SkyCamera } from "@/renderer/skyCamera";
+import { subscribeThrottled } from "@/utils/subscribeThrottled";
 
 const REFRESH_INTERVAL_MS = 150;
-
-function subscribeWithThrottle(skyCamera: SkyCamera, listener: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = skyCamera.subscribe(() => {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      listener();
-    }, REFRESH_INTERVAL_MS);
-  });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
-}
 
 /**
  * Returns a value derived from the direction of the crosshair. The component renders again when the
@@ -29,7 +16,10 @@ export function useViewValue<Value extends string | number | boolean>(
   selectValue: (direction: HorizontalPosition) => Value,
 ): Value {
   return useSyncExternalStore(
-    useCallback((listener) => subscribeWithThrottle(skyCamera, listener), [skyCamera]),
+    useCallback(
+      (listener) => subscribeThrottled(skyCamera, listener, REFRESH_INTERVAL_MS),
+      [skyCamera],
+    ),
     () => selectValue(convertVectorToHorizontal(skyCamera.getDirection())),
   );
 }

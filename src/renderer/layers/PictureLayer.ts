@@ -7,6 +7,7 @@ import type { Picture } from "@/models/picture";
 import { listRegisteredPictures } from "@/storage/pictureLibrary";
 import { RADIANS_PER_DEGREE } from "@/utils/math";
 
+import { FadeIn } from "../fadeIn";
 import { disposeResources } from "../materials";
 import { createPictureMesh } from "../pictureMesh";
 import type { SkyFrame, SkyLayer } from "../skyLayer";
@@ -86,15 +87,13 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
   function createSinglePictureLayer(picture: Picture, texture: Texture): SkyLayer {
     const brightness = { value: 0 };
     const mesh = createPictureMesh(scene.uniforms, picture, texture, brightness);
-    let firstFrameTimeMs: number | undefined;
+    const fadeIn = new FadeIn(FADE_MS);
     return {
       order: "pictures",
       objects: [mesh],
       update(frame) {
-        firstFrameTimeMs ??= frame.frameTimeMs;
-        const timeFade = Math.min((frame.frameTimeMs - firstFrameTimeMs) / FADE_MS, 1);
-        if (timeFade < 1) scene.requestRender();
-        brightness.value = timeFade * computeBrightness(picture, frame);
+        const opacity = fadeIn.advanceOpacity(scene, frame.frameTimeMs);
+        brightness.value = opacity * computeBrightness(picture, frame);
         mesh.visible = visiblePictures.includes(picture);
       },
     };
