@@ -25,6 +25,8 @@ export interface Picture {
   center: EquatorialPosition;
   /** Angle from `center` to the farthest corner. */
   radiusDeg: number;
+  /** Brightness of the sky near the edge of the photograph, 0 to 1. */
+  backgroundLevel: number;
   /** True when `corners` are accurate enough to draw the picture among catalogue stars. */
   isRegistered: boolean;
 }

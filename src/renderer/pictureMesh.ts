@@ -20,16 +20,17 @@ const VERTEX_SHADER = /* glsl */ `
   }
 `;
 
-// The black level rises away from the centre. The photograph's own sky therefore fades before the
-// corners, and the outline follows the bright parts of the subject, not the square of the image.
+// The black level rises away from the centre, in proportion to the photograph's own sky. That sky
+// fades before the corners, so the outline follows the subject and not the square of the image.
 const FRAGMENT_SHADER = /* glsl */ `
   uniform sampler2D uPicture;
+  uniform float uBackgroundLevel;
   uniform float uBrightness;
   varying vec2 vUv;
 
   void main() {
     vec3 color = texture2D(uPicture, vUv).rgb;
-    float blackLevel = 0.75 * pow(length(2.0 * vUv - 1.0), 6.0);
+    float blackLevel = 3.0 * uBackgroundLevel * pow(length(2.0 * vUv - 1.0), 6.0);
     float blackRatio = blackLevel / max(getPeak(color), 0.004);
     float gain = 1.0 / (1.0 + blackRatio * blackRatio);
     vec2 feather = smoothstep(0.0, 0.14, min(vUv, 1.0 - vUv));
@@ -53,6 +54,7 @@ export function createPictureMesh(
     uniforms: {
       uCorners: { value: corners },
       uPicture: { value: texture },
+      uBackgroundLevel: { value: picture.backgroundLevel },
       uBrightness: brightness,
     },
     isEmissive: true,

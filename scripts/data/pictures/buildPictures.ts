@@ -7,6 +7,7 @@ import { computeSeparationDeg } from "@/astronomy/frames";
 import { LICENCE_URLS } from "@/models/licence";
 import type { Picture } from "@/models/picture";
 
+import { measureBackgroundLevel } from "./backgroundLevel";
 import {
   computeMeanPosition,
   openSourceImage,
@@ -71,6 +72,7 @@ async function writePicture(
     corners,
     center,
     radiusDeg: Math.max(...corners.map((corner) => computeSeparationDeg(center, corner))),
+    backgroundLevel: await measureBackgroundLevel(data),
     // The source's corners stand unless the check against Tycho-2 measured an offset.
     isRegistered: images.every(({ registration }) => registration !== "offset"),
   };
