@@ -175,8 +175,8 @@ const useStyles = createStylesHook((palette) => ({
   timeCell: { gap: 5 },
   cell: { flex: 1, minHeight: 27, alignItems: "center", justifyContent: "center", borderRadius: 6 },
   timeText: { flex: 1 },
-  // Wider than a cell on the narrowest phone, so that "Cloud" and "100%" are not truncated there.
-  cellText: { minWidth: 40, textAlign: "center" },
+  // Can be wider than its cell, so that "Cloud" and "100%" are not truncated at any font scale.
+  cellText: { minWidth: 52, textAlign: "center" },
   marker: { width: 3, height: 24, borderRadius: RADIUS.pill },
   clearMarker: { backgroundColor: palette.good },
   legend: { paddingHorizontal: 5 },
