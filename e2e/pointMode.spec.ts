@@ -1,19 +1,18 @@
 import type { Page } from "@playwright/test";
-import sharp from "sharp";
 
 import { expect, test } from "./support/fixtures";
 import { findTarget, openPointMode, turnDevice } from "./support/motion";
+import { readPixels } from "./support/pixels";
 import { installCounters, readCounters, waitUntilIdle } from "./support/sky";
 import { performDrag } from "./support/touch";
 import { BOULDER_DECLINATION_DEG, MOONLIT_EVENING } from "../test/support/pointingScenario";
 
 const CENTER = { x: 195, y: 422 };
 
-/** Returns the mean red value, 0 to 255, where a centred first-quarter Moon is lit. */
+/** Returns the median red value, 0 to 255, where a centred first-quarter Moon is lit. */
 async function measureCenterBrightness(page: Page) {
-  const clip = { x: CENTER.x + 4, y: CENTER.y, width: 5, height: 5 };
-  const { channels } = await sharp(await page.screenshot({ clip })).stats();
-  return channels[0].mean;
+  const pixels = await readPixels(page, { x: CENTER.x + 6, y: CENTER.y + 2 }, 2);
+  return pixels.map(({ red }) => red).sort((a, b) => a - b)[pixels.length / 2];
 }
 
 test("a tap on the sky moves the drawn Moon into the crosshair", async ({ app, page }) => {
