@@ -1,23 +1,22 @@
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { findNeighbors } from "@/catalog/neighbors";
 import { Column } from "@/components/Stack";
 import { formatPositionAngle } from "@/formats/coordinates";
 import { formatObjectSize, getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
-import { DeepSkyLayer } from "@/renderer/layers/DeepSkyLayer";
+import { AfterFirstFrame } from "@/renderer/AfterFirstFrame";
 import { FieldStarLayer } from "@/renderer/layers/FieldStarLayer";
 import { PictureLayer } from "@/renderer/layers/PictureLayer";
 import { StarLayer } from "@/renderer/layers/StarLayer";
 import { SkyView } from "@/renderer/SkyView";
 import { useObstacles } from "@/renderer/useObstacles";
-import { useCatalog } from "@/state/CatalogContext";
 import { findObjectPicture } from "@/storage/pictureLibrary";
 
 import { createFrameGesture } from "./frameGestures";
 import { FrameLayer } from "./FrameLayer";
 import { FramingHeader } from "./FramingHeader";
+import { NeighborLayer } from "./NeighborLayer";
 import { TargetLayer } from "./TargetLayer";
 import type { FrameEditor } from "./useFrameEditor";
 import { useFramingCamera } from "./useFramingCamera";
@@ -32,16 +31,6 @@ interface FramingStageProps {
 /** Reaches magnitude 11 in a 5° view. With more, the stars of a wide view hide the target. */
 const EXTRA_DEPTH_MAG = 0.6;
 
-/** Faint objects show only in narrow views, so distant ones would just delay the first frame. */
-const FAINT_NEIGHBOR_RADIUS_DEG = 8;
-
-function listOtherObjects(objects: readonly Dso[], dso: Dso): Dso[] {
-  const neighbors = new Set(findNeighbors(objects, dso, FAINT_NEIGHBOR_RADIUS_DEG));
-  return objects.filter(
-    (other) => other.id !== dso.id && (other.tier === "free" || neighbors.has(other)),
-  );
-}
-
 function formatHint(dso: Dso, hasPicture: boolean, editor: FrameEditor): string | undefined {
   if (editor.hasUnsavedChanges) return undefined;
   if (!hasPicture) return `No photograph\nSize: ${formatObjectSize(dso)}`;
@@ -54,8 +43,6 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
   const { camera, canvasHeight, trackClearArea, fitFrame } = useFramingCamera(dso, editor);
   const { obstacles, trackObstacle } = useObstacles();
   const gesture = useMemo(() => createFrameGesture(camera, store), [camera, store]);
-  const { objects } = useCatalog();
-  const otherObjects = useMemo(() => listOtherObjects(objects, dso), [objects, dso]);
   const hasPicture = useMemo(() => findObjectPicture(dso)?.picture.isRegistered ?? false, [dso]);
 
   function recenterFrame(): void {
@@ -76,9 +63,11 @@ export function FramingStage({ dso, editor, onSelectRig }: FramingStageProps): R
           >
             <PictureLayer />
             {!hasPicture && <TargetLayer dso={dso} />}
-            <StarLayer />
-            <FieldStarLayer />
-            <DeepSkyLayer objects={otherObjects} />
+            <AfterFirstFrame>
+              <StarLayer />
+              <FieldStarLayer />
+              <NeighborLayer dso={dso} />
+            </AfterFirstFrame>
             <FrameLayer store={store} shape={draft} />
           </SkyView>
         </View>
