@@ -1,9 +1,16 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from "react-native";
 
 import type { ColorName } from "@/theme/palettes";
 import { FONT_FAMILY, TEXT_STYLES, type TextVariant } from "@/theme/typography";
-import { usePalette } from "@/theme/usePalette";
+import { createStylesHook } from "@/theme/usePalette";
 
 import { useMaxFontScale } from "./FontScaleLimit";
 
@@ -22,7 +29,11 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   label: "accent",
 };
 
-const variantStyles = StyleSheet.create(TEXT_STYLES);
+const styles = StyleSheet.create({ ...TEXT_STYLES, strong: { fontFamily: FONT_FAMILY.strong } });
+
+const useColorStyles = createStylesHook((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);
 
 /** The tabular feature of Inter also widens hyphens, which would break up "Sh2-155". */
 function getHyphenStyle(children: ReactNode): TextStyle | undefined {
@@ -30,6 +41,13 @@ function getHyphenStyle(children: ReactNode): TextStyle | undefined {
     .flat()
     .some((child) => typeof child === "string" && child.includes("-"));
   return hasHyphen ? { fontVariant: ["lining-nums"] } : undefined;
+}
+
+/** Android applies `maxFontSizeMultiplier` to the font size, but not to the line height. */
+function limitLineHeight(variant: TextVariant, maxFontScale: number): TextStyle | undefined {
+  if (Platform.OS !== "android") return undefined;
+  const factor = maxFontScale / PixelRatio.getFontScale();
+  return factor < 1 ? { lineHeight: TEXT_STYLES[variant].lineHeight * factor } : undefined;
 }
 
 interface AppTextProps extends TextProps {
@@ -46,7 +64,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
@@ -54,9 +72,11 @@ export function AppText({
       accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        variantStyles[variant],
+        styles[variant],
+        limitLineHeight(variant, maxFontScale),
         getHyphenStyle(textProps.children),
-        { color: palette[color ?? DEFAULT_COLORS[variant]], textAlign: align },
+        colorStyles[color ?? DEFAULT_COLORS[variant]],
+        align && { textAlign: align },
         style,
       ]}
       {...textProps}
@@ -69,12 +89,8 @@ export function Strong({
   color = "value",
   children,
 }: PropsWithChildren<{ color?: ColorName }>): ReactNode {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
-    <Text
-      style={[{ fontFamily: FONT_FAMILY.strong, color: palette[color] }, getHyphenStyle(children)]}
-    >
-      {children}
-    </Text>
+    <Text style={[styles.strong, colorStyles[color], getHyphenStyle(children)]}>{children}</Text>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
 
@@ -19,21 +19,32 @@ export function Column({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout: ViewStyle = {
-    gap: gap && SPACING[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: isFlexible ? 1 : undefined,
-  };
+  const layout = [
+    gap && gapStyles[gap],
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    isFlexible && styles.flexible,
+  ];
   return <View style={[layout, style]} {...viewProps} />;
 }
 
 export function Row({
-  align = "center",
+  align,
   canWrap,
   style,
   ...stackProps
 }: StackProps & { canWrap?: boolean }): ReactNode {
-  const layout: ViewStyle = { flexDirection: "row", flexWrap: canWrap ? "wrap" : "nowrap" };
+  const layout = [styles.row, !align && styles.centered, canWrap && styles.wrapping];
   return <Column align={align} style={[layout, style]} {...stackProps} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: "row" },
+  centered: { alignItems: "center" },
+  wrapping: { flexWrap: "wrap" },
+});
