@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 
 import type { Night } from "@/astronomy/night";
 import type { Site } from "@/models/site";
@@ -21,7 +21,10 @@ interface YearNightsStore {
   onChange(listener: () => void): () => void;
 }
 
-let cachedStore: YearNightsStore | undefined;
+/** One for the active site, and one for the earlier site that the frozen Plan tab may still show. */
+const MAX_STORE_COUNT = 2;
+
+let recentStores: YearNightsStore[] = [];
 
 /** The computation starts with the first listener, and is cancelled if the last one leaves early. */
 function createStore(key: string, site: Site, startDate: string): YearNightsStore {
@@ -74,15 +77,14 @@ function createStore(key: string, site: Site, startDate: string): YearNightsStor
 
 function getStore(site: Site, startDate: string): YearNightsStore {
   const key = [site.lat, site.lon, site.elevationM, site.tz, startDate].join();
-  if (cachedStore?.key !== key) cachedStore = createStore(key, site, startDate);
-  return cachedStore;
+  const store =
+    recentStores.find((other) => other.key === key) ?? createStore(key, site, startDate);
+  recentStores = [...new Set([store, ...recentStores])].slice(0, MAX_STORE_COUNT);
+  return store;
 }
 
 function useStore(): YearNightsStore {
-  const { site } = useActiveSite();
-  const { tonightDate } = useNight();
-  // Memoised, so that a frozen tab with an earlier site does not evict the current site's store.
-  return useMemo(() => getStore(site, tonightDate), [site, tonightDate]);
+  return getStore(useActiveSite().site, useNight().tonightDate);
 }
 
 /** Returns the active site's 365 nights from tonight. All callers share one chunked computation. */

@@ -49,6 +49,17 @@ test("does not return the nights of the previous site", async () => {
   expect(result.current.nights).toBeUndefined();
 });
 
+test("keeps a site's nights while a caller reads those of one other site", async () => {
+  setSiteLatitude(35);
+  const { nights } = (await renderCompletedHook()).result.current;
+  setSiteLatitude(36);
+  renderHook(useYearNights).unmount();
+
+  setSiteLatitude(35);
+
+  expect(renderHook(useYearNights).result.current.nights).toBe(nights);
+});
+
 test("cancels the computation when the last caller unmounts", async () => {
   setSiteLatitude(40);
   const computeNight = jest.spyOn(nightModule, "computeNight");
