@@ -81,6 +81,7 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
   const selectPictures = createPictureSelector();
   /** In order of loading, which is also the order of eviction. */
   const layersByPicture = new Map<Picture, SkyLayer>();
+  const disposedLayers = new WeakSet<SkyLayer>();
   let visiblePictures: Picture[] = [];
   let isLoading = false;
 
@@ -110,6 +111,15 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
     }
   }
 
+  /** Textures are disposed with their GL context. The next one must not upload them all in one frame. */
+  function removeDisposedPictures(): void {
+    for (const [picture, layer] of layersByPicture) {
+      if (!disposedLayers.has(layer)) continue;
+      layersByPicture.delete(picture);
+      scene.removeLayer(layer);
+    }
+  }
+
   // expo-gl decodes an image on the JavaScript thread, so at most one is uploaded per frame.
   async function loadPicture(picture: Picture): Promise<void> {
     isLoading = true;
@@ -117,6 +127,7 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
     scene.requestRender();
     if (!visiblePictures.includes(picture)) return;
     const layer = createSinglePictureLayer(picture, texture);
+    texture.addEventListener("dispose", () => disposedLayers.add(layer));
     layersByPicture.set(picture, layer);
     evictPictures();
     scene.addLayer(layer);
@@ -126,6 +137,7 @@ function createPictureLayer(scene: SkyScene): SkyLayer {
     order: "pictures",
     objects: [],
     update(frame) {
+      removeDisposedPictures();
       visiblePictures = selectPictures(frame);
       const missingPicture = visiblePictures.find((picture) => !layersByPicture.has(picture));
       if (missingPicture && !isLoading) loadPicture(missingPicture).catch(scene.reportError);
