@@ -24,6 +24,8 @@ export interface LabelRequest {
   markRadius: number;
   /** True if the mark is the outline of an area, which text may cover. */
   isOutline?: boolean;
+  /** Half the height on screen of an elongated outline. Defaults to `markRadius`. */
+  outlineHalfHeight?: number;
   /** A higher value is placed first. */
   priority: number;
   /** Tried first, so that a label keeps its side while the view moves. */
@@ -49,10 +51,14 @@ function isLargeOutline({ isOutline = false, markRadius }: LabelRequest): boolea
 }
 
 function computeLabelCenter(request: LabelRequest, side: LabelSide): ScreenPoint {
-  const { anchor, width, height, markRadius } = request;
+  const { anchor, width, height, markRadius, outlineHalfHeight = markRadius } = request;
   const offset = SIDE_OFFSETS[side];
   if (isLargeOutline(request)) {
-    return { x: anchor.x, y: anchor.y + offset.y * markRadius * INNER_OFFSET_FRACTION };
+    const distance =
+      outlineHalfHeight >= LARGE_OUTLINE_RADIUS
+        ? outlineHalfHeight * INNER_OFFSET_FRACTION
+        : outlineHalfHeight + MARK_GAP + height / 2;
+    return { x: anchor.x, y: anchor.y + offset.y * distance };
   }
   return {
     x: anchor.x + offset.x * (markRadius + MARK_GAP + width / 2),

@@ -58,19 +58,19 @@ export const SYMBOL_FRAGMENT_SHADER = /* glsl */ `
     int symbol = int(vParameters.z + 0.5);
     bool isBox = symbol == ${SYMBOLS.box} || symbol == ${SYMBOLS.dottedBox};
     float edge = isBox ? getBoxDistance(point, radii) : getEllipseDistance(point, radii);
-    float ink = computeStroke(edge, 1.0);
+    float coverage = computeStroke(edge, 1.0);
     float axes = computeStroke(min(point.x, point.y), 0.9);
 
     if (symbol == ${SYMBOLS.dottedEllipse} || symbol == ${SYMBOLS.dottedBox}) {
       float dotCount = 4.0 * max(floor(0.16 * (radii.x + radii.y)), 2.0);
       float phase = cos(dotCount * atan(point.y / radii.y, point.x / radii.x));
-      ink = computeStroke(edge, 1.25) * smoothstep(-0.3, 0.3, phase);
+      coverage = computeStroke(edge, 1.25) * smoothstep(-0.3, 0.3, phase);
     } else if (symbol == ${SYMBOLS.crossedCircle}) {
-      ink = max(ink, axes * step(edge, 0.0) * step(-9.0, edge));
+      coverage = max(coverage, axes * step(edge, 0.0) * step(-9.0, edge));
     } else if (symbol == ${SYMBOLS.spikedCircle}) {
-      ink = max(ink, axes * step(0.0, edge));
+      coverage = max(coverage, axes * step(0.0, edge));
     }
-    gl_FragColor = encodePaint(vColor.rgb, ink * vColor.a);
+    gl_FragColor = encodePaint(vColor.rgb, coverage * vColor.a);
   }
 `;
 
@@ -100,4 +100,10 @@ export function createSymbolSprite(
       0.11 * MathUtils.smoothstep(radius, 36, 110),
     parameters: [radius, minorRadius, SYMBOL_BY_TYPE[dso.type]],
   };
+}
+
+/** Returns half the height on screen of the ellipse of a sprite from `createSymbolSprite`. */
+export function computeSymbolHalfHeight({ angleRad = 0, parameters }: Sprite): number {
+  const [majorRadius, minorRadius] = parameters;
+  return Math.hypot(majorRadius * Math.sin(angleRad), minorRadius * Math.cos(angleRad));
 }

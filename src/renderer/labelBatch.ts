@@ -65,12 +65,12 @@ const FRAGMENT_SHADER = /* glsl */ `
   void main() {
     vec2 pixel = vParameters.xy + vParameters.zw * (0.5 + vec2(0.5, -0.5) * vCorner);
     vec2 uv = pixel / vec2(${ATLAS.widthPx}, ${ATLAS.heightPx});
-    float ink = texture2D(uGlyphs, uv, -0.6).r;
+    float glyphAlpha = texture2D(uGlyphs, uv, -0.6).r;
     // A coarse mipmap level is a blurred glyph, which serves as a shadow on a bright background.
     float edgeFade = 1.0 - smoothstep(0.7, 1.0, max(abs(vCorner.x), abs(vCorner.y)));
     float shadow = min(1.6 * textureLod(uGlyphs, uv, 2.6).r, 0.6) * edgeFade;
-    float coverage = mix(shadow, 1.0, ink);
-    vec3 color = mix(${formatGlslColor(skyColors.outline)}, vColor.rgb, ink / max(coverage, 0.001));
+    float coverage = mix(shadow, 1.0, glyphAlpha);
+    vec3 color = mix(${formatGlslColor(skyColors.outline)}, vColor.rgb, glyphAlpha / max(coverage, 0.001));
     gl_FragColor = encodePaint(color, coverage * vColor.a);
   }
 `;
@@ -159,6 +159,7 @@ export class LabelBatch {
       anchor: label.anchor,
       markRadius: label.markRadius,
       isOutline: label.isOutline,
+      outlineHalfHeight: label.outlineHalfHeight,
       priority: label.priority,
       width: (advancePx * fontSize) / ATLAS.fontSizePx + spacingWidth,
       height: fontSize * LINE_HEIGHT,

@@ -43,6 +43,11 @@ describe("placeLabels", () => {
     expect(rect).toEqual({ x: 160, y: 422.5, width: 80, height: 15 });
   });
 
+  it("places the label of a thin horizontal outline just below it", () => {
+    const request = createRequest({ isOutline: true, markRadius: 120, outlineHalfHeight: 10 });
+    expect(placeLabels([request], VIEWPORT, [], 10)[0].rect.y).toBe(414);
+  });
+
   it("places the label of a large disc outside it", () => {
     const [{ rect }] = placeLabels([createRequest({ markRadius: 60 })], VIEWPORT, [], 10);
     expect(rect.x).toBeGreaterThan(260);

@@ -18,7 +18,11 @@ import { skyColors } from "@/theme/skyColors";
 import { interpolateLinear } from "@/utils/math";
 import { runInChunks } from "@/utils/runInChunks";
 
-import { createSymbolSprite, SYMBOL_FRAGMENT_SHADER } from "../deepSkySymbols";
+import {
+  computeSymbolHalfHeight,
+  createSymbolSprite,
+  SYMBOL_FRAGMENT_SHADER,
+} from "../deepSkySymbols";
 import { FadeIn } from "../fadeIn";
 import type { LabelStyle } from "../labelBatch";
 import { computeDsoRadius, getRadiusDeg } from "../marks";
@@ -104,6 +108,7 @@ function createDeepSkyLayer(
           anchor,
           markRadius,
           isOutline: true,
+          outlineHalfHeight: computeSymbolHalfHeight(sprite),
           priority: LABEL_PRIORITIES.deepSky + maxFovDeg / 2,
           isTextHidden: fade < 1,
         });
