@@ -23,6 +23,8 @@ const VERTEX_SHADER = /* glsl */ `
 // The black level rises away from the centre, in proportion to the photograph's own sky. That sky
 // fades before the corners, so the outline follows the subject and not the square of the image.
 const FRAGMENT_SHADER = /* glsl */ `
+  #define EDGE_BLACK_FACTOR 3.0
+  #define FALLOFF_EXPONENT 6.0
   uniform sampler2D uPicture;
   uniform float uBackgroundLevel;
   uniform float uBrightness;
@@ -30,7 +32,7 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     vec3 color = texture2D(uPicture, vUv).rgb;
-    float blackLevel = 3.0 * uBackgroundLevel * pow(length(2.0 * vUv - 1.0), 6.0);
+    float blackLevel = EDGE_BLACK_FACTOR * uBackgroundLevel * pow(length(2.0 * vUv - 1.0), FALLOFF_EXPONENT);
     float blackRatio = blackLevel / max(getPeak(color), 0.004);
     float gain = 1.0 / (1.0 + blackRatio * blackRatio);
     vec2 feather = smoothstep(0.0, 0.14, min(vUv, 1.0 - vUv));

@@ -21,7 +21,7 @@ const [SitesContext, useSites] = createRequiredContext<SitesState>("Sites");
 export { useSites };
 
 export function SitesProvider({ children }: PropsWithChildren): ReactNode {
-  const [sites, applyWrite] = useUserRecords(repository.listSites);
+  const [sites, applySiteWrite] = useUserRecords(repository.listSites);
   // Read separately, so that saving a horizon recomputes nothing that depends on the site alone.
   const [profiles, applyProfileWrite] = useUserRecords(repository.listHorizonProfiles);
 
@@ -33,14 +33,15 @@ export function SitesProvider({ children }: PropsWithChildren): ReactNode {
       getHorizonAltitudesDeg: (siteId) =>
         profiles.find((profile) => profile.siteId === siteId)?.altitudesDeg ??
         FLAT_HORIZON_ALTITUDES_DEG,
-      saveSite: (site) => applyWrite((database) => repository.saveSite(database, site)),
-      activateSite: (siteId) => applyWrite((database) => repository.activateSite(database, siteId)),
+      saveSite: (site) => applySiteWrite((database) => repository.saveSite(database, site)),
+      activateSite: (siteId) =>
+        applySiteWrite((database) => repository.activateSite(database, siteId)),
       deleteSite: (siteId, successorSiteId) =>
-        applyWrite((database) => repository.deleteSite(database, siteId, successorSiteId)),
+        applySiteWrite((database) => repository.deleteSite(database, siteId, successorSiteId)),
       saveHorizonProfile: (profile) =>
         applyProfileWrite((database) => repository.saveHorizonProfile(database, profile)),
     };
-  }, [sites, profiles, applyWrite, applyProfileWrite]);
+  }, [sites, profiles, applySiteWrite, applyProfileWrite]);
 
   return state && <SitesContext value={state}>{children}</SitesContext>;
 }

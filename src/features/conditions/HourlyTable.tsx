@@ -64,10 +64,12 @@ function CellText({ text, variant = "detail", color, style }: CellTextProps): Re
   );
 }
 
+const TIME_CELL_WIDTHS = { hour24: 54, hour12: 68 };
+
 function TimeCell({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { is24HourClock } = useSettings().settings;
-  const width = (is24HourClock ? 54 : 68) * useFontScale();
+  const width = TIME_CELL_WIDTHS[is24HourClock ? "hour24" : "hour12"] * useFontScale();
   return <Row style={[styles.timeCell, { width }]}>{children}</Row>;
 }
 

@@ -33,14 +33,14 @@ const FRAGMENT_SHADER = /* glsl */ `
     return 1.0 - (1.0 - 0.36 * outside) * (1.0 - 0.42 * uRedMode);
   }
 
-  float computeHandleInk(vec2 offset) {
+  float computeHandleCoverage(vec2 offset) {
     vec2 stemPoint = uStemDirection * clamp(dot(offset, uStemDirection), 0.0, float(${HANDLE_LENGTH}));
     float stem = computeStroke(distance(offset, stemPoint), 1.5);
     float radius = length(offset);
     return max(max(stem, computeStroke(radius, 14.0)), 0.22 * computeStroke(radius, 26.0));
   }
 
-  float computeCenterInk(vec2 offset) {
+  float computeCenterCoverage(vec2 offset) {
     vec2 point = abs(offset);
     float arms = computeStroke(min(point.x, point.y), 1.0);
     return 0.8 * arms * computeStroke(max(point.x, point.y) - 12.0, 6.0) * (1.0 - uIsMosaic);
@@ -48,9 +48,9 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     vec2 point = 0.5 * uViewport + vec2(vPoint.x, -vPoint.y);
-    float ink = max(computeHandleInk(point - uKnob), computeCenterInk(point - uCenter));
+    float coverage = max(computeHandleCoverage(point - uKnob), computeCenterCoverage(point - uCenter));
     vec4 mask = encodePaint(${formatGlslColor(skyColors.outline)}, computeMaskOpacity());
-    gl_FragColor = encodePaint(${formatGlslColor(skyColors.selection)}, ink) + mask * (1.0 - ink);
+    gl_FragColor = encodePaint(${formatGlslColor(skyColors.selection)}, coverage) + mask * (1.0 - coverage);
   }
 `;
 
