@@ -11,7 +11,7 @@ import { createSite } from "../support/sites";
 
 const M31 = { raDeg: 10.6847, decDeg: 41.269 };
 const PLAN_YEAR_LOCK = "Plan year, locked, for subscribers";
-const USABLE_NIGHT_LABEL = /^\w{3} \d+ \w{3} \d{4}: [\d.]+ h usable/;
+const USABLE_NIGHT_LABEL = /^\w{3} \d+ \w{3} \d{4}: [\d.]+ (h|min) usable/;
 
 function expectNoPrompt() {
   expect(screen.queryByText(/included with the subscription/)).not.toBeOnTheScreen();
