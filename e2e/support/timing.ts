@@ -41,6 +41,53 @@ export async function reportResponseTime(
 }
 
 /**
+ * Prints the time from the click of `performAction` until the cards in Tonight's viewport have
+ * other text, and until the browser has rendered the frame after that.
+ */
+export async function reportListUpdateTimes(
+  page: Page,
+  stepName: string,
+  performAction: () => Promise<void>,
+) {
+  await page.waitForTimeout(SETTLE_MS);
+  const measurement = await page.evaluateHandle(() => {
+    function readVisibleCardTexts() {
+      const list = document.querySelector("[data-testid=target-list]");
+      const viewport = list.getBoundingClientRect();
+      return [...list.querySelectorAll("[data-testid=target-card]")]
+        .filter((card) => {
+          const { top, bottom } = card.getBoundingClientRect();
+          return bottom > viewport.top && top < viewport.bottom;
+        })
+        .map((card) => card.textContent);
+    }
+
+    const previousText = readVisibleCardTexts().join();
+    let startMs = 0;
+    addEventListener("click", () => (startMs = performance.now()), { capture: true, once: true });
+    const getElapsedMs = () => Math.round(performance.now() - startMs);
+    const timesMs = new Promise<number[]>((resolve, reject) => {
+      setTimeout(() => reject(new Error(`Visible cards did not change: ${previousText}`)), 10_000);
+      new MutationObserver((_, observer) => {
+        const text = readVisibleCardTexts().join();
+        if (text === "" || text === previousText) return;
+        observer.disconnect();
+        const updateMs = getElapsedMs();
+        requestAnimationFrame(() =>
+          scheduler.postTask(() => resolve([updateMs, getElapsedMs()]), {
+            priority: "user-blocking",
+          }),
+        );
+      }).observe(document.body, { subtree: true, childList: true, characterData: true });
+    });
+    return { timesMs };
+  });
+  await performAction();
+  const [updateMs, frameMs] = await measurement.evaluate(({ timesMs }) => timesMs);
+  console.log(`${stepName}: ${updateMs} ms, painted after ${frameMs} ms`);
+}
+
+/**
  * Clicks `button` and prints the time until a GL frame has been drawn, and until the last frame that
  * adds a shader or a texture, after which nothing is missing from the view. Needs `installCounters`.
  */
