@@ -1,15 +1,48 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import {
+  useCallback,
+  useDeferredValue,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from "react";
 
-/** Every row within twice this many points of the viewport renders again when the data changes. */
+/** The list mounts rows over twice this many points outside its viewport. */
 const DRAW_DISTANCE = 200;
 
-type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  renderItem: ListRenderItem<Item>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/**
+ * Outside the viewport, updates `children` in a background render, so that visible rows commit
+ * first. A row recycled for another `index` updates at once, because it is about to scroll in.
+ */
+function PrioritizedRow({ index, children }: PropsWithChildren<{ index: number }>): ReactNode {
+  const deferredChildren = useDeferredValue(children);
+  const isRecycled = useDeferredValue(index) !== index;
+  const visibleRange = useFlashListContext()?.getRef()?.computeVisibleIndices();
+  const isOffscreen =
+    visibleRange && (index < visibleRange.startIndex || index > visibleRange.endIndex);
+  return isOffscreen && !isRecycled ? deferredChildren : children;
+}
 
 /** Never pass deferred `data`: FlashList keeps state from a discarded render, then reads past its end. */
-export function VirtualList<Item>(listProps: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({ renderItem, ...listProps }: VirtualListProps<Item>): ReactNode {
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    (info) => <PrioritizedRow index={info.index}>{renderItem(info)}</PrioritizedRow>,
+    [renderItem],
+  );
   return (
     <FlashList
+      renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
       // By default the list scrolls to follow its first row when that row or the header moves.
       maintainVisibleContentPosition={{ disabled: true }}
