@@ -8,7 +8,8 @@ import { createTestServices } from "../support/renderApp";
 import { renderScreen } from "../support/renderScreen";
 import { createSite } from "../support/sites";
 
-test("drops the schedules of a deleted site", async () => {
+/** Stores a schedule for the inactive site "taos". Returns the getter of both contexts' state. */
+async function renderStateObserver() {
   const sites = [createSite(), createSite({ id: "taos", isActive: false })];
   const rows = { sites, ...createScheduleRows({ siteId: "taos" }) };
   const recordState = jest.fn();
@@ -19,7 +20,20 @@ test("drops the schedules of a deleted site", async () => {
     },
     await createTestServices({ rows }),
   );
-  const getState = () => recordState.mock.lastCall[0];
+  return () => recordState.mock.lastCall[0];
+}
+
+test("keeps the identity of the schedules when the active site changes", async () => {
+  const getState = await renderStateObserver();
+  const { schedules } = getState();
+
+  await act(() => getState().activateSite("taos"));
+
+  expect(getState().schedules).toBe(schedules);
+});
+
+test("drops the schedules of a deleted site", async () => {
+  const getState = await renderStateObserver();
   expect(getState().schedules).toHaveLength(1);
 
   await act(() => getState().deleteSite("taos"));
