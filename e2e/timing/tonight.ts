@@ -1,22 +1,12 @@
 import { loadCatalog } from "../../test/support/loadCatalog";
 import { createCrowdedPlanRows } from "../../test/support/planScenarios";
-import { createSite } from "../../test/support/sites";
+import { createSite, SYDNEY } from "../../test/support/sites";
 import { test, type AppDriver } from "../support/fixtures";
 import { GARDEN_HORIZON_TEXT, setPickedHorizonFile } from "../support/horizon";
 import { scrollBy, waitForTargets } from "../support/navigation";
 import { reportListUpdateTimes } from "../support/timing";
 
-const SITES = [
-  createSite(),
-  createSite({
-    id: "sydney",
-    name: "Sydney",
-    lat: -33.87,
-    lon: 151.21,
-    tz: "Australia/Sydney",
-    isActive: false,
-  }),
-];
+const SITES = [createSite(), createSite({ ...SYDNEY, id: "sydney", isActive: false })];
 
 const LIST_SETUPS: Record<string, (app: AppDriver) => Promise<void>> = {
   "top targets": async () => {},

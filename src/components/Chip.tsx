@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { RADIUS, SPACING } from "@/theme/metrics";
-import { createStylesHook } from "@/theme/usePalette";
+import { createStylesHook, usePalette } from "@/theme/usePalette";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -12,23 +13,40 @@ interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
   isSelected?: boolean;
+  /** Shows a spinner instead of the label, at the same width. */
+  isBusy?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, style, ...touchableProps }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  isBusy,
+  style,
+  ...touchableProps
+}: ChipProps): ReactNode {
   const styles = useStyles();
+  const palette = usePalette();
   const color = isSelected ? "value" : "body";
   return (
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
+      aria-busy={isBusy}
       hasHaptic
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="detailStrong"
+        color={color}
+        numberOfLines={1}
+        style={[styles.label, isBusy && styles.transparent]}
+      >
         {label}
       </AppText>
+      {isBusy && <ActivityIndicator color={palette[color]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -83,4 +101,5 @@ const useStyles = createStylesHook((palette) => ({
   selected: { borderColor: palette.accent, backgroundColor: palette.accentFill },
   segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
+  transparent: { opacity: 0 },
 }));

@@ -4,7 +4,7 @@ import { RED_PALETTE } from "@/theme/palettes";
 
 import { pressButton, renderApp, restartApp, typeText } from "../support/renderApp";
 import { createRig } from "../support/rigs";
-import { createSite, FRANKFURT, TROMSO } from "../support/sites";
+import { createSite, FRANKFURT, SYDNEY, TROMSO } from "../support/sites";
 import { findTargetCards } from "../support/tonight";
 
 const ROME_AT_0130 = {
@@ -172,6 +172,56 @@ describe("filters", () => {
     await act(async () => billing.setState("lapsed"));
 
     await expectFirstCard(/Andromeda Galaxy/);
+  });
+});
+
+describe("all objects", () => {
+  const findAllChip = (busy: boolean) => screen.findByRole("button", { name: "All", busy });
+
+  test("replaces the top targets with the whole tier", async () => {
+    await renderApp();
+    await findTargetCards();
+    expect(screen.queryByText("M 32")).not.toBeOnTheScreen();
+
+    await pressButton("All");
+
+    expect(await screen.findByText("M 32")).toBeOnTheScreen();
+    expect(await findAllChip(false)).toBeOnTheScreen();
+  });
+
+  test("shows the top targets and a busy chip until the ranking completes", async () => {
+    await renderApp();
+    await findTargetCards();
+
+    fireEvent.press(await findAllChip(false));
+
+    expect(screen.getByRole("button", { name: "All" })).toBeBusy();
+    expect(screen.getByText("Andromeda Galaxy")).toBeOnTheScreen();
+  });
+
+  test("reports no empty result until the ranking completes", async () => {
+    await renderApp();
+    await pressButton("Filters");
+    await pressButton("Planetary nebulae");
+    await pressButton("1°");
+    await pressButton("Show 0 targets");
+
+    fireEvent.press(await findAllChip(false));
+
+    expect(screen.getByText("Ranking targets…")).toBeOnTheScreen();
+  });
+
+  test("drops the previous site's list when the site changes", async () => {
+    const sydney = createSite({ ...SYDNEY, id: "sydney", isActive: false });
+    await renderApp({ rows: { sites: [createSite(), sydney] } });
+    await pressButton("All");
+    await screen.findByText("M 32");
+    await pressButton("Site: Boulder");
+
+    await pressButton(/^Sydney/);
+
+    expect(screen.getByLabelText("Site: Sydney")).toBeOnTheScreen();
+    expect(screen.queryByText("M 32")).not.toBeOnTheScreen();
   });
 });
 

@@ -25,3 +25,6 @@ export const FRANKFURT = { name: "Frankfurt am Main", lat: 50.1, lon: 8.7, tz: "
 
 /** Has midnight sun in July and polar night in December. */
 export const TROMSO = { name: "Tromsø", lat: 69.66, lon: 18.82, tz: "Europe/Oslo" };
+
+/** Shares few top targets with Boulder. */
+export const SYDNEY = { name: "Sydney", lat: -33.87, lon: 151.21, tz: "Australia/Sydney" };

@@ -10,7 +10,6 @@ import {
 } from "@/components/chartGeometry";
 import { sampleAltitudeCurve } from "@/planning/altitudeCurve";
 import { computeVisibility } from "@/planning/visibility";
-import { useActiveSite } from "@/state/NightContext";
 import { usePalette } from "@/theme/usePalette";
 import { intersectIntervals } from "@/utils/intervals";
 
@@ -22,9 +21,8 @@ const SAMPLE_COUNT = 17;
 
 /** The target's altitude during the usable time that was scored, on an axis from sunset to sunrise. */
 export function AltitudeSparkline({ target }: { target: ListedTarget }): ReactNode {
-  const { dso, night, startMs = night.startMs } = target;
+  const { dso, night, horizon, startMs = night.startMs } = target;
   const palette = usePalette();
-  const { horizon } = useActiveSite();
   const range = getChartRange(night);
   const { usableIntervals } = computeVisibility(dso, night, horizon);
   const scoredIntervals = intersectIntervals(usableIntervals, [{ startMs, endMs: night.endMs }]);

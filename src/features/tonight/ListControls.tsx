@@ -24,6 +24,11 @@ function countSheetFilters({ typeGroups, mustFitRig, ...limits }: TargetFilters)
   return limitCount + (typeGroups.length > 0 ? 1 : 0);
 }
 
+function formatMatchCount({ targets, unfilteredCount, isPartial }: TargetList): string {
+  if (isPartial) return "counting targets…";
+  return `${formatInteger(targets.length)} of ${formatCount(unfilteredCount, "target")}`;
+}
+
 interface ListControlsProps extends FilterControls {
   scope: ListScope;
   list: TargetList | undefined;
@@ -61,7 +66,12 @@ export function ListControls({
             isSelected={scope === "top"}
             onPress={() => onChangeScope("top")}
           />
-          <Chip label="All" isSelected={scope === "all"} onPress={() => onChangeScope("all")} />
+          <Chip
+            label="All"
+            isSelected={scope === "all"}
+            isBusy={list?.isPartial}
+            onPress={() => onChangeScope("all")}
+          />
           <Chip label="Fits my rig" isSelected={filters.mustFitRig} onPress={toggleRigFilter} />
           <IconButton
             icon="options-outline"
@@ -76,7 +86,7 @@ export function ListControls({
       {filterCount > 0 && list && list.targets.length > 0 && (
         <Notice
           icon="funnel-outline"
-          message={`${formatCount(filterCount, "filter")}: ${formatInteger(list.targets.length)} of ${formatCount(list.unfilteredCount, "target")}`}
+          message={`${formatCount(filterCount, "filter")}: ${formatMatchCount(list)}`}
           action={{
             label: "Clear",
             onPress: () => onChangeFilters({ ...NO_FILTERS, mustFitRig: filters.mustFitRig }),

@@ -3,12 +3,12 @@ import { useCallback, useMemo } from "react";
 import type { Night } from "@/astronomy/night";
 import type { Dso } from "@/models/dso";
 import type { TargetScore } from "@/models/targetScore";
+import type { Horizon } from "@/planning/horizon";
 import { computeFieldOfView } from "@/planning/optics";
 import { rankTargets, rankTargetsInChunks, type ScoringConditions } from "@/planning/ranking";
 import { matchesFilters, type TargetFilters } from "@/planning/targetFilters";
 import { createVerdictContext, type VerdictContext } from "@/planning/verdicts";
 import { useCatalog } from "@/state/CatalogContext";
-import { useActiveSite } from "@/state/NightContext";
 import { useRigs } from "@/state/RigsContext";
 import { useRequiredAsyncResult } from "@/state/useAsyncResult";
 import { useScoringConditions } from "@/state/useScoringConditions";
@@ -17,11 +17,12 @@ import { runInChunks } from "@/utils/runInChunks";
 /** "top" lists the featured objects that have usable time; "all" lists the user's whole tier. */
 export type ListScope = "top" | "all";
 
-/** Carries the night that it was scored for, so that a card never mixes two nights. */
+/** Carries the night and horizon that it was scored for, so that a card never mixes two rankings. */
 export interface ListedTarget {
   dso: Dso;
   score: TargetScore;
   night: Night;
+  horizon: Horizon;
   /** Set when `score` covers only the window from this instant on. */
   startMs?: number;
   verdictContext: VerdictContext;
@@ -32,6 +33,8 @@ export interface TargetList {
   targets: ListedTarget[];
   /** The number of targets before the filters. */
   unfilteredCount: number;
+  /** True for the top targets that the "all" scope shows until its ranking completes. */
+  isPartial?: boolean;
 }
 
 /** Returns the targets among `scores` that pass the filters, in the same order. */
@@ -41,14 +44,14 @@ function useTargetSelector(conditions: ScoringConditions, filters: TargetFilters
   const { findObject } = useCatalog();
   const { activeRig } = useRigs();
   return useMemo(() => {
-    const { night, bortle, startMs } = conditions;
+    const { night, horizon, bortle, startMs } = conditions;
     const verdictContext = createVerdictContext(night, bortle, startMs);
     const context = { fieldOfView: activeRig && computeFieldOfView(activeRig), verdictContext };
     return (scores) =>
       scores.flatMap((score) => {
         const dso = findObject(score.dsoId);
         return dso && matchesFilters(dso, score, filters, context)
-          ? [{ dso, score, night, startMs, verdictContext }]
+          ? [{ dso, score, night, horizon, startMs, verdictContext }]
           : [];
       });
   }, [activeRig, conditions, filters, findObject]);
@@ -72,14 +75,14 @@ function useTopTargets(
   );
 }
 
-/** Ranks and filters in the background. Until a run ends, the same site's previous list stays. */
+/** Ranks and filters in the background. Until a run ends, the last list for this horizon stays. */
 function useAllTargets(
   conditions: ScoringConditions,
   selectTargets: TargetSelector,
   isEnabled: boolean,
 ): TargetList | undefined {
-  const siteId = useActiveSite().site.id;
   const { objects, isComplete } = useCatalog();
+  const { horizon } = conditions;
   const { date } = conditions.night;
 
   const rankObjects = useCallback(
@@ -92,19 +95,21 @@ function useAllTargets(
     if (!scores) return null;
     return async (signal: AbortSignal) => {
       const targets = await runInChunks(scores, selectTargets, { signal });
-      return { siteId, date, targets, unfilteredCount: scores.length };
+      return { horizon, date, targets, unfilteredCount: scores.length };
     };
-  }, [date, scores, selectTargets, siteId]);
+  }, [date, horizon, scores, selectTargets]);
   const { latestValue: list } = useRequiredAsyncResult(filterScores);
 
-  return list?.siteId === siteId ? list : undefined;
+  return isEnabled && list?.horizon === horizon ? list : undefined;
 }
 
 /** Returns the ranked, filtered list, or `undefined` while it is first computed. */
 export function useTargetList(scope: ListScope, filters: TargetFilters): TargetList | undefined {
   const conditions = useScoringConditions();
   const selectTargets = useTargetSelector(conditions, filters);
-  const topTargets = useTopTargets(conditions, selectTargets, scope === "top");
   const allTargets = useAllTargets(conditions, selectTargets, scope === "all");
-  return scope === "top" ? topTargets : allTargets;
+  const topTargets = useTopTargets(conditions, selectTargets, allTargets === undefined);
+  if (scope === "top") return topTargets;
+  // An empty partial list would claim that nothing matches.
+  return topTargets?.targets.length ? { ...topTargets, isPartial: true } : allTargets;
 }
