@@ -49,7 +49,7 @@ export function FinderChart({
   const pointsPerArcmin = (2 * ringRadius) / getFinderRingArcmin(dso);
   const fieldRadiusDeg = Math.hypot(width, height) / 2 / pointsPerArcmin / 60;
 
-  const { value: stars = [] } = useAsyncResult(
+  const { value: stars = [], isPending } = useAsyncResult(
     useCallback(() => {
       // Star counts triple per magnitude, so a wide field needs only the brighter ones.
       const limitingMag = Math.min(FIELD_LIMITING_MAG, 13 - 4 * Math.log10(fieldRadiusDeg));
@@ -57,13 +57,13 @@ export function FinderChart({
     }, [starsDatabase, dso, fieldRadiusDeg]),
   );
   const drawnStars = stars.slice(0, (width * height) / AREA_PER_STAR);
-  const neighbors = useMemo(
-    () =>
-      findNeighbors(objects, dso, fieldRadiusDeg)
-        .filter((other) => other.majArcmin < getFinderRingArcmin(dso))
-        .slice(0, MAX_NEIGHBOR_COUNT),
-    [objects, dso, fieldRadiusDeg],
-  );
+  // Neighbours appear with the stars, which keeps their SVG elements out of a card's first render.
+  const neighbors = useMemo(() => {
+    if (isPending) return [];
+    return findNeighbors(objects, dso, fieldRadiusDeg)
+      .filter((other) => other.majArcmin < getFinderRingArcmin(dso))
+      .slice(0, MAX_NEIGHBOR_COUNT);
+  }, [objects, dso, fieldRadiusDeg, isPending]);
   const ring = { fill: "none", stroke: palette.accent };
 
   return (
