@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import Svg from "react-native-svg";
 
@@ -12,7 +12,7 @@ import { usePalette } from "@/theme/usePalette";
 
 const SKYLINE_ASPECT_RATIO = 4;
 
-export function MenuFooter(): ReactNode {
+export const MenuFooter = memo(function MenuFooter(): ReactNode {
   const palette = usePalette();
   const { width } = useWindowDimensions();
   const skylineSize = { width, height: Math.round(width / SKYLINE_ASPECT_RATIO) };
@@ -28,7 +28,7 @@ export function MenuFooter(): ReactNode {
       </Svg>
     </LinearGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The negative margins cancel the padding of `ScrollScreen`, so the drawing meets the tab bar.
