@@ -92,6 +92,11 @@ export function formatHours(hours: number): string {
   return `${hours.toFixed(1)} h`;
 }
 
+/** Formats the first figure of "7 of 9.5 h". Minutes keep their unit: "2 min". */
+export function formatHoursWithoutUnit(hours: number): string {
+  return formatHours(hours).replace(/(\.0)? h$/, "");
+}
+
 /** Formats hours that the user typed or scheduled, without rounding a quarter: "12 h", "4.25 h". */
 export function formatExactHours(hours: number): string {
   return `${Number(hours.toFixed(2))} h`;

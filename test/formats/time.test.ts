@@ -4,6 +4,7 @@ import {
   formatClockTime,
   formatDateWithYear,
   formatHours,
+  formatHoursWithoutUnit,
   formatTimeZone,
 } from "@/formats/time";
 import { MS_PER_MINUTE } from "@/utils/time";
@@ -60,4 +61,13 @@ test.each([
   [0.05, "0.1 h"],
 ])("formats %d hours as %s", (hours, expectedText) => {
   expect(formatHours(hours)).toBe(expectedText);
+});
+
+test.each([
+  [0, "0"],
+  [2 / 60, "2 min"],
+  [6.54, "6.5"],
+  [10, "10"],
+])("formats %d hours without the unit as %s", (hours, expectedText) => {
+  expect(formatHoursWithoutUnit(hours)).toBe(expectedText);
 });

@@ -13,7 +13,7 @@ import { VerdictBadges } from "@/components/VerdictRows";
 import { formatObjectSubtitle, getObjectTitle } from "@/formats/objectText";
 import { formatDegrees } from "@/formats/quantities";
 import { hasCloudLoss } from "@/formats/scoreText";
-import { formatHours } from "@/formats/time";
+import { formatHours, formatHoursWithoutUnit } from "@/formats/time";
 import type { TargetScore } from "@/models/targetScore";
 import { MIN_USABLE_ALT_DEG } from "@/planning/horizon";
 import { computeTargetVerdicts } from "@/planning/verdicts";
@@ -34,7 +34,7 @@ function HoursText({ score }: { score: TargetScore }): ReactNode {
   const hours = <Strong>{formatHours(score.hoursInWindow)}</Strong>;
   return hasCloudLoss(score) ? (
     <AppText variant="caption">
-      <Strong>{Number(score.clearHours.toFixed(1))}</Strong> of {hours} clear
+      <Strong>{formatHoursWithoutUnit(score.clearHours)}</Strong> of {hours} clear
     </AppText>
   ) : (
     <AppText variant="caption">{hours} usable</AppText>
