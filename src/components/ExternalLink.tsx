@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 
 import { Touchable, type TouchableProps } from "./Touchable";
-import { useAsyncAction } from "./useAsyncAction";
+import { useGuardedAction } from "./useGuardedAction";
 
 /** Returns a function that opens a URL in the browser and reports a failure. */
 export function useOpenUrl(): (url: string) => void {
-  const [openUrl] = useAsyncAction(
+  const openUrl = useGuardedAction(
     (url: string) => Linking.openURL(url),
     "That link could not be opened.",
   );

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useSettings } from "@/state/SettingsContext";
 
 import { IconButton } from "./IconButton";
-import { useAsyncAction } from "./useAsyncAction";
+import { useGuardedAction } from "./useGuardedAction";
 
 export function RedModeButton(): ReactNode {
   const { settings, updateSettings } = useSettings();
-  const [toggleRedMode] = useAsyncAction(() => updateSettings({ isRedMode: !settings.isRedMode }));
+  const toggleRedMode = useGuardedAction(() => updateSettings({ isRedMode: !settings.isRedMode }));
   return (
     <IconButton
       icon={settings.isRedMode ? "eye" : "eye-outline"}

@@ -28,6 +28,7 @@ import { Sheet } from "./Sheet";
 import { Column, Row } from "./Stack";
 import { useShowToast } from "./Toast";
 import { useAsyncAction } from "./useAsyncAction";
+import { useGuardedAction } from "./useGuardedAction";
 
 interface SendSheetProps {
   /** At least one. */
@@ -42,7 +43,7 @@ export function SendSheet({ targets, title, onClose }: SendSheetProps): ReactNod
   const { fileExchange } = useServices();
   const showToast = useShowToast();
   const [storedFormatId, storeFormatId] = useStoredRecord(EXPORT_FORMAT_RECORD);
-  const [selectFormat] = useAsyncAction(storeFormatId);
+  const selectFormat = useGuardedAction(storeFormatId);
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   const formatIds = listExportFormatIds(targets.length);
@@ -54,7 +55,7 @@ export function SendSheet({ targets, title, onClose }: SendSheetProps): ReactNod
     setHasShareFailed(false);
     return fileExchange.shareFile({ ...file, mimeType, uti }).catch(() => setHasShareFailed(true));
   });
-  const [copyText] = useAsyncAction(async () => {
+  const copyText = useGuardedAction(async () => {
     await setStringAsync(file.text);
     showToast({ message: "Copied to the clipboard" });
   }, "The text could not be copied. Select it in the preview instead.");

@@ -12,7 +12,7 @@ import { Icon } from "./Icon";
 import { Row } from "./Stack";
 import { useShowToast } from "./Toast";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { useAsyncAction } from "./useAsyncAction";
+import { useGuardedAction } from "./useGuardedAction";
 
 interface LockProps extends Pick<TouchableProps, "style"> {
   /** The name of the locked feature, such as "Plan year". */
@@ -34,7 +34,7 @@ function Lock({ label, description, style }: LockProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { settings, updateSettings } = useSettings();
-  const [dismissNotice] = useAsyncAction(() => updateSettings({ isLockNoticeDismissed: true }));
+  const dismissNotice = useGuardedAction(() => updateSettings({ isLockNoticeDismissed: true }));
 
   function openSubscription(): void {
     void dismissNotice();

@@ -1,10 +1,10 @@
 import { Linking } from "react-native";
 
-import { useAsyncAction } from "./useAsyncAction";
+import { useGuardedAction } from "./useGuardedAction";
 
 /** Returns a function that opens the app's page in the system settings and reports a failure. */
 export function useOpenSystemSettings(): () => void {
-  const [openSettings] = useAsyncAction(
+  const openSettings = useGuardedAction(
     () => Linking.openSettings(),
     "Settings could not be opened. Open it from your home screen.",
   );

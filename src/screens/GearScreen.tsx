@@ -5,7 +5,7 @@ import { ActiveItemList } from "@/components/ActiveItemList";
 import { Button } from "@/components/Button";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatRigFigures } from "@/features/gear/equipmentText";
 import { NoRigCard } from "@/features/gear/NoRigCard";
 import { RigSummary } from "@/features/gear/RigSummary";
@@ -15,7 +15,7 @@ import { useRigs } from "@/state/RigsContext";
 export function GearScreen({ navigation }: StackScreenProps<"Gear">): ReactNode {
   const { rigs, activeRig, activateRig } = useRigs();
   const scrollRef = useRef<ScrollView>(null);
-  const [switchRig] = useAsyncAction(async (rigId: string) => {
+  const switchRig = useGuardedAction(async (rigId: string) => {
     await activateRig(rigId);
     scrollRef.current?.scrollTo({ y: 0 });
   });

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { useShowToast } from "@/components/Toast";
-import { useAsyncAction } from "@/components/useAsyncAction";
 import { useDiscardPrompt } from "@/components/useDiscardPrompt";
 import { AltitudeSliders } from "@/features/horizon/AltitudeSliders";
+import { HorizonFooter } from "@/features/horizon/HorizonFooter";
 import { HorizonTools } from "@/features/horizon/HorizonTools";
 import { SkylineCard } from "@/features/horizon/SkylineCard";
 import { useHorizonDraft } from "@/features/horizon/useHorizonDraft";
@@ -27,12 +26,12 @@ export function HorizonEditorScreen({
   );
   const { discardPrompt, allowLeaving } = useDiscardPrompt(hasChanges);
 
-  const [saveDraft, isSaving] = useAsyncAction(async () => {
+  async function saveDraft(): Promise<void> {
     await saveHorizonProfile({ siteId: site.id, altitudesDeg });
     showToast({ message: "Horizon saved" });
     allowLeaving();
     navigation.goBack();
-  });
+  }
 
   return (
     <ScrollScreen
@@ -43,22 +42,7 @@ export function HorizonEditorScreen({
         </Column>
       }
       footer={
-        <Row gap="sm">
-          <Button
-            label="Discard"
-            variant="secondary"
-            isFlexible
-            disabled={!hasChanges}
-            onPress={navigation.goBack}
-          />
-          <Button
-            label="Save horizon"
-            isFlexible
-            disabled={!hasChanges}
-            isBusy={isSaving}
-            onPress={saveDraft}
-          />
-        </Row>
+        <HorizonFooter hasChanges={hasChanges} onDiscard={navigation.goBack} onSave={saveDraft} />
       }
     >
       <HorizonTools altitudesDeg={altitudesDeg} onChange={setAltitudes} />

@@ -9,7 +9,7 @@ import { useBottomInset } from "@/components/Screen";
 import { BackButton } from "@/components/ScreenHeader";
 import { Column, Row } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { RestoreLink } from "@/features/backup/RestoreLink";
 import { CoordinatesSheet } from "@/features/location/CoordinatesSheet";
 import { LocationFailureCard } from "@/features/location/LocationFailureCard";
@@ -49,11 +49,11 @@ export function LocationScreen({
 
   const confirmDraft = (draft: SiteDraft): void => navigation.navigate("SiteForm", { draft });
   const { isPending, failure, requestPosition, cancelRequest } = useDevicePosition(confirmDraft);
-  const [selectPlace] = useAsyncAction(
+  const selectPlace = useGuardedAction(
     (place: Place) => createDraftFromPlace(placesDatabase, place).then(confirmDraft),
     "That place could not be opened. Try again, or enter coordinates.",
   );
-  const [selectPosition] = useAsyncAction((position: GeographicPosition) =>
+  const selectPosition = useGuardedAction((position: GeographicPosition) =>
     createDraftFromPosition(placesDatabase, position).then(confirmDraft),
   );
 

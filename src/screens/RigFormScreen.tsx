@@ -10,6 +10,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { Row } from "@/components/Stack";
 import { useAsyncAction } from "@/components/useAsyncAction";
 import { useDiscardPrompt } from "@/components/useDiscardPrompt";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { LiveFieldPreview, LiveOpticsReadout } from "@/features/gear/LiveOptics";
 import { RigFields } from "@/features/gear/RigFields";
 import { SmartTelescopeChips } from "@/features/gear/SmartTelescopeChips";
@@ -35,7 +36,7 @@ export function RigFormScreen({ navigation, route }: StackScreenProps<"RigForm">
     else navigation.goBack();
   });
 
-  const [confirmDeletion] = useAsyncAction(async () => {
+  const confirmDeletion = useGuardedAction(async () => {
     await deleteRig(rigId);
     allowLeaving();
     navigation.goBack();

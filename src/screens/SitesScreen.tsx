@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { ScrollScreen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { SiteSummary } from "@/features/location/SiteSummary";
 import { formatBortleClass } from "@/formats/bortleText";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -15,7 +15,7 @@ import { useSites } from "@/state/SitesContext";
 export function SitesScreen({ navigation }: StackScreenProps<"Sites">): ReactNode {
   const { sites, activateSite } = useSites();
   const { site: activeSite } = useActiveSite();
-  const [switchSite] = useAsyncAction(async (siteId: string) => {
+  const switchSite = useGuardedAction(async (siteId: string) => {
     await activateSite(siteId);
     navigation.popTo("Tabs");
   });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { computeSkySnapshot } from "@/astronomy/solarSystem";
 import { Column } from "@/components/Stack";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { DarknessShortcut } from "@/features/sky/DarknessShortcut";
 import { DomeLayers } from "@/features/sky/DomeLayers";
 import { LAYER_SETTINGS_RECORD } from "@/features/sky/layerSettings";
@@ -31,7 +31,7 @@ export function SkyScreen({ navigation, route }: TabScreenProps<"Sky">): ReactNo
   const [openSheet, setOpenSheet] = useState<"search" | "layers" | null>(null);
   const [hasCanvasFailed, setHasCanvasFailed] = useState(false);
   const [layers, storeLayers] = useStoredRecord(LAYER_SETTINGS_RECORD);
-  const [saveLayers] = useAsyncAction(storeLayers);
+  const saveLayers = useGuardedAction(storeLayers);
 
   const requestedDso = useCatalog().findObject(route.params?.dsoId ?? "");
   const { timeMs, isNow, pickTime } = useSkyTime(requestedDso);

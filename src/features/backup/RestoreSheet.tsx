@@ -7,6 +7,7 @@ import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { useShowToast } from "@/components/Toast";
 import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import type { Backup } from "@/formats/backup";
 import { formatInteger } from "@/formats/quantities";
 import { formatDateWithYear } from "@/formats/time";
@@ -37,7 +38,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose(): v
   const hasUserData = useSites().sites.length > 0;
   const createdDate = getCivilDate(Date.parse(backup.createdAt), clock.getTimeZone());
 
-  const [restoreSettings] = useAsyncAction(
+  const restoreSettings = useGuardedAction(
     () =>
       updateSettings({
         ...backup.settings,

@@ -1,4 +1,4 @@
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatBackup } from "@/formats/backup";
 import { useDatabases } from "@/state/DatabasesContext";
 import { useServices } from "@/state/ServicesContext";
@@ -12,7 +12,7 @@ export function useExportBackup(): () => void {
   const { userDatabase } = useDatabases();
   const { settings } = useSettings();
 
-  const [exportBackup] = useAsyncAction(async () => {
+  const exportBackup = useGuardedAction(async () => {
     const nowMs = clock.getNowMs();
     const userData = await loadUserData(userDatabase);
     await fileExchange.shareFile({

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { assertBackupSize, BackupError, parseBackup, type Backup } from "@/formats/backup";
 import { useServices } from "@/state/ServicesContext";
 
@@ -21,7 +21,7 @@ export function useRestoreFlow(): RestoreFlow {
   const [result, setResult] = useState<Backup | BackupError | null>(null);
   const closeSheet = (): void => setResult(null);
 
-  const [pickBackup] = useAsyncAction(async () => {
+  const pickBackup = useGuardedAction(async () => {
     const file = await fileExchange.pickFile();
     if (!file) return;
     try {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { createFileStem } from "@/formats/exports/exportFile";
 import {
   assertHorizonFileSize,
@@ -28,7 +28,7 @@ export function useHorizonFiles(): HorizonFiles {
   const { site } = useActiveSite();
   const [horizonImport, setHorizonImport] = useState<HorizonImport | null>(null);
 
-  const [pickFile] = useAsyncAction(async () => {
+  const pickFile = useGuardedAction(async () => {
     const file = await fileExchange.pickFile();
     if (!file) return;
     try {
@@ -43,7 +43,7 @@ export function useHorizonFiles(): HorizonFiles {
     }
   }, "That file could not be opened as text.");
 
-  const [exportFile] = useAsyncAction(
+  const exportFile = useGuardedAction(
     (altitudesDeg: readonly number[]) =>
       fileExchange.shareFile({
         fileName: `${createFileStem(site.name)}-horizon.hrz`,

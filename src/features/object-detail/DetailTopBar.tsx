@@ -8,7 +8,7 @@ import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { IconButton } from "@/components/IconButton";
 import { BackButton } from "@/components/ScreenHeader";
 import { Row } from "@/components/Stack";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { getObjectTitle } from "@/formats/objectText";
 import type { Dso } from "@/models/dso";
 import { useFavourites } from "@/state/FavouritesContext";
@@ -18,7 +18,7 @@ import { createStylesHook } from "@/theme/usePalette";
 function FavouriteButton({ dsoId }: { dsoId: string }): ReactNode {
   const { favourites, addFavourite, removeFavourite } = useFavourites();
   const isFavourite = favourites.some((favourite) => favourite.dsoId === dsoId);
-  const [toggleFavourite] = useAsyncAction(() =>
+  const toggleFavourite = useGuardedAction(() =>
     isFavourite ? removeFavourite(dsoId) : addFavourite(dsoId),
   );
   return (

@@ -1,4 +1,4 @@
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import type { CompassCalibration } from "@/models/compassCalibration";
 import { useServices } from "@/state/ServicesContext";
 import { useNowMs } from "@/state/useClock";
@@ -20,7 +20,7 @@ export function useCompassCalibration(): CalibrationState {
   const { clock } = useServices();
   const nowMs = useNowMs();
   const [calibration, storeCalibration] = useStoredRecord(COMPASS_CALIBRATION_RECORD);
-  const [saveCalibration] = useAsyncAction(
+  const saveCalibration = useGuardedAction(
     (offsetDeg: number, source: CompassCalibration["source"]) =>
       storeCalibration({ offsetDeg, source, setAt: new Date(clock.getNowMs()).toISOString() }),
   );

@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { ListRow, RowGroup } from "@/components/ListRow";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatObjectSubtitle } from "@/formats/objectText";
 import { formatFrameSummary } from "@/formats/projectText";
 import { formatExactHours } from "@/formats/time";
@@ -28,7 +28,7 @@ export function ProjectActions({ project, dso }: { project: ProjectWithLog; dso:
   const usableFrames = frames.filter((candidate) => canUseGrid(project, candidate));
   const [openSheet, setOpenSheet] = useState<"goal" | "frame" | "delete">();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const [confirmDeletion] = useAsyncAction(() => {
+  const confirmDeletion = useGuardedAction(() => {
     closeSheet();
     return deleteProject(project.id);
   });

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Row } from "@/components/Stack";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import type { ProjectWithLog } from "@/models/project";
 import { computeProjectProgress } from "@/planning/projectProgress";
 import { useProjects } from "@/state/ProjectsContext";
@@ -16,7 +16,7 @@ export function ProjectFooter({ project }: { project: ProjectWithLog }): ReactNo
   const { clock } = useServices();
   const { saveProject } = useProjects();
   const [isLogging, setIsLogging] = useState(false);
-  const [toggleFinished] = useAsyncAction(() =>
+  const toggleFinished = useGuardedAction(() =>
     saveProject({
       ...project,
       finishedAt: project.finishedAt ? null : new Date(clock.getNowMs()).toISOString(),

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { AppText } from "@/components/AppText";
 import { RowGroup } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import type { SavedFrame } from "@/models/frame";
 import type { ProjectWithLog } from "@/models/project";
 import { useProjects } from "@/state/ProjectsContext";
@@ -19,7 +19,7 @@ interface ProjectFrameSheetProps {
 /** Gives `project` one of `frames`, with its grid. */
 export function ProjectFrameSheet({ project, frames, onClose }: ProjectFrameSheetProps): ReactNode {
   const { saveProject } = useProjects();
-  const [selectFrame] = useAsyncAction(({ id: frameId, mosaicCols, mosaicRows }: SavedFrame) =>
+  const selectFrame = useGuardedAction(({ id: frameId, mosaicCols, mosaicRows }: SavedFrame) =>
     saveProject({ ...project, frameId, mosaicCols, mosaicRows }).then(onClose),
   );
 

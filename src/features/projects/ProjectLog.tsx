@@ -5,7 +5,7 @@ import { Section } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { IconButton } from "@/components/IconButton";
 import { ListRow, RowGroup } from "@/components/ListRow";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatImagedPanels } from "@/formats/projectText";
 import { formatDate, formatDateWithYear, formatExactHours } from "@/formats/time";
 import type { LogEntry, ProjectWithLog } from "@/models/project";
@@ -19,7 +19,7 @@ export function ProjectLog({ project }: { project: ProjectWithLog }): ReactNode 
   const { deleteLogEntry } = useProjects();
   const [sheet, setSheet] = useState<{ kind: "edit" | "delete"; entry: LogEntry }>();
   const closeSheet = (): void => setSheet(undefined);
-  const [deleteEntry] = useAsyncAction((date: string) =>
+  const deleteEntry = useGuardedAction((date: string) =>
     deleteLogEntry(project.id, date).then(closeSheet),
   );
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatFrameSummary } from "@/formats/projectText";
 import type { SavedFrame } from "@/models/frame";
 import { useFrames } from "@/state/FramesContext";
@@ -16,7 +16,7 @@ export function DeleteFrameSheet({
 }): ReactNode {
   const { deleteFrame } = useFrames();
   const hasProject = useProjects().projects.some(({ frameId }) => frameId === frame.id);
-  const [confirmDeletion] = useAsyncAction(() => deleteFrame(frame.id).then(onClose));
+  const confirmDeletion = useGuardedAction(() => deleteFrame(frame.id).then(onClose));
   const projectText = hasProject ? " Its project and logged hours are kept." : "";
   return (
     <ConfirmSheet

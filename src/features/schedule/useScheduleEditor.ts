@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useShowToast } from "@/components/Toast";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { formatDroppedTargets, formatRefusal } from "@/formats/scheduleText";
 import type { Dso } from "@/models/dso";
 import type { Schedule, ScheduleLimits } from "@/models/schedule";
@@ -93,8 +93,8 @@ export function useScheduleEditor(
     }
   }
 
-  const [applyRevision] = useAsyncAction(storeRevision);
-  const [applyDeletion] = useAsyncAction(() => deleteSchedule(schedule));
+  const applyRevision = useGuardedAction(storeRevision);
+  const applyDeletion = useGuardedAction(() => deleteSchedule(schedule));
 
   function addTarget(dso: Dso, replacedDsoId?: string): void {
     const target = createTarget(dso);

@@ -4,7 +4,7 @@ import { Section } from "@/components/Card";
 import { ChipGroup, type ChipOption } from "@/components/Chip";
 import { RowGroup } from "@/components/ListRow";
 import { SwitchRow } from "@/components/SwitchRow";
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import type { UnitSystem } from "@/models/settings";
 import { useSettings } from "@/state/SettingsContext";
 
@@ -20,7 +20,7 @@ const CLOCK_OPTIONS: ChipOption<boolean>[] = [
 
 export function DisplaySections(): ReactNode {
   const { settings, updateSettings } = useSettings();
-  const [saveSettings] = useAsyncAction(updateSettings);
+  const saveSettings = useGuardedAction(updateSettings);
   return (
     <>
       <RowGroup>

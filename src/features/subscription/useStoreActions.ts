@@ -1,5 +1,6 @@
 import { useShowToast } from "@/components/Toast";
 import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useServices } from "@/state/ServicesContext";
 
@@ -58,7 +59,7 @@ export function useStoreActions(): StoreActions {
     requestRestore,
     `Could not restore. Check that you are online and signed in to ${billing.storeName}.`,
   );
-  const [openManagementPage] = useAsyncAction(
+  const openManagementPage = useGuardedAction(
     billing.openManagementPage,
     `Could not open your subscriptions. Find them under your account in ${billing.storeName}.`,
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { z } from "zod";
 
-import { useAsyncAction } from "@/components/useAsyncAction";
+import { useGuardedAction } from "@/components/useGuardedAction";
 import { NO_ADVANCED_FILTERS, NO_FILTERS, type TargetFilters } from "@/planning/targetFilters";
 import { useEntitlement } from "@/state/EntitlementContext";
 import { useRigs } from "@/state/RigsContext";
@@ -25,7 +25,7 @@ export function useTargetFilters(): FilterControls {
   const hasRig = useRigs().activeRig !== undefined;
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
   const [mustFitRig = false, storeRigFilter] = useStoredRecord(RIG_FILTER_RECORD);
-  const [saveRigFilter] = useAsyncAction(storeRigFilter);
+  const saveRigFilter = useGuardedAction(storeRigFilter);
 
   const filters = useMemo(
     () => ({
