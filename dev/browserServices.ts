@@ -24,10 +24,16 @@ async function openDatabaseWithBlobs(fileBytes: Uint8Array): Promise<Database> {
   return wrapSqlJsConnection(new sqlJs.Database(fileBytes));
 }
 
-/** A browser has no file system to copy a bundled database to, so it opens one in memory. */
 export function createBrowserDatabaseFiles(): DatabaseFiles {
   return {
-    ...createDeviceDatabaseFiles(),
+    async openUserDatabase() {
+      const database = await createDeviceDatabaseFiles().openUserDatabase();
+      // Flushing browser storage is slow, and a write-ahead log needs one flush per commit.
+      // Without shared memory, it requires the exclusive locking mode.
+      await database.executeScript("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL");
+      return database;
+    },
+    // A browser has no file system to copy a bundled database to, so it opens one in memory.
     async openBundledDatabase(name) {
       const response = await fetch(Asset.fromModule(BUNDLED_DATABASE_ASSETS[name]).uri);
       const fileBytes = new Uint8Array(await response.arrayBuffer());
