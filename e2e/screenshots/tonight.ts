@@ -1,6 +1,8 @@
+import { MS_PER_MINUTE } from "@/utils/time";
+
 import { createRig } from "../../test/support/rigs";
 import { createHorizonRow, createSite, FRANKFURT, TROMSO } from "../../test/support/sites";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { scrollBy, waitForTargets } from "../support/navigation";
 
 test("tonight list", async ({ app }) => {
@@ -76,4 +78,19 @@ test("tonight under a full Moon", async ({ app }) => {
   await app.getText("Clear, moonlit").waitFor();
   await waitForTargets(app);
   await app.saveScreenshot("tonight-bright-moon");
+});
+
+test("tonight with all objects", async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch({ states: { billing: "active" } });
+  await app.getText(/of 9\.5 h clear/).waitFor();
+
+  // The ranking yields through timers, so it cannot complete while they are paused.
+  await page.clock.pauseAt(Date.now() + MS_PER_MINUTE);
+  await app.pressButton("All");
+  await app.saveScreenshot("tonight-all-ranking");
+
+  await page.clock.resume();
+  await expect(app.getButton("All")).not.toHaveAttribute("aria-busy");
+  await app.saveScreenshot("tonight-all");
 });

@@ -40,9 +40,52 @@ export async function reportResponseTime(
   console.log(`${stepName}: ${await measurement.evaluate(({ durationMs }) => durationMs)} ms`);
 }
 
+/** Runs in the page. Resolves with the times since the next click that `reportListUpdateTimes` prints. */
+function observeListUpdate() {
+  const list = document.querySelector("[data-testid=target-list]");
+  let startMs = 0;
+  addEventListener("click", () => (startMs = performance.now()), { capture: true, once: true });
+  const getElapsedMs = () => Math.round(performance.now() - startMs);
+
+  function readVisibleCardText() {
+    const viewport = list.getBoundingClientRect();
+    return [...list.querySelectorAll("[data-testid=target-card]")]
+      .filter((card) => {
+        const { top, bottom } = card.getBoundingClientRect();
+        return bottom > viewport.top && top < viewport.bottom;
+      })
+      .map((card) => card.textContent)
+      .join();
+  }
+
+  async function waitUntil(predicate: () => boolean) {
+    while (!predicate()) {
+      await new Promise((resolve) => {
+        const options = { subtree: true, childList: true, characterData: true, attributes: true };
+        new MutationObserver((_, observer) => resolve(observer.disconnect())).observe(
+          list,
+          options,
+        );
+      });
+    }
+  }
+
+  async function measureTimes() {
+    const previousText = readVisibleCardText();
+    await waitUntil(() => !["", previousText].includes(readVisibleCardText()));
+    const updateMs = getElapsedMs();
+    await new Promise(requestAnimationFrame);
+    const paintMs = await scheduler.postTask(getElapsedMs, { priority: "user-blocking" });
+    await waitUntil(() => !list.querySelector("[aria-busy=true]"));
+    return { updateMs, paintMs, rankingMs: getElapsedMs() };
+  }
+
+  return { times: measureTimes() };
+}
+
 /**
- * Prints the time from the click of `performAction` until the cards in Tonight's viewport have
- * other text, and until the browser has rendered the frame after that.
+ * Prints the times from the click of `performAction` until the cards in Tonight's viewport have
+ * other text, until the next frame is painted, and until the whole list is ranked.
  */
 export async function reportListUpdateTimes(
   page: Page,
@@ -50,41 +93,12 @@ export async function reportListUpdateTimes(
   performAction: () => Promise<void>,
 ) {
   await page.waitForTimeout(SETTLE_MS);
-  const measurement = await page.evaluateHandle(() => {
-    function readVisibleCardTexts() {
-      const list = document.querySelector("[data-testid=target-list]");
-      const viewport = list.getBoundingClientRect();
-      return [...list.querySelectorAll("[data-testid=target-card]")]
-        .filter((card) => {
-          const { top, bottom } = card.getBoundingClientRect();
-          return bottom > viewport.top && top < viewport.bottom;
-        })
-        .map((card) => card.textContent);
-    }
-
-    const previousText = readVisibleCardTexts().join();
-    let startMs = 0;
-    addEventListener("click", () => (startMs = performance.now()), { capture: true, once: true });
-    const getElapsedMs = () => Math.round(performance.now() - startMs);
-    const timesMs = new Promise<number[]>((resolve, reject) => {
-      setTimeout(() => reject(new Error(`Visible cards did not change: ${previousText}`)), 10_000);
-      new MutationObserver((_, observer) => {
-        const text = readVisibleCardTexts().join();
-        if (text === "" || text === previousText) return;
-        observer.disconnect();
-        const updateMs = getElapsedMs();
-        requestAnimationFrame(() =>
-          scheduler.postTask(() => resolve([updateMs, getElapsedMs()]), {
-            priority: "user-blocking",
-          }),
-        );
-      }).observe(document.body, { subtree: true, childList: true, characterData: true });
-    });
-    return { timesMs };
-  });
+  const measurement = await page.evaluateHandle(observeListUpdate);
   await performAction();
-  const [updateMs, frameMs] = await measurement.evaluate(({ timesMs }) => timesMs);
-  console.log(`${stepName}: ${updateMs} ms, painted after ${frameMs} ms`);
+  const { updateMs, paintMs, rankingMs } = await measurement.evaluate(({ times }) => times);
+  console.log(
+    `${stepName}: ${updateMs} ms, painted after ${paintMs} ms, ranked after ${rankingMs} ms`,
+  );
 }
 
 /**
