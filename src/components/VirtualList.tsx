@@ -21,6 +21,16 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** Returns false unless the row stays outside the viewport once the current data is laid out. */
+function isRowOffscreen(list: FlashListRef<unknown>, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const lastIndex = (list.props.data?.length ?? 0) - 1;
+  // At or past the end of shorter data, the scroll offset is about to be clamped.
+  if (endIndex < startIndex || endIndex >= lastIndex) return false;
+  // A shorter header or shorter rows can move the next row into the viewport.
+  return index < startIndex || index > endIndex + 1;
+}
+
 /**
  * Outside the viewport, updates `children` in a background render, so that visible rows commit
  * first. A row recycled for another `index` updates at once, because it is about to scroll in.
@@ -28,10 +38,8 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 function PrioritizedRow({ index, children }: PropsWithChildren<{ index: number }>): ReactNode {
   const deferredChildren = useDeferredValue(children);
   const isRecycled = useDeferredValue(index) !== index;
-  const visibleRange = useFlashListContext()?.getRef()?.computeVisibleIndices();
-  const isOffscreen =
-    visibleRange && (index < visibleRange.startIndex || index > visibleRange.endIndex);
-  return isOffscreen && !isRecycled ? deferredChildren : children;
+  const list = useFlashListContext()?.getRef();
+  return list && !isRecycled && isRowOffscreen(list, index) ? deferredChildren : children;
 }
 
 /** Never pass deferred `data`: FlashList keeps state from a discarded render, then reads past its end. */

@@ -36,6 +36,11 @@ function renderList() {
   return { commits, replaceRows };
 }
 
+async function scrollToRow(index: number) {
+  const nativeEvent = { contentOffset: { x: 0, y: index * ROW_HEIGHT } };
+  await act(async () => fireEvent.scroll(screen.getByTestId("list"), { nativeEvent }));
+}
+
 test("commits visible rows before offscreen rows", async () => {
   const { commits, replaceRows } = renderList();
 
@@ -61,14 +66,22 @@ test("removes rows past the end of shorter data in the first commit", async () =
   expect(commits[0]).toEqual(["new 0", "new 1"]);
 });
 
+test.each([2, 4])(
+  "defers no row when data shrinks to three rows while scrolled to row %d",
+  async (index) => {
+    const { commits, replaceRows } = renderList();
+    await scrollToRow(index);
+
+    await replaceRows(3);
+
+    expect(commits.find((rows) => rows.length <= 3)?.sort()).toEqual(["new 0", "new 1", "new 2"]);
+  },
+);
+
 test("commits recycled offscreen rows without deferral", async () => {
   const { commits } = renderList();
 
-  await act(async () =>
-    fireEvent.scroll(screen.getByTestId("list"), {
-      nativeEvent: { contentOffset: { x: 0, y: 40 * ROW_HEIGHT } },
-    }),
-  );
+  await scrollToRow(40);
 
   expect(commits[0]).toEqual(expect.arrayContaining(["old 40", "old 49"]));
 });
