@@ -52,7 +52,7 @@ export function AttributionCard({ credit }: { credit: Credit }): ReactNode {
       </Row>
       <Row justify="space-between" canWrap style={styles.links}>
         <CreditLink label={licence} url={licenceUrl} />
-        {url !== null && <CreditLink label="Source" url={url} />}
+        <CreditLink label="Source" url={url} />
       </Row>
     </Card>
   );

@@ -3,13 +3,16 @@ import { listPictures } from "@/storage/pictureLibrary";
 
 import { CREDIT_SECTIONS } from "./creditSources";
 
+/** States the author and licence of each picture that has no page of its own. */
+const STELLARIUM_CREDITS_URL = "https://github.com/Stellarium/stellarium/blob/master/CREDITS.md";
+
 export interface Credit {
   name: string;
   usage?: string;
   author: string;
   licence: string;
   licenceUrl: string | null;
-  url: string | null;
+  url: string;
   picture?: Picture;
 }
 
@@ -23,7 +26,7 @@ function createPictureCredit(picture: Picture): Credit {
     author: credit,
     licence: `${licence}, modified`,
     licenceUrl,
-    url: sourceUrl,
+    url: sourceUrl ?? STELLARIUM_CREDITS_URL,
     picture,
   };
 }
