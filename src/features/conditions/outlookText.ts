@@ -17,9 +17,9 @@ export function describeClearHours(outlook: NightOutlook | null): {
   if (!outlook) return { shortText: "0 h", spokenText: "too light to image" };
   if (outlook.rating === "unknown") return { shortText: "–", spokenText: "no forecast" };
   const { clearHours, unknownHours } = outlook;
-  // Rounding up could promise more clear time than the night has darkness.
-  const wholeHours = Math.floor(clearHours);
-  const isUnderOneHour = clearHours > 0 && clearHours < 1;
+  // Truncates the figure that the card shows. Rounding it could promise more time than there is.
+  const wholeHours = Math.floor(Number(clearHours.toFixed(1)));
+  const isUnderOneHour = clearHours > 0 && wholeHours === 0;
   const spokenText = `${formatHours(clearHours)} clear and dark`;
   return unknownHours > 0
     ? { shortText: `${wholeHours}+ h`, spokenText: `at least ${spokenText}` }

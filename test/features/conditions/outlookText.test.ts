@@ -39,3 +39,9 @@ test("rounds the abbreviated clear hours down", () => {
 
   expect(describeClearHours(outlook).shortText).toBe("13 h");
 });
+
+test("shows 3 h in the week strip when the card shows 3.0 h", () => {
+  const outlook = { ...computeOutlook([0, 0, 0, 0, 0]), clearHours: 2.97 };
+
+  expect(describeClearHours(outlook).shortText).toBe("3 h");
+});
