@@ -30,7 +30,9 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
       const database = await createDeviceDatabaseFiles().openUserDatabase();
       // Flushing browser storage is slow, and a write-ahead log needs one flush per commit.
       // Without shared memory, it requires the exclusive locking mode.
-      await database.executeScript("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL");
+      await database.executeScript(
+        "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL",
+      );
       return database;
     },
     // A browser has no file system to copy a bundled database to, so it opens one in memory.
