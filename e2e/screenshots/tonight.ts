@@ -91,6 +91,6 @@ test("tonight with all objects", async ({ app, page }) => {
   await app.saveScreenshot("tonight-all-ranking");
 
   await page.clock.resume();
-  await expect(app.getButton("All")).not.toHaveAttribute("aria-busy");
+  await expect(app.getButton("All")).toHaveAttribute("aria-busy", "false");
   await app.saveScreenshot("tonight-all");
 });

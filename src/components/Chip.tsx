@@ -21,7 +21,7 @@ export function Chip({
   label,
   icon,
   isSelected,
-  isBusy,
+  isBusy = false,
   style,
   ...touchableProps
 }: ChipProps): ReactNode {

@@ -74,7 +74,7 @@ export function TonightScreen({ navigation }: TabScreenProps<"Tonight">): ReactN
       {openSheet === "filters" && (
         <FilterSheet
           {...filterControls}
-          matchCount={list?.isPartial ? undefined : list?.targets.length}
+          matchCount={list?.isProvisional ? undefined : list?.targets.length}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { RED_PALETTE } from "@/theme/palettes";
 
-import { pressButton, renderApp, restartApp, typeText } from "../support/renderApp";
+import { openTab, pressButton, renderApp, restartApp, typeText } from "../support/renderApp";
 import { createRig } from "../support/rigs";
 import { createSite, FRANKFURT, SYDNEY, TROMSO } from "../support/sites";
 import { findTargetCards } from "../support/tonight";
@@ -209,6 +209,57 @@ describe("all objects", () => {
     fireEvent.press(await findAllChip(false));
 
     expect(screen.getByText("Ranking targets…")).toBeOnTheScreen();
+  });
+
+  test("shows no match count until the ranking completes", async () => {
+    await renderApp();
+    await pressButton("Filters");
+    await pressButton("Planetary nebulae");
+    await pressButton(/^Show \d+ targets/);
+
+    fireEvent.press(await findAllChip(false));
+    fireEvent.press(screen.getByRole("button", { name: "Filters" }));
+
+    expect(screen.getByText("1 filter: counting targets…")).toBeOnTheScreen();
+    expect(screen.getByText("Show targets")).toBeOnTheScreen();
+  });
+
+  test("discards its previous list while the top targets are selected", async () => {
+    await renderApp();
+    await pressButton("All");
+    await screen.findByText("M 32");
+    await pressButton("Top targets");
+
+    fireEvent.press(await findAllChip(false));
+
+    expect(screen.queryByText("M 32")).not.toBeOnTheScreen();
+  });
+
+  test("keeps its previous list with a busy chip while another night is ranked", async () => {
+    await renderApp();
+    await pressButton("All");
+    await screen.findByText("M 32");
+
+    fireEvent.press(screen.getByRole("button", { name: "Next night" }));
+
+    expect(screen.getByRole("button", { name: "All" })).toBeBusy();
+    expect(screen.getByText("M 32")).toBeOnTheScreen();
+  });
+
+  test("ranks again over a saved horizon", async () => {
+    await renderApp();
+    await pressButton("All");
+    await screen.findByText("M 32");
+    await openTab("Menu");
+    await pressButton(/^Horizon/);
+    await pressButton("Set all");
+    await pressButton("Set all to 30°");
+
+    await pressButton("Save horizon");
+    await openTab("Tonight");
+
+    await findAllChip(false);
+    expect(screen.getByRole("button", { name: /^Triangulum Galaxy/ })).toHaveTextContent(/9\.1 h/);
   });
 
   test("drops the previous site's list when the site changes", async () => {

@@ -24,8 +24,8 @@ function countSheetFilters({ typeGroups, mustFitRig, ...limits }: TargetFilters)
   return limitCount + (typeGroups.length > 0 ? 1 : 0);
 }
 
-function formatMatchCount({ targets, unfilteredCount, isPartial }: TargetList): string {
-  if (isPartial) return "counting targets…";
+function formatMatchCount({ targets, unfilteredCount, isProvisional }: TargetList): string {
+  if (isProvisional) return "counting targets…";
   return `${formatInteger(targets.length)} of ${formatCount(unfilteredCount, "target")}`;
 }
 
@@ -69,7 +69,7 @@ export function ListControls({
           <Chip
             label="All"
             isSelected={scope === "all"}
-            isBusy={list?.isPartial}
+            isBusy={list?.isProvisional}
             onPress={() => onChangeScope("all")}
           />
           <Chip label="Fits my rig" isSelected={filters.mustFitRig} onPress={toggleRigFilter} />

@@ -33,8 +33,8 @@ export interface TargetList {
   targets: ListedTarget[];
   /** The number of targets before the filters. */
   unfilteredCount: number;
-  /** True for the top targets that the "all" scope shows until its ranking completes. */
-  isPartial?: boolean;
+  /** True while the "all" scope shows its previous list or the top targets instead of its result. */
+  isProvisional?: boolean;
 }
 
 /** Returns the targets among `scores` that pass the filters, in the same order. */
@@ -75,7 +75,7 @@ function useTopTargets(
   );
 }
 
-/** Ranks and filters in the background. Until a run ends, the last list for this horizon stays. */
+/** Ranks and filters in the background. Until a run ends, the previous list stays. */
 function useAllTargets(
   conditions: ScoringConditions,
   selectTargets: TargetSelector,
@@ -84,6 +84,8 @@ function useAllTargets(
   const { objects, isComplete } = useCatalog();
   const { horizon } = conditions;
   const { date } = conditions.night;
+  // A new identity invalidates the previous list: after a change of site, horizon or scope.
+  const cacheKey = useMemo(() => ({ horizon, isEnabled }), [horizon, isEnabled]);
 
   const rankObjects = useCallback(
     (signal: AbortSignal) => rankTargetsInChunks({ ...conditions, objects }, { signal }),
@@ -95,12 +97,12 @@ function useAllTargets(
     if (!scores) return null;
     return async (signal: AbortSignal) => {
       const targets = await runInChunks(scores, selectTargets, { signal });
-      return { horizon, date, targets, unfilteredCount: scores.length };
+      return { cacheKey, date, targets, unfilteredCount: scores.length };
     };
-  }, [date, horizon, scores, selectTargets]);
-  const { latestValue: list } = useRequiredAsyncResult(filterScores);
+  }, [cacheKey, date, scores, selectTargets]);
+  const { value, latestValue: list } = useRequiredAsyncResult(filterScores);
 
-  return isEnabled && list?.horizon === horizon ? list : undefined;
+  return list?.cacheKey === cacheKey ? { ...list, isProvisional: list !== value } : undefined;
 }
 
 /** Returns the ranked, filtered list, or `undefined` while it is first computed. */
@@ -110,6 +112,6 @@ export function useTargetList(scope: ListScope, filters: TargetFilters): TargetL
   const allTargets = useAllTargets(conditions, selectTargets, scope === "all");
   const topTargets = useTopTargets(conditions, selectTargets, allTargets === undefined);
   if (scope === "top") return topTargets;
-  // An empty partial list would claim that nothing matches.
-  return topTargets?.targets.length ? { ...topTargets, isPartial: true } : allTargets;
+  // An empty provisional list would claim that nothing matches.
+  return topTargets?.targets.length ? { ...topTargets, isProvisional: true } : allTargets;
 }
