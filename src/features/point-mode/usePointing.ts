@@ -107,11 +107,14 @@ export function usePointing(): Pointing {
   const areSensorsOn = isVisible && isLoaded && access === "granted";
   useEffect(() => {
     if (!areSensorsOn) return;
-    const unsubscribe = motion.subscribe((sample) => handleSample(sample));
     const timer = setTimeout(
       () => setStatus((current) => current ?? "timeout"),
       FIRST_SAMPLE_TIMEOUT_MS,
     );
+    const unsubscribe = motion.subscribe((sample) => {
+      clearTimeout(timer);
+      handleSample(sample);
+    });
     return () => {
       unsubscribe();
       clearTimeout(timer);
