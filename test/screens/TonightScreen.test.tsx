@@ -178,6 +178,13 @@ describe("filters", () => {
 describe("all objects", () => {
   const findAllChip = (busy: boolean) => screen.findByRole("button", { name: "All", busy });
 
+  /** M 32 ranks high and is not a top target, so it marks the complete list. */
+  async function renderAllObjects() {
+    await renderApp();
+    await pressButton("All");
+    await screen.findByText("M 32");
+  }
+
   test("replaces the top targets with the whole tier", async () => {
     await renderApp();
     await findTargetCards();
@@ -225,9 +232,7 @@ describe("all objects", () => {
   });
 
   test("discards its previous list while the top targets are selected", async () => {
-    await renderApp();
-    await pressButton("All");
-    await screen.findByText("M 32");
+    await renderAllObjects();
     await pressButton("Top targets");
 
     fireEvent.press(await findAllChip(false));
@@ -236,9 +241,7 @@ describe("all objects", () => {
   });
 
   test("keeps its previous list with a busy chip while another night is ranked", async () => {
-    await renderApp();
-    await pressButton("All");
-    await screen.findByText("M 32");
+    await renderAllObjects();
 
     fireEvent.press(screen.getByRole("button", { name: "Next night" }));
 
@@ -247,9 +250,7 @@ describe("all objects", () => {
   });
 
   test("ranks again over a saved horizon", async () => {
-    await renderApp();
-    await pressButton("All");
-    await screen.findByText("M 32");
+    await renderAllObjects();
     await openTab("Menu");
     await pressButton(/^Horizon/);
     await pressButton("Set all");
