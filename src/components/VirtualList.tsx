@@ -21,7 +21,7 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** Returns false unless the row stays outside the viewport once the current data is laid out. */
+/** Predicts whether the row at `index` is outside the viewport once the current data is laid out. */
 function isRowOffscreen(list: FlashListRef<unknown>, index: number): boolean {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   const lastIndex = (list.props.data?.length ?? 0) - 1;
