@@ -18,6 +18,13 @@ async function expectFirstCard(expectedText: RegExp) {
   );
 }
 
+async function applyFiltersWithoutMatches() {
+  await pressButton("Filters");
+  await pressButton("Planetary nebulae");
+  await pressButton("1°");
+  await pressButton("Show 0 targets");
+}
+
 describe("night", () => {
   test("shows the night in progress when opened after midnight", async () => {
     await renderApp(ROME_AT_0130);
@@ -124,10 +131,7 @@ describe("filters", () => {
 
   test("offers to clear filters that empty the list", async () => {
     await renderApp();
-    await pressButton("Filters");
-    await pressButton("Planetary nebulae");
-    await pressButton("1°");
-    await pressButton("Show 0 targets");
+    await applyFiltersWithoutMatches();
 
     await pressButton("Clear filters");
 
@@ -208,12 +212,18 @@ describe("all objects", () => {
 
   test("reports no empty result until the ranking completes", async () => {
     await renderApp();
-    await pressButton("Filters");
-    await pressButton("Planetary nebulae");
-    await pressButton("1°");
-    await pressButton("Show 0 targets");
+    await applyFiltersWithoutMatches();
 
     fireEvent.press(await findAllChip(false));
+
+    expect(screen.getByText("Ranking targets…")).toBeOnTheScreen();
+  });
+
+  test("withdraws an empty result as soon as the filters are cleared", async () => {
+    await renderAllObjects();
+    await applyFiltersWithoutMatches();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Clear filters" }));
 
     expect(screen.getByText("Ranking targets…")).toBeOnTheScreen();
   });

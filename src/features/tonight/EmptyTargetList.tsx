@@ -39,7 +39,7 @@ export function EmptyTargetList({ list, onClearFilters }: EmptyTargetListProps):
   const { night } = useNight();
 
   if (!night.window) return <NoDarknessState />;
-  if (list?.date !== night.date) return <LoadingState message="Ranking targets…" />;
+  if (!list || list.isProvisional) return <LoadingState message="Ranking targets…" />;
   if (list.unfilteredCount > 0) {
     return (
       <EmptyState

@@ -29,7 +29,6 @@ export interface ListedTarget {
 }
 
 export interface TargetList {
-  date: string;
   targets: ListedTarget[];
   /** The number of targets before the filters. */
   unfilteredCount: number;
@@ -64,14 +63,13 @@ function useTopTargets(
   isEnabled: boolean,
 ): TargetList | undefined {
   const { featuredObjects: objects } = useCatalog();
-  const { date } = conditions.night;
   const scores = useMemo(() => {
     if (!isEnabled || objects.length === 0) return undefined;
     return rankTargets({ ...conditions, objects }).filter(({ status }) => status === "usable");
   }, [conditions, isEnabled, objects]);
   return useMemo(
-    () => scores && { date, targets: selectTargets(scores), unfilteredCount: scores.length },
-    [date, scores, selectTargets],
+    () => scores && { targets: selectTargets(scores), unfilteredCount: scores.length },
+    [scores, selectTargets],
   );
 }
 
@@ -83,7 +81,6 @@ function useAllTargets(
 ): TargetList | undefined {
   const { objects, isComplete } = useCatalog();
   const { horizon } = conditions;
-  const { date } = conditions.night;
   // A new identity invalidates the previous list: after a change of site, horizon or scope.
   const cacheKey = useMemo(() => ({ horizon, isEnabled }), [horizon, isEnabled]);
 
@@ -97,9 +94,9 @@ function useAllTargets(
     if (!scores) return null;
     return async (signal: AbortSignal) => {
       const targets = await runInChunks(scores, selectTargets, { signal });
-      return { cacheKey, date, targets, unfilteredCount: scores.length };
+      return { cacheKey, targets, unfilteredCount: scores.length };
     };
-  }, [cacheKey, date, scores, selectTargets]);
+  }, [cacheKey, scores, selectTargets]);
   const { value, latestValue: list } = useRequiredAsyncResult(filterScores);
 
   return list?.cacheKey === cacheKey ? { ...list, isProvisional: list !== value } : undefined;
@@ -112,6 +109,5 @@ export function useTargetList(scope: ListScope, filters: TargetFilters): TargetL
   const allTargets = useAllTargets(conditions, selectTargets, scope === "all");
   const topTargets = useTopTargets(conditions, selectTargets, allTargets === undefined);
   if (scope === "top") return topTargets;
-  // An empty provisional list would claim that nothing matches.
-  return topTargets?.targets.length ? { ...topTargets, isProvisional: true } : allTargets;
+  return allTargets ?? (topTargets && { ...topTargets, isProvisional: true });
 }
